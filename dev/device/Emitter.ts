@@ -1,0 +1,18 @@
+import type { Unsubscribe } from '@/device/system';
+
+export class Emitter<Value> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  get listenerCount(): number {
+    return this.listeners.size;
+  }
+
+  emit(value: Value): void {
+    [...this.listeners].forEach((listener) => listener(value));
+  }
+
+  subscribe(listener: (value: Value) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+}
