@@ -1,0 +1,17 @@
+import hashlib
+
+from django.utils.crypto import get_random_string
+
+# No 0, 1, I, L or O, which are confused when a code is typed from a printed sheet.
+QR_VALUE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+QR_VALUE_LENGTH = 10
+
+
+def generate_qr_value() -> str:
+    """Return an unguessable code (49 bits) that is short enough to type."""
+    return get_random_string(QR_VALUE_LENGTH, QR_VALUE_ALPHABET)
+
+
+def calculate_digest(value: str) -> str:
+    """Return the SHA-256 hex digest under which a random secret is stored."""
+    return hashlib.sha256(value.encode()).hexdigest()
