@@ -1,0 +1,4 @@
+export * from './layout';
+export * from './palettes';
+export * from './ThemeProvider';
+export * from './typography';

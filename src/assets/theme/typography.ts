@@ -1,0 +1,33 @@
+import type { TextStyle } from 'react-native';
+
+// The family selects the weight. Adding fontWeight makes Android fall back to the system font.
+export const fonts = {
+  bold: 'Montserrat-Bold',
+  medium: 'Montserrat-Medium',
+  semiBold: 'Montserrat-SemiBold',
+} as const;
+
+export const MAX_FONT_SCALE = 2;
+
+export const typography = {
+  display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
+  title: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 32 },
+  stat: { fontFamily: fonts.semiBold, fontSize: 22, lineHeight: 28 },
+  header: { fontFamily: fonts.semiBold, fontSize: 18, lineHeight: 24 },
+  rowTitle: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
+  input: { fontFamily: fonts.medium, fontSize: 15 },
+  body: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
+  metadata: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 17 },
+  section: {
+    fontFamily: fonts.bold,
+    fontSize: 12,
+    letterSpacing: 0.8,
+    lineHeight: 16,
+    textTransform: 'uppercase',
+  },
+  badge: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },
+  caption: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, TOUCH_TARGET_SIZE, type Tone } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Icon } from '@/components/atoms/Icon';
+import { IconCircle } from '@/components/atoms/IconCircle';
+import { Touchable } from '@/components/atoms/Touchable';
+
+interface ListRowProps {
+  /** Defaults to the title and subtitle. Set it when `trailing` adds meaning. */
+  accessibilityLabel?: string;
+  icon?: LucideIcon;
+  /** Removes the vertical padding, for a row inside a padded card. */
+  isFlush?: boolean;
+  /** Replaces the icon circle. */
+  leading?: ReactNode;
+  onPress?: () => void;
+  subtitle?: ReactNode;
+  title: string;
+  titleVariant?: 'header' | 'rowTitle';
+  tone?: Tone;
+  /** Defaults to a chevron on a pressable row; null removes it. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  accessibilityLabel,
+  icon,
+  isFlush,
+  leading,
+  onPress,
+  subtitle,
+  title,
+  titleVariant = 'rowTitle',
+  tone,
+  trailing = onPress && (
+    <Icon color="textSecondary" icon={ChevronRight} size={18} />
+  ),
+}: ListRowProps): ReactElement {
+  const rowStyle = [styles.row, !isFlush && styles.padded];
+  const content = (
+    <>
+      {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
+      <View style={styles.text}>
+        <AppText variant={titleVariant}>{title}</AppText>
+        {Boolean(subtitle) && (
+          <AppText color="textSecondary" variant="metadata">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) {
+    return <View style={rowStyle}>{content}</View>;
+  }
+  const defaultLabel =
+    typeof subtitle === 'string' && subtitle ? `${title}, ${subtitle}` : title;
+  return (
+    <Touchable
+      label={accessibilityLabel ?? defaultLabel}
+      onPress={onPress}
+      style={[rowStyle, styles.target]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingVertical: spacing.md - 1 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  target: { minHeight: TOUCH_TARGET_SIZE },
+  text: { flex: 1, gap: 2 },
+});

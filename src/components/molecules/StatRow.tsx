@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useTheme } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Card } from '@/components/atoms/Card';
+
+export interface Stat {
+  label: string;
+  value: string;
+}
+
+export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Card isFlush style={styles.row}>
+      {stats.map(({ label, value }, index) => (
+        <View
+          accessible
+          key={label}
+          style={[
+            styles.stat,
+            index > 0 && styles.divided,
+            { borderColor: colors.border },
+          ]}
+        >
+          <AppText isCentered isTabular variant="stat">
+            {value}
+          </AppText>
+          <AppText color="textSecondary" isCentered variant="caption">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  divided: { borderLeftWidth: 1 },
+  row: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
+  stat: { flex: 1, gap: 2, paddingHorizontal: spacing.xs },
+});

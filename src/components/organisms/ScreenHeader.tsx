@@ -1,0 +1,111 @@
+import {
+  DrawerActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Menu from 'lucide-react-native/icons/menu';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, TOUCH_TARGET_SIZE } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { IconButton } from '@/components/atoms/IconButton';
+import { ScreenChromeContext } from '@/components/ScreenChromeContext';
+
+export interface ScreenHeaderProps {
+  headerRight?: ReactNode;
+  /** Forces a back button and replaces its action. */
+  onBack?: () => void;
+  title: string;
+}
+
+function NavigationButton({
+  onBack,
+}: Pick<ScreenHeaderProps, 'onBack'>): ReactElement {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const state = navigation.getState();
+  const isInStack = state?.type === 'stack';
+  if (onBack || (isInStack && state.routes[0]?.key !== route.key)) {
+    return (
+      <IconButton
+        icon={ArrowLeft}
+        label="Back"
+        onPress={
+          onBack ??
+          (() => {
+            navigation.goBack();
+          })
+        }
+      />
+    );
+  }
+  if (isInStack) {
+    return <View style={styles.spacer} />;
+  }
+  return (
+    <IconButton
+      icon={Menu}
+      label="Open menu"
+      onPress={() => {
+        navigation.dispatch(DrawerActions.openDrawer());
+      }}
+    />
+  );
+}
+
+export function ScreenHeader({
+  headerRight,
+  onBack,
+  title,
+}: ScreenHeaderProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const { banner, onTitlePress } = useContext(ScreenChromeContext);
+  return (
+    <View style={{ paddingTop: top }}>
+      <View style={styles.bar}>
+        <NavigationButton onBack={onBack} />
+        {/* No role, pressed state or tap sound: the gesture on the title must stay covert. */}
+        <Pressable
+          accessible={false}
+          android_disableSound
+          onPress={onTitlePress}
+          style={styles.title}
+          tabIndex={-1}
+        >
+          <AppText
+            maxFontSizeMultiplier={1.5}
+            numberOfLines={1}
+            role="heading"
+            selectable={false}
+            variant="header"
+          >
+            {title}
+          </AppText>
+        </Pressable>
+        <View style={styles.right}>{headerRight}</View>
+      </View>
+      <View style={styles.banner}>{banner}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  bar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    minHeight: 56,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  right: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingLeft: spacing.sm,
+  },
+  spacer: { width: spacing.md },
+  title: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+});
