@@ -1,6 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, type ViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, type ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/assets/theme';
 
@@ -9,32 +13,19 @@ interface FadeInProps extends ViewProps {
   offsetY?: number;
 }
 
+/** Under reduced motion, `withTiming` jumps to the end value. */
 export function FadeIn({
   offsetY = 0,
   style,
   ...viewProps
 }: FadeInProps): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  const [progress] = useState(
-    () => new Animated.Value(isMotionReduced ? 1 : 0),
-  );
+  const progress = useSharedValue(0);
   useEffect(() => {
-    const animation = Animated.timing(progress, {
-      duration: MOTION_DURATION_MS,
-      toValue: 1,
-      useNativeDriver: true,
-    });
-    animation.start();
-    return animation.stop;
+    progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
   }, [progress]);
-  const translateY = progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [offsetY, 0],
-  });
-  return (
-    <Animated.View
-      style={[style, { opacity: progress, transform: [{ translateY }] }]}
-      {...viewProps}
-    />
-  );
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * offsetY }],
+  }));
+  return <Animated.View style={[style, animatedStyle]} {...viewProps} />;
 }

@@ -5,7 +5,12 @@ import {
 } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  isValidElement,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -63,6 +68,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const { banner, onTitlePress } = useContext(ScreenChromeContext);
+  const hasIconButton =
+    isValidElement(headerRight) && headerRight.type === IconButton;
   return (
     <View style={{ paddingTop: top }}>
       <View style={styles.bar}>
@@ -85,7 +92,9 @@ export function ScreenHeader({
             {title}
           </AppText>
         </Pressable>
-        <View style={styles.right}>{headerRight}</View>
+        <View style={[styles.right, hasIconButton && styles.iconButton]}>
+          {headerRight}
+        </View>
       </View>
       <View style={styles.banner}>{banner}</View>
     </View>
@@ -101,6 +110,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
+  // Aligns the glyph, rather than its touch target, with the screen margin.
+  iconButton: { marginRight: -spacing.md },
   right: {
     alignItems: 'center',
     flexDirection: 'row',

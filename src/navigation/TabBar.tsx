@@ -1,0 +1,101 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  fonts,
+  radii,
+  spacing,
+  TAB_BAR_HEIGHT,
+  useTheme,
+} from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Touchable } from '@/components/atoms/Touchable';
+
+export function TabBar({
+  descriptors,
+  insets,
+  navigation,
+  state,
+}: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.background,
+          borderColor: colors.border,
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      {state.routes.map((route, index) => {
+        const options = descriptors[route.key]?.options;
+        const label = options?.title ?? route.name;
+        const isFocused = index === state.index;
+        const color = isFocused ? 'accent' : 'textSecondary';
+
+        function selectTab(): void {
+          const event = navigation.emit({
+            canPreventDefault: true,
+            target: route.key,
+            type: 'tabPress',
+          });
+          if (!isFocused && !event.defaultPrevented) {
+            navigation.navigate(route.name, route.params);
+          }
+        }
+
+        return (
+          <Touchable
+            accessibilityLargeContentTitle={label}
+            accessibilityShowsLargeContentViewer
+            aria-selected={isFocused}
+            key={route.key}
+            label={label}
+            onPress={selectTab}
+            role="tab"
+            style={styles.tab}
+          >
+            {isFocused && (
+              <View
+                style={[styles.indicator, { backgroundColor: colors.accent }]}
+              />
+            )}
+            {options?.tabBarIcon?.({
+              color: colors[color],
+              focused: isFocused,
+              size: 24,
+            })}
+            {/* The bar's height is fixed, so iOS offers its large content viewer instead of scaling. */}
+            <AppText
+              allowFontScaling={false}
+              color={color}
+              numberOfLines={1}
+              style={isFocused && styles.focusedLabel}
+              variant="caption"
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, flexDirection: 'row' },
+  focusedLabel: { fontFamily: fonts.semiBold },
+  indicator: {
+    borderRadius: radii.round,
+    height: 3,
+    position: 'absolute',
+    top: -1,
+    width: 46,
+  },
+  tab: { alignItems: 'center', flex: 1, gap: spacing.xs + 2, paddingTop: 11 },
+});
