@@ -111,7 +111,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    files: ['{bench,dev,src}/**/*.{mts,ts,tsx}'],
+    files: ['{bench,dev,scripts,src}/**/*.{mts,ts,tsx}'],
     ignores: testFiles,
     rules: {
       '@typescript-eslint/explicit-function-return-type': [

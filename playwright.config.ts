@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions } from './test/e2e/support/chromium';
+import { getRunDirectory } from './test/e2e/support/runDirectory';
+
+export default defineConfig({
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  globalSetup: require.resolve('./test/e2e/support/buildPreview'),
+  outputDir: `${getRunDirectory()}-results`,
+  preserveOutput: 'failures-only',
+  reporter: 'list',
+  testDir: './test/e2e',
+  timeout: 120_000,
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: getLaunchOptions(),
+    locale: 'en-GB',
+    screenshot: 'only-on-failure',
+    timezoneId: 'Africa/Lagos',
+    viewport: { height: 844, width: 390 },
+  },
+  // Each worker runs its own server stack.
+  workers: 1,
+});

@@ -1,0 +1,38 @@
+from typing import Any
+
+from django.core.management import call_command
+from django.db import connection, transaction
+
+from dev.seed import seeding
+
+PERSISTENT_TABLES = {
+    "auth_permission",
+    "core_beatheartbeat",
+    "django_content_type",
+    "django_migrations",
+}
+
+
+def apply_migrations() -> None:
+    call_command("migrate", verbosity=0)
+
+
+@transaction.atomic
+def delete_all_rows() -> None:
+    """Foreign keys are deferred, so any order works. TRUNCATE would deadlock with the worker."""
+    with connection.cursor() as cursor:
+        for table in set(connection.introspection.table_names()) - PERSISTENT_TABLES:
+            cursor.execute(f"DELETE FROM {connection.ops.quote_name(table)}")
+
+
+def seed_feature(name: str) -> None:
+    seeding.seed_feature(name)
+
+
+def run_query(sql: str, parameters: list[Any]) -> list[dict[str, Any]]:
+    with connection.cursor() as cursor:
+        cursor.execute(sql, parameters or None)
+        if cursor.description is None:
+            return []
+        columns = [column.name for column in cursor.description]
+        return [dict(zip(columns, row, strict=True)) for row in cursor.fetchall()]
