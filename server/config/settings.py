@@ -117,6 +117,8 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
 
 AUTH_USER_MODEL = "accounts.User"
 SIGN_IN_REDIRECT_URIS = env.list("SIGN_IN_REDIRECT_URIS", default=["watchpost://auth"])
+AUTHENTICATION_BACKENDS = ["watchpost.accounts.sign_in.sso.OrganisationBackend"]
+SOCIAL_AUTH_PIPELINE = ["watchpost.accounts.sign_in.sso.find_account"]
 SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(seconds=env.int("ACCESS_TOKEN_SECONDS", default=15 * 60)),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=90),
@@ -150,6 +152,8 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_PATCH": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
+    # The base classes' docstrings describe no particular operation.
+    "GET_LIB_DOC_EXCLUDES": "watchpost.core.schema.list_undocumented_classes",
     "POSTPROCESSING_HOOKS": [
         "watchpost.realtime.schema.add_socket_components",
         "watchpost.core.schema.add_error_responses",

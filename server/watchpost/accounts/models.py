@@ -28,6 +28,10 @@ class Organisation(UuidModel):
             )
         ]
 
+    @property
+    def has_sso(self) -> bool:
+        return hasattr(self, "sso_provider")
+
 
 class User(AbstractBaseUser, ArchivableModel):
     """One account in one organisation. An archived account is always inactive."""

@@ -1,10 +1,12 @@
-"""drf-spectacular post-processing hooks."""
+"""Hooks that shape the OpenAPI file."""
 
 from typing import Any
 
 from django.db.models import TextChoices
-from drf_spectacular.plumbing import ResolvedComponent
+from drf_spectacular.plumbing import ResolvedComponent, get_lib_doc_excludes
 from drf_spectacular.settings import spectacular_settings
+
+from watchpost.core.views import OrganisationViewSet, PublicViewSet
 
 Schema = dict[str, Any]
 
@@ -52,3 +54,7 @@ def name_enums(result: Schema, **kwargs: Any) -> Schema:
         if choices.__module__.startswith("watchpost.")
     )
     return result
+
+
+def list_undocumented_classes() -> list[type]:
+    return [*get_lib_doc_excludes(), OrganisationViewSet, PublicViewSet]

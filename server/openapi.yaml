@@ -1,0 +1,2078 @@
+openapi: 3.1.0
+info:
+  title: Watchpost API
+  version: 1.0.0
+paths:
+  /activity:
+    get:
+      operationId: activity_list
+      tags:
+      - activity
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedActivityEntryList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts:
+    get:
+      operationId: alerts_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: state
+        schema:
+          enum:
+          - active
+          - closed
+          type: string
+          default: active
+          minLength: 1
+      tags:
+      - alerts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlertList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: alerts_create
+      description: Raise an alert. Repeating an id returns the stored alert's receipt
+        with a 200.
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RaiseAlertRequest'
+        required: true
+      security:
+      - alertToken: []
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertReceipt'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertReceipt'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/{id}:
+    get:
+      operationId: alerts_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/{id}/acknowledge:
+    post:
+      operationId: alerts_acknowledge_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/{id}/escalate:
+    post:
+      operationId: alerts_escalate_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EscalateAlertRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/{id}/location:
+    post:
+      operationId: alerts_location_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlertLocationRequest'
+        required: true
+      security:
+      - alertToken: []
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/{id}/mark-safe:
+    post:
+      operationId: alerts_mark_safe_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - alertToken: []
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/{id}/request-escalation:
+    post:
+      operationId: alerts_request_escalation_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/{id}/resolve:
+    post:
+      operationId: alerts_resolve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResolveAlertRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/live:
+    get:
+      operationId: alerts_live_retrieve
+      description: Everything that a phone's sirens and banners depend on.
+      tags:
+      - alerts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveState'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/alert-token/revoke:
+    post:
+      operationId: auth_alert_token_revoke_create
+      tags:
+      - auth
+      security:
+      - alertToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/change-password:
+    post:
+      operationId: auth_change_password_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangePasswordRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      description: The refresh token in the body is the credential.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      description: The refresh token in the body is the credential.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/sso/start:
+    post:
+      operationId: auth_sso_start_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInUrl'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/token:
+    post:
+      operationId: auth_token_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExchangeCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /contacts:
+    get:
+      operationId: contacts_list
+      tags:
+      - contacts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEmergencyContactList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /deliveries/confirm:
+    post:
+      operationId: deliveries_confirm_create
+      tags:
+      - deliveries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmDeliveriesRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /deliveries/test:
+    post:
+      operationId: deliveries_test_create
+      tags:
+      - deliveries
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /health/live:
+    get:
+      operationId: health_live_retrieve
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /health/ready:
+    get:
+      operationId: health_ready_retrieve
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Readiness'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Readiness'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /location-pings:
+    post:
+      operationId: location_pings_create
+      tags:
+      - location-pings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PositionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateMeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /organisations:
+    get:
+      operationId: organisations_list
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - organisations
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrganisationList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shifts:
+    post:
+      operationId: shifts_create
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartShiftRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentShift'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shifts/current:
+    get:
+      operationId: shifts_current_retrieve
+      tags:
+      - shifts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentShift'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: shifts_current_partial_update
+      tags:
+      - shifts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateShiftRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentShift'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shifts/current/end:
+    post:
+      operationId: shifts_current_end_create
+      tags:
+      - shifts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentShift'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sites:
+    get:
+      operationId: sites_list
+      tags:
+      - sites
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSiteList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+components:
+  schemas:
+    AccountUpdateEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        type:
+          type: string
+      required:
+      - type
+    Acknowledgement:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - userId
+      - userName
+    ActivityEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The record's id. A shift's start and end share it.
+        kind:
+          $ref: '#/components/schemas/ActivityKind'
+        title:
+          type: string
+        detail:
+          type: string
+        at:
+          type: string
+          format: date-time
+        noteState:
+          oneOf:
+          - $ref: '#/components/schemas/NoteState'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - at
+      - detail
+      - id
+      - kind
+      - noteState
+      - title
+    ActivityKind:
+      enum:
+      - shift_start
+      - shift_end
+      - panic
+      - note
+      - gate
+      - incident
+      - patrol
+      - visitor
+      - muster
+      type: string
+    Alert:
+      type: object
+      description: The part of an alert that is the same for every viewer.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/AlertStatus'
+        receivedAt:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/AlertType'
+        siteId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        siteName:
+          type:
+          - string
+          - 'null'
+        raisedBy:
+          type: string
+          format: uuid
+        raiserName:
+          type: string
+        raiserRole:
+          $ref: '#/components/schemas/Role'
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+        accuracyM:
+          type:
+          - number
+          - 'null'
+          format: double
+        locatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        isActive:
+          type: boolean
+        isAwaitingResponse:
+          type: boolean
+        acks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Acknowledgement'
+        outcome:
+          oneOf:
+          - $ref: '#/components/schemas/AlertOutcome'
+          - $ref: '#/components/schemas/Null'
+        version:
+          type: integer
+      required:
+      - accuracyM
+      - acks
+      - createdAt
+      - id
+      - isActive
+      - isAwaitingResponse
+      - lat
+      - lng
+      - locatedAt
+      - outcome
+      - raisedBy
+      - raiserName
+      - raiserRole
+      - receivedAt
+      - siteId
+      - siteName
+      - status
+      - type
+      - version
+    AlertAckEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        alert:
+          $ref: '#/components/schemas/Alert'
+        type:
+          type: string
+      required:
+      - alert
+      - type
+    AlertAction:
+      enum:
+      - acknowledge
+      - request_escalation
+      - escalate
+      - resolve
+      - mark_safe
+      type: string
+    AlertDetail:
+      type: object
+      description: An alert as one user may see it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/AlertStatus'
+        receivedAt:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/AlertType'
+        siteId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        siteName:
+          type:
+          - string
+          - 'null'
+        raisedBy:
+          type: string
+          format: uuid
+        raiserName:
+          type: string
+        raiserRole:
+          $ref: '#/components/schemas/Role'
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+        accuracyM:
+          type:
+          - number
+          - 'null'
+          format: double
+        locatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        isActive:
+          type: boolean
+        isAwaitingResponse:
+          type: boolean
+        acks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Acknowledgement'
+        outcome:
+          oneOf:
+          - $ref: '#/components/schemas/AlertOutcome'
+          - $ref: '#/components/schemas/Null'
+        version:
+          type: integer
+        instruction:
+          oneOf:
+          - $ref: '#/components/schemas/Instruction'
+          - $ref: '#/components/schemas/Null'
+        resolutionNote:
+          type: string
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
+        allowedActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlertAction'
+        raiserPhone:
+          type:
+          - string
+          - 'null'
+        recipientCount:
+          type: integer
+        deliveredCount:
+          type: integer
+        firstDeliveredAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        responders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Responder'
+      required:
+      - accuracyM
+      - acks
+      - allowedActions
+      - createdAt
+      - deliveredCount
+      - firstDeliveredAt
+      - id
+      - instruction
+      - isActive
+      - isAwaitingResponse
+      - lat
+      - lng
+      - locatedAt
+      - outcome
+      - raisedBy
+      - raiserName
+      - raiserPhone
+      - raiserRole
+      - receivedAt
+      - recipientCount
+      - resolutionNote
+      - responders
+      - siteId
+      - siteName
+      - status
+      - timeline
+      - type
+      - version
+    AlertEscalatedEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        alert:
+          $ref: '#/components/schemas/Alert'
+        type:
+          type: string
+      required:
+      - alert
+      - type
+    AlertLocationRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+        locatedAt:
+          type: string
+          format: date-time
+      required:
+      - accuracyM
+      - lat
+      - lng
+      - locatedAt
+    AlertNewEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        alert:
+          $ref: '#/components/schemas/Alert'
+        type:
+          type: string
+        sequence:
+          type: integer
+        reason:
+          $ref: '#/components/schemas/DeliveryReason'
+      required:
+      - alert
+      - reason
+      - sequence
+      - type
+    AlertOutcome:
+      enum:
+      - real
+      - false_alarm
+      - drill
+      type: string
+    AlertReceipt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/AlertStatus'
+        receivedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - receivedAt
+      - status
+    AlertResolvedEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        alert:
+          $ref: '#/components/schemas/Alert'
+        type:
+          type: string
+      required:
+      - alert
+      - type
+    AlertSafeEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        alert:
+          $ref: '#/components/schemas/Alert'
+        type:
+          type: string
+      required:
+      - alert
+      - type
+    AlertStatus:
+      enum:
+      - open
+      - acknowledged
+      - escalated
+      - safe
+      - resolved
+      type: string
+    AlertType:
+      enum:
+      - panic
+      - duress
+      type: string
+    AlertUpdateEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        alert:
+          $ref: '#/components/schemas/Alert'
+        type:
+          type: string
+      required:
+      - alert
+      - type
+    ApiError:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - fieldErrors
+      - message
+    AuthenticateMessage:
+      type: object
+      properties:
+        type:
+          type: string
+        accessToken:
+          type: string
+        deviceToken:
+          type: string
+          format: uuid
+      required:
+      - accessToken
+      - deviceToken
+      - type
+    ChangePasswordRequest:
+      type: object
+      properties:
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        currentPassword:
+          type: string
+          maxLength: 128
+      required:
+      - newPassword
+    ClientMessage:
+      oneOf:
+      - $ref: '#/components/schemas/AuthenticateMessage'
+      - $ref: '#/components/schemas/ConfirmMessage'
+      - $ref: '#/components/schemas/PingMessage'
+      - $ref: '#/components/schemas/PongMessage'
+      discriminator:
+        propertyName: type
+        mapping:
+          authenticate: '#/components/schemas/AuthenticateMessage'
+          confirm: '#/components/schemas/ConfirmMessage'
+          ping: '#/components/schemas/PingMessage'
+          pong: '#/components/schemas/PongMessage'
+    ConfirmDeliveriesRequest:
+      type: object
+      properties:
+        deliveries:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeliveryKeyRequest'
+          maxItems: 500
+      required:
+      - deliveries
+    ConfirmMessage:
+      type: object
+      properties:
+        subjectId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        type:
+          type: string
+      required:
+      - sequence
+      - subjectId
+      - type
+    ContactScope:
+      enum:
+      - national
+      - state
+      type: string
+    ContactService:
+      enum:
+      - all
+      - police
+      - fire
+      - medical
+      - road_safety
+      type: string
+    CurrentShift:
+      type: object
+      properties:
+        shift:
+          oneOf:
+          - $ref: '#/components/schemas/Shift'
+          - type: 'null'
+      required:
+      - shift
+    DeliveryKeyRequest:
+      type: object
+      properties:
+        subjectId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - sequence
+      - subjectId
+    DeliveryReason:
+      enum:
+      - raised
+      - reminder
+      - escalation_requested
+      type: string
+    DeliveryState:
+      enum:
+      - pending
+      - delivered
+      - acknowledged
+      type: string
+    Emergency:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        instruction:
+          $ref: '#/components/schemas/Instruction'
+        startedAt:
+          type: string
+          format: date-time
+        isSilent:
+          type: boolean
+      required:
+      - id
+      - instruction
+      - isSilent
+      - siteId
+      - siteName
+      - startedAt
+    EmergencyContact:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        scope:
+          $ref: '#/components/schemas/ContactScope'
+        state:
+          type:
+          - string
+          - 'null'
+          maxLength: 80
+        service:
+          $ref: '#/components/schemas/ContactService'
+        label:
+          type: string
+          maxLength: 120
+        number:
+          type: string
+          maxLength: 32
+      required:
+      - id
+      - label
+      - number
+      - scope
+      - service
+      - state
+    EmergencyUpdateEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        type:
+          type: string
+        siteId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        emergency:
+          oneOf:
+          - $ref: '#/components/schemas/Emergency'
+          - type: 'null'
+      required:
+      - emergency
+      - siteId
+      - type
+    EscalateAlertRequest:
+      type: object
+      properties:
+        instruction:
+          $ref: '#/components/schemas/Instruction'
+      required:
+      - instruction
+    ExchangeCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        codeVerifier:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9._~-]{43,128}$
+      required:
+      - code
+      - codeVerifier
+    Instruction:
+      enum:
+      - evacuate
+      - lock_down
+      - shelter
+      - stay_alert
+      type: string
+    LiveAlert:
+      type: object
+      properties:
+        alert:
+          $ref: '#/components/schemas/Alert'
+        sequence:
+          type:
+          - integer
+          - 'null'
+        reason:
+          oneOf:
+          - $ref: '#/components/schemas/DeliveryReason'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - alert
+      - reason
+      - sequence
+    LiveState:
+      type: object
+      properties:
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/LiveAlert'
+        siteId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        emergency:
+          oneOf:
+          - $ref: '#/components/schemas/Emergency'
+          - type: 'null'
+        notices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notice'
+      required:
+      - alerts
+      - emergency
+      - notices
+      - siteId
+    LocationUpdateEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        type:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        position:
+          oneOf:
+          - $ref: '#/components/schemas/Position'
+          - type: 'null'
+      required:
+      - position
+      - type
+      - userId
+    Me:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        organisationId:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+        orgIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        phone:
+          type: string
+          maxLength: 32
+        role:
+          $ref: '#/components/schemas/Role'
+        mustChangePassword:
+          type: boolean
+        hasPassword:
+          type: boolean
+          readOnly: true
+        currentSiteId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - currentSiteId
+      - email
+      - hasPassword
+      - id
+      - mustChangePassword
+      - name
+      - orgIds
+      - organisationId
+      - organisationName
+      - phone
+      - role
+    NoteState:
+      enum:
+      - sent
+      - seen
+      - done
+      type: string
+    Notice:
+      type: object
+      properties:
+        topic:
+          $ref: '#/components/schemas/NoticeTopic'
+        subjectId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        title:
+          type: string
+        body:
+          type: string
+      required:
+      - body
+      - sequence
+      - subjectId
+      - title
+      - topic
+    NoticeEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        type:
+          type: string
+        notice:
+          $ref: '#/components/schemas/Notice'
+      required:
+      - notice
+      - type
+    NoticeTopic:
+      enum:
+      - test
+      - incident
+      - patrol
+      - visitor
+      - muster
+      type: string
+    'Null':
+      type: 'null'
+    Organisation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        hasSso:
+          type: boolean
+      required:
+      - hasSso
+      - id
+      - name
+    PaginatedActivityEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityEntry'
+      required:
+      - results
+    PaginatedAlertList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedEmergencyContactList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmergencyContact'
+      required:
+      - results
+    PaginatedOrganisationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Organisation'
+      required:
+      - results
+    PaginatedSiteList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
+      required:
+      - results
+    PingEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        type:
+          type: string
+      required:
+      - type
+    PingMessage:
+      type: object
+      properties:
+        type:
+          type: string
+      required:
+      - type
+    PongEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        type:
+          type: string
+      required:
+      - type
+    PongMessage:
+      type: object
+      properties:
+        type:
+          type: string
+      required:
+      - type
+    Position:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+        at:
+          type: string
+          format: date-time
+      required:
+      - accuracyM
+      - at
+      - lat
+      - lng
+    PositionRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+        at:
+          type: string
+          format: date-time
+      required:
+      - accuracyM
+      - at
+      - lat
+      - lng
+    RaiseAlertRequest:
+      type: object
+      description: Only `id` and `type` can fail validation. Any other invalid value
+        is dropped.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: '#/components/schemas/AlertType'
+        siteId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 100000
+          minimum: 0
+        locatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - id
+      - type
+    Readiness:
+      type: object
+      properties:
+        checks:
+          type: object
+          additionalProperties:
+            type: boolean
+      required:
+      - checks
+    ReadyEvent:
+      type: object
+      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
+      properties:
+        type:
+          type: string
+      required:
+      - type
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - refreshToken
+    ResolveAlertRequest:
+      type: object
+      properties:
+        outcome:
+          $ref: '#/components/schemas/AlertOutcome'
+        note:
+          type: string
+          maxLength: 1000
+      required:
+      - outcome
+    Responder:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        phone:
+          type:
+          - string
+          - 'null'
+        deliveryState:
+          oneOf:
+          - $ref: '#/components/schemas/DeliveryState'
+          - $ref: '#/components/schemas/Null'
+        distanceM:
+          type:
+          - integer
+          - 'null'
+        seenAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+      required:
+      - deliveryState
+      - distanceM
+      - lat
+      - lng
+      - name
+      - phone
+      - role
+      - seenAt
+      - userId
+    Role:
+      enum:
+      - staff
+      - officer
+      - supervisor
+      - admin
+      type: string
+    ServerEvent:
+      oneOf:
+      - $ref: '#/components/schemas/AlertNewEvent'
+      - $ref: '#/components/schemas/AlertAckEvent'
+      - $ref: '#/components/schemas/AlertEscalatedEvent'
+      - $ref: '#/components/schemas/AlertSafeEvent'
+      - $ref: '#/components/schemas/AlertResolvedEvent'
+      - $ref: '#/components/schemas/AlertUpdateEvent'
+      - $ref: '#/components/schemas/EmergencyUpdateEvent'
+      - $ref: '#/components/schemas/ReadyEvent'
+      - $ref: '#/components/schemas/PingEvent'
+      - $ref: '#/components/schemas/PongEvent'
+      - $ref: '#/components/schemas/AccountUpdateEvent'
+      - $ref: '#/components/schemas/NoticeEvent'
+      - $ref: '#/components/schemas/LocationUpdateEvent'
+      discriminator:
+        propertyName: type
+        mapping:
+          alert:new: '#/components/schemas/AlertNewEvent'
+          alert:ack: '#/components/schemas/AlertAckEvent'
+          alert:escalated: '#/components/schemas/AlertEscalatedEvent'
+          alert:safe: '#/components/schemas/AlertSafeEvent'
+          alert:resolved: '#/components/schemas/AlertResolvedEvent'
+          alert:update: '#/components/schemas/AlertUpdateEvent'
+          emergency:update: '#/components/schemas/EmergencyUpdateEvent'
+          ready: '#/components/schemas/ReadyEvent'
+          ping: '#/components/schemas/PingEvent'
+          pong: '#/components/schemas/PongEvent'
+          account:update: '#/components/schemas/AccountUpdateEvent'
+          notice: '#/components/schemas/NoticeEvent'
+          location:update: '#/components/schemas/LocationUpdateEvent'
+    Shift:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        shareLocation:
+          type: boolean
+      required:
+      - endedAt
+      - id
+      - shareLocation
+      - siteId
+      - startedAt
+    SignInMethod:
+      enum:
+      - sso
+      - password
+      type: string
+    SignInResult:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        alertToken:
+          type: string
+        user:
+          $ref: '#/components/schemas/Me'
+      required:
+      - accessToken
+      - alertToken
+      - refreshToken
+      - user
+    SignInUrl:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
+    Site:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        state:
+          type: string
+          maxLength: 80
+        timeZone:
+          type: string
+          description: An IANA name, such as Africa/Lagos.
+          maxLength: 64
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - id
+      - lat
+      - lng
+      - name
+      - state
+      - timeZone
+    StartShiftRequest:
+      type: object
+      properties:
+        siteId:
+          type: string
+          format: uuid
+      required:
+      - siteId
+    StartSignInRequest:
+      type: object
+      properties:
+        organisationId:
+          type: string
+          format: uuid
+        codeChallenge:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{43}$
+        redirectUri:
+          type: string
+          minLength: 1
+          maxLength: 500
+        method:
+          $ref: '#/components/schemas/SignInMethod'
+      required:
+      - codeChallenge
+      - method
+      - organisationId
+      - redirectUri
+    TimelineEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/TimelineKind'
+        actorName:
+          type:
+          - string
+          - 'null'
+        at:
+          type: string
+          format: date-time
+      required:
+      - actorName
+      - at
+      - id
+      - kind
+    TimelineKind:
+      enum:
+      - raised
+      - expanded
+      - acknowledged
+      - escalation_requested
+      - escalated
+      - marked_safe
+      - resolved
+      type: string
+    TokenPair:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
+    UpdateMeRequest:
+      type: object
+      properties:
+        currentSiteId:
+          type: string
+          format: uuid
+      required:
+      - currentSiteId
+    UpdateShiftRequest:
+      type: object
+      properties:
+        shareLocation:
+          type: boolean
+      required:
+      - shareLocation
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+    alertToken:
+      type: http
+      scheme: bearer

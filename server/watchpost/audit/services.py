@@ -1,0 +1,52 @@
+from collections.abc import Mapping
+from uuid import UUID
+
+from watchpost.accounts.models import SignInMethod, User
+from watchpost.audit.models import AuditAction, AuditEntry
+from watchpost.core.models import UuidModel
+
+
+def record_entry(
+    *,
+    organisation_id: UUID,
+    actor: User | None,
+    action: AuditAction,
+    subject: UuidModel,
+    subject_name: str,
+    details: Mapping[str, object] | None = None,
+) -> AuditEntry:
+    """Record what `actor` did to `subject`. Call it in the transaction that makes the change.
+
+    `actor` is None for a management command. `details` must hold no secret.
+    """
+    return AuditEntry.objects.create(
+        organisation_id=organisation_id,
+        actor=actor,
+        actor_name=actor.name if actor else "",
+        action=action,
+        subject_type=subject._meta.model_name or "",
+        subject_id=subject.id,
+        subject_name=subject_name,
+        details=details or {},
+    )
+
+
+def record_sign_in(user: User, method: SignInMethod) -> None:
+    record_entry(
+        organisation_id=user.organisation_id,
+        actor=user,
+        action=AuditAction.SIGNED_IN,
+        subject=user,
+        subject_name=user.name,
+        details={"method": method},
+    )
+
+
+def record_password_change(user: User) -> None:
+    record_entry(
+        organisation_id=user.organisation_id,
+        actor=user,
+        action=AuditAction.PASSWORD_CHANGED,
+        subject=user,
+        subject_name=user.name,
+    )
