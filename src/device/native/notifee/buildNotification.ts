@@ -1,0 +1,74 @@
+import {
+  AndroidCategory,
+  AndroidVisibility,
+  type Notification,
+  type NotificationAndroid,
+  type NotificationIOS,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type { LocalNotification, NotificationKind } from '../../notifier';
+import { ANDROID_APPEARANCE, CHANNEL_IDS } from './channels';
+
+export const ACKNOWLEDGE_ACTION = { id: 'acknowledge', title: 'Acknowledge' };
+export const ACKNOWLEDGEABLE_CATEGORY_ID = 'acknowledgeable';
+
+// On both platforms a user setting decides whether the lock screen hides
+// content, so a duress notification carries none.
+const DURESS_TEXT = { body: 'Open the app now.', title: 'Watchpost' };
+
+const ANDROID_SIREN: NotificationAndroid = {
+  category: AndroidCategory.ALARM,
+  channelId: CHANNEL_IDS.siren,
+  fullScreenAction: { id: 'default' },
+  lightUpScreen: true,
+  visibility: AndroidVisibility.PUBLIC,
+};
+
+const ANDROID_OPTIONS: Record<NotificationKind, NotificationAndroid> = {
+  duress: { category: AndroidCategory.ALARM, channelId: CHANNEL_IDS.discreet },
+  emergency: ANDROID_SIREN,
+  general: { channelId: CHANNEL_IDS.general },
+  panic: { ...ANDROID_SIREN, loopSound: true },
+};
+
+const IOS_OPTIONS: Record<NotificationKind, NotificationIOS> = {
+  duress: { interruptionLevel: 'timeSensitive', sound: 'silence.wav' },
+  emergency: { interruptionLevel: 'timeSensitive', sound: 'siren.wav' },
+  general: { sound: 'default' },
+  panic: { interruptionLevel: 'timeSensitive', sound: 'siren_long.wav' },
+};
+
+/** Notifee parses an Android notification's title and body as HTML. */
+function escapeForPlatform(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    : text;
+}
+
+export function buildNotification(
+  notification: LocalNotification,
+): Notification {
+  const { canAcknowledge, id, kind, target } = notification;
+  const { body, title } = kind === 'duress' ? DURESS_TEXT : notification;
+  const androidAction = {
+    pressAction: { id: ACKNOWLEDGE_ACTION.id },
+    title: ACKNOWLEDGE_ACTION.title,
+  };
+  return {
+    android: {
+      ...ANDROID_APPEARANCE,
+      ...ANDROID_OPTIONS[kind],
+      ...(canAcknowledge && { actions: [androidAction] }),
+      showTimestamp: true,
+    },
+    body: escapeForPlatform(body),
+    data: { subjectId: target.subjectId, topic: target.topic },
+    id,
+    ios: {
+      ...IOS_OPTIONS[kind],
+      ...(canAcknowledge && { categoryId: ACKNOWLEDGEABLE_CATEGORY_ID }),
+    },
+    title: escapeForPlatform(title),
+  };
+}
