@@ -779,10 +779,10 @@ components:
   schemas:
     AccountUpdateEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         type:
           type: string
+          const: account:update
       required:
       - type
     Acknowledgement:
@@ -928,12 +928,12 @@ components:
       - version
     AlertAckEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         alert:
           $ref: '#/components/schemas/Alert'
         type:
           type: string
+          const: alert:ack
       required:
       - alert
       - type
@@ -1074,12 +1074,12 @@ components:
       - version
     AlertEscalatedEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         alert:
           $ref: '#/components/schemas/Alert'
         type:
           type: string
+          const: alert:escalated
       required:
       - alert
       - type
@@ -1111,12 +1111,12 @@ components:
       - locatedAt
     AlertNewEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         alert:
           $ref: '#/components/schemas/Alert'
         type:
           type: string
+          const: alert:new
         sequence:
           type: integer
         reason:
@@ -1149,23 +1149,23 @@ components:
       - status
     AlertResolvedEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         alert:
           $ref: '#/components/schemas/Alert'
         type:
           type: string
+          const: alert:resolved
       required:
       - alert
       - type
     AlertSafeEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         alert:
           $ref: '#/components/schemas/Alert'
         type:
           type: string
+          const: alert:safe
       required:
       - alert
       - type
@@ -1184,12 +1184,12 @@ components:
       type: string
     AlertUpdateEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         alert:
           $ref: '#/components/schemas/Alert'
         type:
           type: string
+          const: alert:update
       required:
       - alert
       - type
@@ -1215,6 +1215,7 @@ components:
       properties:
         type:
           type: string
+          const: authenticate
         accessToken:
           type: string
         deviceToken:
@@ -1271,6 +1272,7 @@ components:
           minimum: 1
         type:
           type: string
+          const: confirm
       required:
       - sequence
       - subjectId
@@ -1378,10 +1380,10 @@ components:
       - state
     EmergencyUpdateEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         type:
           type: string
+          const: emergency:update
         siteId:
           type:
           - string
@@ -1467,10 +1469,10 @@ components:
       - siteId
     LocationUpdateEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         type:
           type: string
+          const: location:update
         userId:
           type: string
           format: uuid
@@ -1562,10 +1564,10 @@ components:
       - topic
     NoticeEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         type:
           type: string
+          const: notice
         notice:
           $ref: '#/components/schemas/Notice'
       required:
@@ -1649,10 +1651,10 @@ components:
       - results
     PingEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         type:
           type: string
+          const: ping
       required:
       - type
     PingMessage:
@@ -1660,14 +1662,15 @@ components:
       properties:
         type:
           type: string
+          const: ping
       required:
       - type
     PongEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         type:
           type: string
+          const: pong
       required:
       - type
     PongMessage:
@@ -1675,6 +1678,7 @@ components:
       properties:
         type:
           type: string
+          const: pong
       required:
       - type
     Position:
@@ -1789,10 +1793,10 @@ components:
       - checks
     ReadyEvent:
       type: object
-      description: Base class of server events. A subclass declares `type = EventTypeField(...)`.
       properties:
         type:
           type: string
+          const: ready
       required:
       - type
     RefreshTokenRequest:

@@ -1,0 +1,91 @@
+"""Brings this process's sockets in line with PostgreSQL."""
+
+from collections import defaultdict
+from collections.abc import Callable, Collection
+from typing import TypeVar
+from uuid import UUID
+
+from channels.db import database_sync_to_async
+
+from watchpost.realtime import selectors, services
+from watchpost.realtime.connections import CloseCode, Connection, ConnectionMap
+from watchpost.realtime.events import ACCOUNT_UPDATE_TEXT, encode_event
+from watchpost.realtime.registry import site_state_providers, topics
+
+Result = TypeVar("Result")
+
+
+async def run_query(function: Callable[..., Result], *args: object) -> Result:
+    """Run `function` off the shared synchronous thread, where authentications queue."""
+    result: Result = await database_sync_to_async(function, thread_sensitive=False)(*args)
+    return result
+
+
+async def resend_pending_deliveries(connections: ConnectionMap) -> None:
+    user_ids = [connection.user_id for connection in connections]
+    if not user_ids:
+        return
+    for text, recipient_ids in await run_query(_encode_overdue_deliveries, user_ids):
+        for user_id in recipient_ids:
+            for connection in connections.get_for_user(user_id):
+                connection.send(text)
+
+
+def _encode_overdue_deliveries(user_ids: Collection[UUID]) -> list[tuple[str, list[UUID]]]:
+    return [
+        (encode_event(topics[notification.topic].build_event(notification)), recipient_ids)
+        for notification, recipient_ids in selectors.get_overdue_notifications(user_ids).items()
+    ]
+
+
+async def send_site_states(connections: ConnectionMap) -> None:
+    """Send each socket the state of its site, unless that is what it last received."""
+    connections_by_site_id: dict[UUID | None, list[Connection]] = defaultdict(list)
+    for connection in connections:
+        connections_by_site_id[connection.site_id].append(connection)
+    if not connections_by_site_id:
+        return
+    for index, provider in enumerate(site_state_providers):
+        states = await run_query(provider, list(connections_by_site_id))
+        for site_id, state in states.items():
+            site_text = encode_event(state.event)
+            user_texts = {
+                connection: encode_event(event)
+                for user_id, event in state.events_by_user_id.items()
+                for connection in connections.get_for_user(user_id)
+            }
+            for connection in connections_by_site_id[site_id]:
+                text = user_texts.get(connection, site_text)
+                if connection.site_state_texts.get(index) != text:
+                    connection.site_state_texts[index] = text
+                    connection.send(text)
+
+
+async def refresh_accounts(connections: ConnectionMap) -> bool:
+    """Close the sockets of ended sessions, and return whether any other's role or site changed."""
+    # A socket that authenticates during the query has newer data than the query's result.
+    snapshot = list(connections)
+    if not snapshot:
+        return False
+    session_ids = [connection.session_id for connection in snapshot]
+    accounts = await run_query(selectors.get_accounts_by_session_id, session_ids)
+    has_changed = False
+    for connection in snapshot:
+        account = accounts.get(connection.session_id)
+        if account is None:
+            connection.close(CloseCode.UNAUTHORISED)
+        elif account.must_change_password:
+            connection.close(CloseCode.PASSWORD_CHANGE_REQUIRED)
+        elif (account.role, account.site_id) != (connection.role, connection.site_id):
+            connection.role, connection.site_id = account.role, account.site_id
+            connection.send(ACCOUNT_UPDATE_TEXT)
+            has_changed = True
+    return has_changed
+
+
+async def record_presence(connections: ConnectionMap, process_id: UUID) -> None:
+    user_ids_by_organisation_id: dict[UUID, list[UUID]] = defaultdict(list)
+    for connection in connections:
+        user_ids_by_organisation_id[connection.organisation_id].append(connection.user_id)
+    if user_ids_by_organisation_id:
+        await run_query(services.store_presence, process_id, user_ids_by_organisation_id)
