@@ -35,7 +35,8 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     rolldownOptions: { moduleTypes },
   },
-  cacheDir: '../../.local/vite',
+  // Vite allows one process per cache directory, so each stack has its own.
+  cacheDir: process.env.PREVIEW_CACHE_DIRECTORY ?? '../../.local/vite',
   clearScreen: false,
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   optimizeDeps: {

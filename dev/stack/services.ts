@@ -18,7 +18,7 @@ export const VITE_CONFIG_PATH = path.join(
 
 export interface StackSettings {
   databaseUrl: string;
-  /** Holds media files and beat's schedule. */
+  /** Holds media files, beat's schedule and Vite's cache. */
   dataDirectory: string;
   emailUrl: string;
   ports: { api: number; oidc: number; preview: number };
@@ -127,7 +127,7 @@ export function defineOidcProvider({
 }
 
 export function definePreview(
-  { ports }: StackSettings,
+  { dataDirectory, ports }: StackSettings,
   viteArgs: string[],
 ): ServiceDefinition {
   return {
@@ -139,7 +139,10 @@ export function definePreview(
       '--logLevel=warn',
     ],
     command: getNodeBinaryPath('vite'),
-    env: { API_URL: `http://127.0.0.1:${ports.api}` },
+    env: {
+      API_URL: `http://127.0.0.1:${ports.api}`,
+      PREVIEW_CACHE_DIRECTORY: path.join(dataDirectory, 'vite'),
+    },
     name: 'preview',
     port: ports.preview,
   };

@@ -29,6 +29,10 @@ def seed_feature(name: str) -> None:
     seeding.seed_feature(name)
 
 
+def seed_if_empty() -> None:
+    seeding.seed_if_empty()
+
+
 def run_query(sql: str, parameters: list[Any]) -> list[dict[str, Any]]:
     with connection.cursor() as cursor:
         cursor.execute(sql, parameters or None)

@@ -16,7 +16,10 @@ export default function buildPreview(): () => void {
       '--emptyOutDir',
       '--logLevel=error',
     ],
-    { stdio: 'inherit' },
+    {
+      env: { ...process.env, PREVIEW_CACHE_DIRECTORY: getRunDirectory() },
+      stdio: 'inherit',
+    },
   );
   return () => rmSync(getRunDirectory(), { force: true, recursive: true });
 }
