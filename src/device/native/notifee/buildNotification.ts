@@ -13,10 +13,6 @@ import { ANDROID_APPEARANCE, CHANNEL_IDS } from './channels';
 export const ACKNOWLEDGE_ACTION = { id: 'acknowledge', title: 'Acknowledge' };
 export const ACKNOWLEDGEABLE_CATEGORY_ID = 'acknowledgeable';
 
-// On both platforms a user setting decides whether the lock screen hides
-// content, so a duress notification carries none.
-const DURESS_TEXT = { body: 'Open the app now.', title: 'Watchpost' };
-
 const ANDROID_SIREN: NotificationAndroid = {
   category: AndroidCategory.ALARM,
   channelId: CHANNEL_IDS.siren,
@@ -26,7 +22,11 @@ const ANDROID_SIREN: NotificationAndroid = {
 };
 
 const ANDROID_OPTIONS: Record<NotificationKind, NotificationAndroid> = {
-  duress: { category: AndroidCategory.ALARM, channelId: CHANNEL_IDS.discreet },
+  duress: {
+    category: AndroidCategory.ALARM,
+    channelId: CHANNEL_IDS.discreet,
+    visibility: AndroidVisibility.PRIVATE,
+  },
   emergency: ANDROID_SIREN,
   general: { channelId: CHANNEL_IDS.general },
   panic: { ...ANDROID_SIREN, loopSound: true },
@@ -49,8 +49,7 @@ function escapeForPlatform(text: string): string {
 export function buildNotification(
   notification: LocalNotification,
 ): Notification {
-  const { canAcknowledge, id, kind, target } = notification;
-  const { body, title } = kind === 'duress' ? DURESS_TEXT : notification;
+  const { body, canAcknowledge, id, kind, target, title } = notification;
   const androidAction = {
     pressAction: { id: ACKNOWLEDGE_ACTION.id },
     title: ACKNOWLEDGE_ACTION.title,
