@@ -4,6 +4,7 @@ const untranspiledPackages = [
   '@react-native[^/]*',
   '@react-navigation',
   '@noble',
+  '@notifee',
   '@reduxjs',
   '@scure',
   '@shopify',
