@@ -5,6 +5,8 @@ import pytest
 from testing.factories import OrganisationFactory, SiteFactory, UserFactory
 from watchpost.core.roles import Role
 
+pytest_plugins = ["testing.sockets"]
+
 
 @pytest.fixture
 def organisation(db):

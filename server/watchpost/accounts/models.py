@@ -121,7 +121,7 @@ class SignInAttempt(OrganisationModel):
     opened_at = models.DateTimeField(null=True)
     # Both are set when the user has proved who they are.
     user = models.ForeignKey(User, null=True, on_delete=models.CASCADE, related_name="+")
-    code_digest = models.CharField(max_length=64, null=True, unique=True)
+    code_digest = models.CharField(max_length=64, null=True, unique=True)  # noqa: DJ001
 
 
 class DeviceSessionQuerySet(models.QuerySet["DeviceSession"]):

@@ -1,5 +1,5 @@
 import uuid
-from typing import Self, TypeVar
+from typing import ClassVar, Self, TypeVar
 
 from django.db import models
 
@@ -41,7 +41,7 @@ class ArchivableModel(OrganisationModel):
 
     archived_at = models.DateTimeField(null=True, blank=True)
 
-    objects = ArchivableQuerySet.as_manager()
+    objects: ClassVar = ArchivableQuerySet.as_manager()
 
     class Meta:
         abstract = True

@@ -5,6 +5,8 @@ from typing import TYPE_CHECKING, Any, cast
 
 from django.db.models import QuerySet
 from rest_framework.permissions import AllowAny
+from rest_framework.request import Request
+from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 from rest_framework.viewsets import GenericViewSet
 
@@ -18,6 +20,13 @@ if TYPE_CHECKING:
 class ApiViewSet(GenericViewSet[Any]):
     # Overrides settings.MAX_BODY_BYTES with a larger limit for this view set's routes.
     max_body_bytes: int | None = None
+
+    def finalize_response(
+        self, request: Request, response: Response, *args: Any, **kwargs: Any
+    ) -> Response:
+        # The phone's HTTP cache would otherwise keep records on disk after sign-out.
+        response.headers.setdefault("Cache-Control", "no-store")
+        return super().finalize_response(request, response, *args, **kwargs)
 
     def validate_body(self, serializer_class: type[BaseSerializer[Any]]) -> dict[str, Any]:
         return self._validate(serializer_class, self.request.data)
@@ -37,7 +46,7 @@ class PublicViewSet(ApiViewSet):
     authentication_classes = ()
     permission_classes = (AllowAny,)
 
-    def get_authenticate_header(self, request: object) -> str:
+    def get_authenticate_header(self, request: Request) -> str:
         # Without a challenge, DRF turns AuthenticationFailed into a 403.
         return "Bearer"
 

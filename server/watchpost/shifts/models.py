@@ -1,5 +1,5 @@
 from datetime import timedelta
-from typing import Self
+from typing import ClassVar, Self
 
 from django.db import models
 from django.utils import timezone
@@ -23,7 +23,7 @@ class Shift(OrganisationModel):
     ended_at = models.DateTimeField(null=True)
     share_location = models.BooleanField(default=False)
 
-    objects = ShiftQuerySet.as_manager()
+    objects: ClassVar = ShiftQuerySet.as_manager()
 
     class Meta:
         constraints = [
