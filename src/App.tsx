@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ThemeProvider } from '@/assets/theme';
+import { AppRuntimeContext } from '@/hooks/app/useRuntime';
+import { useAppSelector } from '@/hooks/app/useStore';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { Runtime } from '@/runtime/createRuntime';
+import { selectThemePreference } from '@/store/slices/preferences';
+
+function ThemedApp(): ReactElement {
+  const preference = useAppSelector(selectThemePreference);
+  return (
+    <ThemeProvider preference={preference}>
+      <RootNavigator />
+    </ThemeProvider>
+  );
+}
+
+export function App({ runtime }: { runtime: Runtime }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <AppRuntimeContext value={runtime}>
+            <StoreProvider store={runtime.store}>
+              <ThemedApp />
+            </StoreProvider>
+          </AppRuntimeContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

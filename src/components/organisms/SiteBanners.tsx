@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { EmergencyBanner } from './alerts/EmergencyBanner';
+
+/** The site-wide states that show under the header of every screen. */
+export function SiteBanners(): ReactElement {
+  return <EmergencyBanner />;
+}

@@ -1,0 +1,105 @@
+import Siren from 'lucide-react-native/icons/siren';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { darkTheme, radii, spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Button } from '@/components/atoms/Button';
+import { useDevice } from '@/hooks/app/useRuntime';
+
+import { FullScreenNotice } from './FullScreenNotice';
+import { NoticeHeading } from './NoticeHeading';
+
+interface PanicCountdownProps {
+  onCancel: () => void;
+  onSend: () => void;
+}
+
+const COUNTDOWN_SECONDS = 3;
+
+export function PanicCountdown({
+  onCancel,
+  onSend,
+}: PanicCountdownProps): ReactElement {
+  const { haptics, lifecycle } = useDevice();
+  const [remainingSeconds, setRemainingSeconds] = useState(COUNTDOWN_SECONDS);
+  const send = useEffectEvent(onSend);
+
+  useEffect(() => {
+    haptics.trigger('impact');
+    const timer = setTimeout(() => {
+      if (remainingSeconds > 1) {
+        setRemainingSeconds(remainingSeconds - 1);
+      } else {
+        send();
+      }
+    }, 1000);
+    return () => clearTimeout(timer);
+  }, [haptics, remainingSeconds]);
+
+  // Locking or pocketing the phone suspends timers, and must not lose the alert.
+  useEffect(
+    () => lifecycle.onChange((isForeground) => !isForeground && send()),
+    [lifecycle],
+  );
+
+  return (
+    <FullScreenNotice
+      actions={
+        // Send now lies under the SOS button, so that a second tap cannot cancel.
+        <View style={styles.actions}>
+          <Button label="Cancel" onPress={onCancel} variant="outline" />
+          <Button
+            icon={Siren}
+            label="Send now"
+            onPress={onSend}
+            style={styles.send}
+            size="large"
+            variant="inverse"
+          />
+        </View>
+      }
+      isUrgent
+      label="Panic countdown"
+      onClose={onCancel}
+    >
+      <View style={styles.ring}>
+        <View style={styles.disc}>
+          <AppText
+            allowFontScaling={false}
+            isTabular
+            style={styles.digit}
+            variant="display"
+          >
+            {remainingSeconds}
+          </AppText>
+        </View>
+      </View>
+      <NoticeHeading
+        category="PANIC ALERT"
+        subtitle="Responders will be told who and where you are."
+        title="Calling for help"
+      />
+    </FullScreenNotice>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.xl, paddingBottom: spacing.md },
+  digit: { color: darkTheme.tones.danger.fill, fontSize: 76, lineHeight: 92 },
+  disc: {
+    alignItems: 'center',
+    backgroundColor: darkTheme.colors.onFill,
+    borderRadius: radii.round,
+    height: 140,
+    justifyContent: 'center',
+    width: 140,
+  },
+  ring: {
+    alignSelf: 'center',
+    backgroundColor: `${darkTheme.colors.onFill}1F`,
+    borderRadius: radii.round,
+    padding: spacing.xl,
+  },
+  send: { minHeight: 124 },
+});

@@ -1,0 +1,34 @@
+import { api } from '../api';
+import type { Schemas } from '../types';
+
+export type CurrentShift = Schemas['CurrentShift'];
+export type Shift = Schemas['Shift'];
+
+export const shiftsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    endShift: build.mutation<CurrentShift, void>({
+      invalidatesTags: ['Activity'],
+      query: () => ({ method: 'POST', url: '/shifts/current/end' }),
+    }),
+    getCurrentShift: build.query<CurrentShift, void>({
+      providesTags: ['Shift'],
+      query: () => ({ url: '/shifts/current' }),
+    }),
+    sendLocationPing: build.mutation<void, Schemas['LocationPingRequest']>({
+      // A 409 means that the shift or its sharing has ended on the server.
+      invalidatesTags: (_, error) => (error?.status === 409 ? ['Shift'] : []),
+      query: (data) => ({ data, method: 'POST', url: '/location-pings' }),
+    }),
+    setLocationSharing: build.mutation<CurrentShift, boolean>({
+      query: (shareLocation) => ({
+        data: { shareLocation },
+        method: 'PATCH',
+        url: '/shifts/current',
+      }),
+    }),
+    startShift: build.mutation<CurrentShift, string>({
+      invalidatesTags: ['Account', 'Activity'],
+      query: (siteId) => ({ data: { siteId }, method: 'POST', url: '/shifts' }),
+    }),
+  }),
+});

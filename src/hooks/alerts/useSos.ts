@@ -1,0 +1,46 @@
+import { startTransition, useState } from 'react';
+
+import type { AlertType } from '@/data/services/alerts';
+import { useRuntime } from '@/hooks/app/useRuntime';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { selectActivePanicId } from '@/store/selectors';
+
+export interface Sos {
+  close(): void;
+  handleLongPress(): void;
+  handlePress(): void;
+  mode: 'choice' | 'countdown' | 'idle';
+  raiseAlert(type: AlertType): void;
+}
+
+export function useSos(): Sos {
+  const { alerts, device, store } = useRuntime();
+  const navigation = useAppNavigation();
+  const [mode, setMode] = useState<Sos['mode']>('idle');
+
+  return {
+    close: () => setMode('idle'),
+    handleLongPress() {
+      device.haptics.trigger('impact');
+      setMode('choice');
+    },
+    handlePress() {
+      const alertId = selectActivePanicId(store.getState());
+      if (alertId === undefined) {
+        setMode('countdown');
+      } else {
+        navigation.navigate('OwnAlert', { alertId });
+      }
+    },
+    mode,
+    raiseAlert(type) {
+      const alertId = alerts.raiseAlert(type);
+      setMode('idle');
+      if (type === 'panic') {
+        device.haptics.trigger('success');
+        // Rendering the next screen must not delay the request.
+        startTransition(() => navigation.navigate('OwnAlert', { alertId }));
+      }
+    },
+  };
+}

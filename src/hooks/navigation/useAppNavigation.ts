@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
+import { useUser } from '@/hooks/account/useUser';
+import type { DestinationName, RootParams } from '@/navigation/types';
+
+import { TAB_NAMES } from './destinations';
+
+export function useAppNavigation(): NativeStackNavigationProp<RootParams> {
+  return useNavigation();
+}
+
+/** Opens a destination, which is a tab for some roles and a pushed screen for others. */
+export function useOpenDestination(): (name: DestinationName) => void {
+  const navigation = useAppNavigation();
+  const { role } = useUser();
+  return (name) => {
+    if (TAB_NAMES[role].includes(name)) {
+      navigation.navigate(
+        'Main',
+        { params: { screen: name }, screen: 'Tabs' },
+        { pop: true },
+      );
+    } else {
+      navigation.navigate(name);
+    }
+  };
+}

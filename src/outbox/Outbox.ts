@@ -1,0 +1,223 @@
+import { v4 as createUuid } from 'uuid';
+
+import { isPermanentError, toRequestError } from '@/data/errors';
+import { ignoreError, waitAtMost } from '@/utils/async';
+
+import type { OutboxStorage } from './OutboxStorage';
+import { getRetryDelayMs } from './retrySchedule';
+import type { OutboxEntry, OutboxItem, OutboxOwner } from './types';
+
+export interface OutboxOptions {
+  getSignedInUserId(): string | undefined;
+  onChange(items: OutboxItem[]): void;
+  /** Runs before `item` leaves the list that `onChange` reports. */
+  onSent(item: OutboxItem, response: unknown): void;
+  send(item: OutboxItem): Promise<unknown>;
+  storage: OutboxStorage;
+}
+
+const ALERT_WRITE_TIMEOUT_MS = 1_000;
+const UNATTEMPTED = { attemptCount: 0, isSending: false, nextAttemptAt: 0 };
+
+export function isAlertItem(item: OutboxItem): boolean {
+  return item.alertToken !== null;
+}
+
+/**
+ * The durable send queue. Every alert group sends on its own, even after its
+ * owner has signed out. Other items go one at a time, which leaves the HTTP
+ * client's connections free for alerts, and only while their owner is signed in.
+ */
+export class Outbox {
+  items: OutboxItem[] = [];
+
+  private readonly attempts = new Map<string, Promise<void>>();
+  private lastSequence = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly options: OutboxOptions) {}
+
+  async load(): Promise<void> {
+    const storedItems = await this.options.storage.readAll();
+    this.lastSequence = storedItems.at(-1)?.sequence ?? 0;
+    this.setItems(storedItems.map((item) => ({ ...item, ...UNATTEMPTED })));
+  }
+
+  /**
+   * Stores `entry`, then sends it. Rejects if the write fails, so that the form
+   * keeps its input. An alert is sent even if its write fails or hangs.
+   */
+  async enqueue(entry: OutboxEntry, owner: OutboxOwner): Promise<void> {
+    const item: OutboxItem = {
+      ...entry,
+      ...owner,
+      ...UNATTEMPTED,
+      enqueuedAt: Date.now(),
+      failureReason: null,
+      formatVersion: 1,
+      id: createUuid(),
+      // Holds the item's position in its group until the write completes.
+      isSending: true,
+      sequence: ++this.lastSequence,
+    };
+    this.setItems([...this.items, item]);
+    const write = this.options.storage.write(item);
+    try {
+      await (isAlertItem(item)
+        ? waitAtMost(write.catch(ignoreError), ALERT_WRITE_TIMEOUT_MS)
+        : write);
+      this.updateItem(item.id, { isSending: false });
+    } catch (error) {
+      this.setItems(this.items.filter(({ id }) => id !== item.id));
+      throw error;
+    } finally {
+      this.sendDueItems();
+    }
+  }
+
+  /** Safe to call at any time: timers can stop while the app is in the background. */
+  sendDueItems(): void {
+    const now = Date.now();
+    const candidates = this.getCandidates();
+    const dueItems = candidates.filter((item) => item.nextAttemptAt <= now);
+    dueItems.filter(isAlertItem).forEach((item) => this.startAttempt(item));
+    const nextItem = dueItems.find((item) => !isAlertItem(item));
+    if (nextItem) {
+      this.startAttempt(nextItem);
+    }
+
+    clearTimeout(this.timer);
+    const dueTimes = candidates
+      .map((item) => item.nextAttemptAt)
+      .filter((time) => time > now);
+    if (dueTimes.length > 0) {
+      const delay = Math.min(...dueTimes) - now;
+      this.timer = setTimeout(() => this.sendDueItems(), delay);
+    }
+  }
+
+  /** Makes every pending item due. One in flight is repeated at once if it fails. */
+  retryNow(): void {
+    this.setItems(this.items.map((item) => ({ ...item, nextAttemptAt: 0 })));
+    this.sendDueItems();
+  }
+
+  /** Makes the group's failed items pending again, in their original order. */
+  retryGroup(groupId: string): void {
+    this.items
+      .filter((item) => item.groupId === groupId && !item.isSending)
+      .forEach(({ id }) => {
+        this.updateItem(id, { ...UNATTEMPTED, failureReason: null });
+        this.persistItem(id);
+      });
+    this.sendDueItems();
+  }
+
+  /** Attempts everything once. Hidden items are not awaited: the delay would show. */
+  async flush(): Promise<void> {
+    this.retryNow();
+    for (;;) {
+      const visibleAttempts = this.items
+        .filter((item) => !item.isHidden)
+        .flatMap((item) => this.attempts.get(item.id) ?? []);
+      if (visibleAttempts.length === 0) {
+        return;
+      }
+      await Promise.all(visibleAttempts);
+    }
+  }
+
+  async removeItems(predicate: (item: OutboxItem) => boolean): Promise<void> {
+    const removedItems = this.items.filter(predicate);
+    this.setItems(this.items.filter((item) => !predicate(item)));
+    await Promise.all(
+      removedItems.map((item) => this.options.storage.remove(item)),
+    );
+  }
+
+  /** The first pending item of each group, unless something holds it back. */
+  private getCandidates(): OutboxItem[] {
+    const groupHeads = new Map<string, OutboxItem>();
+    for (const item of this.items) {
+      const groupKey = `${item.userId}/${item.groupId}`;
+      if (item.failureReason === null && !groupHeads.has(groupKey)) {
+        groupHeads.set(groupKey, item);
+      }
+    }
+    const userId = this.options.getSignedInUserId();
+    const isBusy = this.items.some(
+      (item) => !isAlertItem(item) && this.attempts.has(item.id),
+    );
+    return [...groupHeads.values()].filter(
+      (item) =>
+        !item.isSending &&
+        (isAlertItem(item) || (!isBusy && item.userId === userId)),
+    );
+  }
+
+  private startAttempt(item: OutboxItem): void {
+    const attempt = this.options
+      .send(item)
+      .then(
+        (response) => this.completeItem(item, response),
+        (error: unknown) => this.recordFailure(item, error),
+      )
+      .finally(() => {
+        this.attempts.delete(item.id);
+        this.sendDueItems();
+      });
+    this.attempts.set(item.id, attempt);
+    this.updateItem(item.id, {
+      isSending: true,
+      nextAttemptAt: Number.MAX_SAFE_INTEGER,
+    });
+  }
+
+  private completeItem(item: OutboxItem, response: unknown): void {
+    this.options.onSent(item, response);
+    // If the removal fails, the next start repeats an idempotent request.
+    this.removeItems(({ id }) => id === item.id).catch(ignoreError);
+  }
+
+  private recordFailure(item: OutboxItem, error: unknown): void {
+    const requestError = toRequestError(error);
+    const attemptCount = item.attemptCount + 1;
+    const isRetryRequested = this.findItem(item.id)?.nextAttemptAt === 0;
+    this.updateItem(item.id, {
+      attemptCount,
+      isSending: false,
+      nextAttemptAt: isRetryRequested
+        ? 0
+        : Date.now() + getRetryDelayMs(attemptCount),
+    });
+    if (isPermanentError(requestError)) {
+      this.updateItem(item.id, { failureReason: requestError.message });
+      this.persistItem(item.id);
+    }
+  }
+
+  /** If this write fails, the stored item keeps its request and its earlier state. */
+  private persistItem(id: string): void {
+    const item = this.findItem(id);
+    if (item) {
+      this.options.storage.write(item).catch(ignoreError);
+    }
+  }
+
+  private findItem(id: string): OutboxItem | undefined {
+    return this.items.find((item) => item.id === id);
+  }
+
+  private updateItem(id: string, changes: Partial<OutboxItem>): void {
+    this.setItems(
+      this.items.map((item) =>
+        item.id === id ? { ...item, ...changes } : item,
+      ),
+    );
+  }
+
+  private setItems(items: OutboxItem[]): void {
+    this.items = items;
+    this.options.onChange(items);
+  }
+}

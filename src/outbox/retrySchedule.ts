@@ -1,0 +1,7 @@
+const FIRST_RETRY_DELAYS_MS = [5_000, 15_000];
+const STEADY_RETRY_DELAY_MS = 60_000;
+
+/** The delay after failed attempt number `attemptCount`, counted from 1. */
+export function getRetryDelayMs(attemptCount: number): number {
+  return FIRST_RETRY_DELAYS_MS[attemptCount - 1] ?? STEADY_RETRY_DELAY_MS;
+}

@@ -1,0 +1,138 @@
+import { api, CACHE_TAGS } from '@/data/api';
+import { accountsApi } from '@/data/services/accounts';
+import { getAlertTags } from '@/data/services/alerts';
+import { contactsApi } from '@/data/services/contacts';
+import { shiftsApi } from '@/data/services/shifts';
+import { sitesApi } from '@/data/services/sites';
+import type { ServerEvent } from '@/sockets/events';
+import { receiveServerEvent } from '@/store/actions';
+import type { RootState } from '@/store/reducer';
+import { selectConnectionStatus } from '@/store/slices/connection';
+import { selectDeviceToken } from '@/store/slices/preferences';
+import { selectUser } from '@/store/slices/session';
+
+import { watchState, type RuntimeContext } from './context';
+import { createInbox } from './inbox';
+import { createLiveState } from './liveState';
+
+export interface Connection {
+  /** Refetches the open alerts and the site's emergency. */
+  synchronize(): void;
+}
+
+/** Until the password is changed, the server refuses sockets and most reads. */
+function selectUnrestrictedUserId(state: RootState): string | undefined {
+  const user = selectUser(state);
+  return user && !user.mustChangePassword ? user.id : undefined;
+}
+
+/** Keeps the phone in step with the server for as long as a user is signed in. */
+export function createConnection(context: RuntimeContext): Connection {
+  const { device, outbox, pushGateway, socket, store } = context;
+  const inbox = createInbox(context);
+  const liveState = createLiveState(context, inbox);
+
+  function refetchEverything(): void {
+    store.dispatch(api.util.invalidateTags([...CACHE_TAGS]));
+    liveState.synchronize();
+  }
+
+  function handleEvent(event: ServerEvent): void {
+    switch (event.type) {
+      case 'account:update':
+        store.dispatch(
+          api.util.invalidateTags(['Account', 'Contact', 'Shift', 'Site']),
+        );
+        break;
+      case 'alert:new':
+        inbox.receiveAlert(event);
+        liveState.confirmDeliveries([
+          { sequence: event.sequence, subjectId: event.alert.id },
+        ]);
+        break;
+      case 'alert:ack':
+      case 'alert:escalated':
+      case 'alert:resolved':
+      case 'alert:safe':
+        inbox.updateAlert(event.alert);
+        break;
+      case 'alert:update':
+        inbox.updateAlert(event.alert);
+        // Delivery progress changes the detail, even at the same version.
+        store.dispatch(api.util.invalidateTags(getAlertTags(event.alert.id)));
+        break;
+      case 'emergency:update':
+        liveState.receiveEmergency(event);
+        break;
+      case 'notice': {
+        const { sequence, subjectId } = event.notice;
+        inbox.receiveNotice(event.notice);
+        liveState.confirmDeliveries([{ sequence, subjectId }]);
+        break;
+      }
+      case 'ready':
+        refetchEverything();
+        break;
+    }
+    store.dispatch(receiveServerEvent(event));
+    outbox.sendDueItems();
+  }
+
+  /** These subscriptions last until sign-out, and keep the data cached offline. */
+  function subscribeToAccountData(): void {
+    void store.dispatch(accountsApi.endpoints.getMe.initiate());
+    void store.dispatch(contactsApi.endpoints.getContacts.initiate());
+    void store.dispatch(shiftsApi.endpoints.getCurrentShift.initiate());
+    void store.dispatch(sitesApi.endpoints.getSites.initiate());
+  }
+
+  pushGateway.onMessage(handleEvent);
+
+  watchState(context, selectUnrestrictedUserId, (userId) => {
+    if (userId === undefined) {
+      pushGateway.unregister();
+    } else {
+      pushGateway.register(selectDeviceToken(store.getState()));
+      subscribeToAccountData();
+    }
+  });
+
+  watchState(
+    context,
+    (state) => {
+      const user = selectUser(state);
+      return user && `${user.id}/${user.currentSiteId}`;
+    },
+    () => liveState.synchronize(),
+  );
+
+  watchState(context, selectConnectionStatus, (status, previousStatus) => {
+    if (previousStatus === 'offline' || status === 'connected') {
+      socket.checkConnection();
+      outbox.retryNow();
+    } else if (status === 'connecting') {
+      liveState.synchronize();
+    }
+  });
+
+  // NetInfo can be wrong in both directions, so every report only prompts a check.
+  device.connectivity.onChange((isConnected) => {
+    if (isConnected) {
+      outbox.retryNow();
+    } else {
+      outbox.sendDueItems();
+    }
+    socket.checkConnection();
+    liveState.synchronize();
+  });
+
+  device.lifecycle.onChange((isForeground) => {
+    if (isForeground) {
+      outbox.retryNow();
+      socket.checkConnection();
+      refetchEverything();
+    }
+  });
+
+  return { synchronize: liveState.synchronize };
+}

@@ -1,0 +1,94 @@
+import { shallowEqual } from 'react-redux';
+
+import { api, type CacheTag } from '@/data/api';
+import { formatBearer, type ApiClient } from '@/data/client';
+import { Outbox } from '@/outbox/Outbox';
+import { OutboxStorage } from '@/outbox/OutboxStorage';
+import type { OutboxItem } from '@/outbox/types';
+import { completeOutboxItem } from '@/store/actions';
+import { selectQueuedItems, setQueuedItems } from '@/store/slices/outbox';
+import { ignoreError } from '@/utils/async';
+
+import type { RuntimeContext } from './context';
+
+type Dependencies = Pick<
+  RuntimeContext,
+  'client' | 'credentials' | 'device' | 'store'
+>;
+
+/** Revokes `alertToken`, unless one of `items` is still waiting to use it. */
+export function revokeUnusedAlertToken(
+  client: ApiClient,
+  alertToken: string,
+  items: OutboxItem[],
+): void {
+  const isNeeded = items.some(
+    (item) => item.alertToken === alertToken && item.failureReason === null,
+  );
+  if (!isNeeded) {
+    client.anonymous
+      .post('/auth/alert-token/revoke', undefined, {
+        headers: { Authorization: formatBearer(alertToken) },
+      })
+      .catch(ignoreError);
+  }
+}
+
+/** Connects the outbox to the HTTP client and mirrors it into the store. */
+export function createOutbox({
+  client,
+  credentials,
+  device,
+  store,
+}: Dependencies): Outbox {
+  const getSignedInUserId = (): string | undefined =>
+    credentials.current?.user.id;
+
+  async function send(item: OutboxItem): Promise<unknown> {
+    const { alertToken, request, userId } = item;
+    if (alertToken === null) {
+      return (await client.authorized.request({ ...request, userId })).data;
+    }
+    // The item's own token may have been revoked before its owner signed in again.
+    const { current } = credentials;
+    const token = current?.user.id === userId ? current.alertToken : alertToken;
+    const headers = { Authorization: formatBearer(token) };
+    return (await client.anonymous.request({ ...request, headers })).data;
+  }
+
+  function onChange(items: OutboxItem[]): void {
+    const visibleItems = items
+      .filter((item) => item.userId === getSignedInUserId() && !item.isHidden)
+      .map(({ alertToken, ...item }) => item);
+    const mirroredItems = selectQueuedItems(store.getState());
+    const isUnchanged =
+      visibleItems.length === mirroredItems.length &&
+      visibleItems.every((item, index) =>
+        shallowEqual(item, mirroredItems[index]),
+      );
+    if (!isUnchanged) {
+      store.dispatch(setQueuedItems(visibleItems));
+    }
+  }
+
+  function onSent(item: OutboxItem, response: unknown): void {
+    const { alertToken, groupId, invalidatedTags, kind } = item;
+    if (item.userId === getSignedInUserId()) {
+      store.dispatch(completeOutboxItem({ groupId, kind, response }));
+      store.dispatch(api.util.invalidateTags(invalidatedTags as CacheTag[]));
+    }
+    if (alertToken !== null && alertToken !== credentials.current?.alertToken) {
+      const otherItems = outbox.items.filter(({ id }) => id !== item.id);
+      revokeUnusedAlertToken(client, alertToken, otherItems);
+    }
+  }
+
+  const outbox = new Outbox({
+    getSignedInUserId,
+    onChange,
+    onSent,
+    send,
+    storage: new OutboxStorage(device.storage, device.keychain),
+  });
+  return outbox;
+}

@@ -1,0 +1,123 @@
+import { api, CACHE_TAGS } from '@/data/api';
+import { toRequestError } from '@/data/errors';
+import { getAlertTags } from '@/data/services/alerts';
+import type { Schemas } from '@/data/types';
+import {
+  selectConnectionStatus,
+  setServerReachable,
+} from '@/store/slices/connection';
+import { setSiteEmergency } from '@/store/slices/emergency';
+import {
+  removeLiveAlert,
+  selectLiveAlertsById,
+} from '@/store/slices/liveAlerts';
+import type { DeliveryReceipt } from '@/store/slices/notifications';
+import { selectUser } from '@/store/slices/session';
+import { ignoreError } from '@/utils/async';
+
+import type { RuntimeContext } from './context';
+import type { Inbox } from './inbox';
+
+export interface LiveState {
+  confirmDeliveries(receipts: DeliveryReceipt[]): void;
+  /** Applies a pushed emergency, which a snapshot in flight must not overwrite. */
+  receiveEmergency(event: Parameters<typeof setSiteEmergency>[0]): void;
+  /** Fetches the snapshot now, and keeps polling while the socket is down. */
+  synchronize(): void;
+}
+
+const POLL_INTERVAL_MS = 3_000;
+
+/** Brings sirens and banners in line with the server's snapshot. */
+export function createLiveState(
+  { client, socket, store }: RuntimeContext,
+  inbox: Inbox,
+): LiveState {
+  let emergencyEventCount = 0;
+  let isFetching = false;
+  let isRefetchRequested = false;
+  let pollTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const isSignedIn = (): boolean => selectUser(store.getState()) !== null;
+
+  function confirmDeliveries(deliveries: DeliveryReceipt[]): void {
+    const unsentDeliveries = deliveries.filter(
+      (delivery) => !socket.send({ ...delivery, type: 'confirm' }),
+    );
+    if (unsentDeliveries.length > 0) {
+      // The server repeats a delivery until a confirmation reaches it.
+      client.authorized
+        .post('/deliveries/confirm', { deliveries: unsentDeliveries })
+        .catch(ignoreError);
+    }
+  }
+
+  async function applySnapshot(): Promise<void> {
+    // An alert that is pushed during the request may be newer than the snapshot.
+    const knownIds = Object.keys(selectLiveAlertsById(store.getState()));
+    const knownEventCount = emergencyEventCount;
+    const { data } =
+      await client.authorized.get<Schemas['LiveState']>('/alerts/live');
+
+    data.alerts.forEach((liveAlert) => inbox.receiveAlert(liveAlert));
+    data.notices.forEach((notice) => inbox.receiveNotice(notice));
+    for (const alertId of knownIds) {
+      if (!data.alerts.some(({ alert }) => alert.id === alertId)) {
+        store.dispatch(removeLiveAlert(alertId));
+        store.dispatch(api.util.invalidateTags(getAlertTags(alertId)));
+      }
+    }
+    if (knownEventCount === emergencyEventCount) {
+      store.dispatch(setSiteEmergency(data));
+    }
+    confirmDeliveries([
+      ...data.alerts.flatMap(({ alert, sequence }) =>
+        sequence === null ? [] : [{ sequence, subjectId: alert.id }],
+      ),
+      ...data.notices.map(({ sequence, subjectId }) => ({
+        sequence,
+        subjectId,
+      })),
+    ]);
+  }
+
+  function recordReachability(isReachable: boolean): void {
+    const wasOffline = selectConnectionStatus(store.getState()) === 'offline';
+    store.dispatch(setServerReachable(isReachable));
+    if (wasOffline && isReachable) {
+      store.dispatch(api.util.invalidateTags([...CACHE_TAGS]));
+    }
+  }
+
+  async function fetchSnapshot(): Promise<void> {
+    isFetching = true;
+    const failure = await applySnapshot().then(() => null, toRequestError);
+    isFetching = false;
+    if (isSignedIn()) {
+      // A 403 before the first password change still shows a working connection.
+      recordReachability(failure === null || failure.status === 403);
+    }
+    if (isRefetchRequested) {
+      synchronize();
+    } else if (failure || !socket.isReady) {
+      pollTimer = setTimeout(synchronize, POLL_INTERVAL_MS);
+    }
+  }
+
+  function synchronize(): void {
+    clearTimeout(pollTimer);
+    isRefetchRequested = isFetching;
+    if (!isFetching && isSignedIn()) {
+      void fetchSnapshot();
+    }
+  }
+
+  return {
+    confirmDeliveries,
+    receiveEmergency(event) {
+      emergencyEventCount += 1;
+      store.dispatch(setSiteEmergency(event));
+    },
+    synchronize,
+  };
+}

@@ -1,0 +1,39 @@
+import type { CacheTag } from '@/data/api';
+import type { OutboxEntry } from '@/outbox/types';
+
+import type { RuntimeContext } from './context';
+
+export interface QueueEntry<Data = unknown> extends Omit<
+  OutboxEntry<Data>,
+  'isHidden'
+> {
+  invalidatedTags: CacheTag[];
+}
+
+/** The outbox, as features other than alerts use it. */
+export interface Queue {
+  discardItem(itemId: string): Promise<void>;
+  /** Resolves once `entry` is stored on the phone, and rejects if it was not. */
+  enqueue(entry: QueueEntry): Promise<void>;
+  retryAll(): void;
+  retryGroup(groupId: string): void;
+}
+
+export function createQueue({ credentials, outbox }: RuntimeContext): Queue {
+  return {
+    discardItem: (itemId) => outbox.removeItems(({ id }) => id === itemId),
+    async enqueue(entry) {
+      const user = credentials.current?.user;
+      if (!user) {
+        throw new Error(`Cannot enqueue ${entry.kind}: no user is signed in`);
+      }
+      await outbox.enqueue(entry, {
+        alertToken: null,
+        organisationId: user.organisationId,
+        userId: user.id,
+      });
+    },
+    retryAll: () => outbox.retryNow(),
+    retryGroup: (groupId) => outbox.retryGroup(groupId),
+  };
+}

@@ -1,0 +1,17 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { ServerEvent } from '@/sockets/events';
+
+/** Resets every slice that belongs to an account. */
+export const clearAccountState = createAction('clearAccountState');
+
+/** Dispatched for every event that the server pushes. */
+export const receiveServerEvent =
+  createAction<ServerEvent>('receiveServerEvent');
+
+/** Dispatched when the server accepts an outbox item of the signed-in user. */
+export const completeOutboxItem = createAction<{
+  groupId: string;
+  kind: string;
+  response: unknown;
+}>('completeOutboxItem');

@@ -1,0 +1,71 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type Persistor } from 'redux-persist';
+
+import { api } from '@/data/api';
+import type { ApiClient } from '@/data/client';
+import type { KeyValueStorage } from '@/device/storage';
+
+import { PERSISTED_SLICES, reduceRootState, type RootState } from './reducer';
+
+export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
+
+export interface AppStore extends Omit<Store<RootState>, 'dispatch'> {
+  dispatch: AppDispatch;
+}
+
+export interface StoreBundle {
+  persistor: Persistor;
+  /** Resolves once the persisted slices are in the store. */
+  rehydration: Promise<void>;
+  startListening: TypedStartListening<RootState, AppDispatch>;
+  store: AppStore;
+}
+
+const PERSIST_THROTTLE_MS = 50;
+
+export function createStore(
+  storage: KeyValueStorage,
+  client: ApiClient,
+): StoreBundle {
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
+  const store = configureStore({
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        // Both checks walk the whole response cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+        thunk: { extraArgument: client },
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+    reducer: persistReducer(
+      {
+        key: 'root',
+        storage,
+        throttle: PERSIST_THROTTLE_MS,
+        // The default gives up after 5 s and then overwrites the stored state.
+        timeout: 0,
+        version: 1,
+        whitelist: PERSISTED_SLICES,
+      },
+      reduceRootState,
+    ),
+  });
+  let onRehydrated: () => void;
+  const rehydration = new Promise<void>((resolve) => {
+    onRehydrated = resolve;
+  });
+  return {
+    persistor: persistStore(store, null, () => onRehydrated()),
+    rehydration,
+    startListening: listeners.startListening,
+    store: store as AppStore,
+  };
+}

@@ -1,0 +1,54 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+
+import { api } from '@/data/api';
+
+import { clearAccountState } from './actions';
+import { connectionSlice } from './slices/connection';
+import { emergencySlice } from './slices/emergency';
+import { liveAlertsSlice } from './slices/liveAlerts';
+import { notificationsSlice } from './slices/notifications';
+import { outboxSlice } from './slices/outbox';
+import { preferencesSlice } from './slices/preferences';
+import { raisedAlertsSlice } from './slices/raisedAlerts';
+import { responseCacheSlice } from './slices/responseCache';
+import { sessionSlice } from './slices/session';
+import { shiftSlice } from './slices/shift';
+
+const combinedReducer = combineSlices(
+  api,
+  connectionSlice,
+  emergencySlice,
+  liveAlertsSlice,
+  notificationsSlice,
+  outboxSlice,
+  preferencesSlice,
+  raisedAlertsSlice,
+  responseCacheSlice,
+  sessionSlice,
+  shiftSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** The session lives in the keychain, and the outbox stores itself. */
+export const PERSISTED_SLICES: (keyof RootState)[] = [
+  'emergency',
+  'liveAlerts',
+  'notifications',
+  'preferences',
+  'raisedAlerts',
+  'responseCache',
+  'shift',
+];
+
+export function reduceRootState(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  if (state && clearAccountState.match(action)) {
+    // `api` has its own reset, which also aborts its requests.
+    const { api: apiState, preferences, session } = state;
+    return combinedReducer({ api: apiState, preferences, session }, action);
+  }
+  return combinedReducer(state, action);
+}
