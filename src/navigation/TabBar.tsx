@@ -10,15 +10,18 @@ import {
   useTheme,
 } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
+import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
+import { useUser } from '@/hooks/account/useUser';
+import { getDestinations } from '@/hooks/navigation/destinations';
 
 export function TabBar({
-  descriptors,
   insets,
   navigation,
   state,
 }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
+  const destinations = getDestinations(useUser().role);
   return (
     <View
       role="tablist"
@@ -33,8 +36,10 @@ export function TabBar({
       ]}
     >
       {state.routes.map((route, index) => {
-        const options = descriptors[route.key]?.options;
-        const label = options?.title ?? route.name;
+        const destination = destinations.find(
+          ({ name }) => name === route.name,
+        );
+        const label = destination?.label ?? route.name;
         const isFocused = index === state.index;
         const color = isFocused ? 'accent' : 'textSecondary';
 
@@ -65,11 +70,9 @@ export function TabBar({
                 style={[styles.indicator, { backgroundColor: colors.accent }]}
               />
             )}
-            {options?.tabBarIcon?.({
-              color: colors[color],
-              focused: isFocused,
-              size: 24,
-            })}
+            {destination && (
+              <Icon color={color} icon={destination.icon} size={24} />
+            )}
             {/* The bar's height is fixed, so iOS offers its large content viewer instead of scaling. */}
             <AppText
               allowFontScaling={false}

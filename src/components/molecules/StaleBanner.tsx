@@ -1,7 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
+
+import { useNow } from '@/hooks/app/useNow';
+import { formatClockTime, formatDate } from '@/utils/time';
 
 import { Banner } from './Banner';
 
@@ -15,10 +17,11 @@ export function StaleBanner({
   isOffline = true,
   updatedAt,
 }: StaleBannerProps): ReactElement {
-  const time = DateTime.fromMillis(updatedAt, { locale: 'en-GB' });
-  const timeText = time.toFormat(
-    time.hasSame(DateTime.now(), 'day') ? 'HH:mm' : 'd LLL, HH:mm',
-  );
+  const now = useNow();
+  const dateText = formatDate(updatedAt, now);
+  const clockText = formatClockTime(updatedAt);
+  const timeText =
+    dateText === formatDate(now, now) ? clockText : `${dateText}, ${clockText}`;
   const reason = isOffline ? "You're offline." : "Couldn't refresh.";
   return (
     <Banner

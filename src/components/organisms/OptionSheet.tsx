@@ -5,11 +5,21 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { Divider } from '@/components/atoms/Divider';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { ErrorState } from '@/components/molecules/ErrorState';
+import { ListSkeleton } from '@/components/molecules/ListSkeleton';
 import type { ChoiceProps } from '@/components/molecules/option';
 import { RadioRow } from '@/components/molecules/RadioRow';
 import { SearchField } from '@/components/molecules/SearchField';
 
 import { BottomSheet } from './BottomSheet';
+
+/** For options that the server searches, because there are too many to load. */
+export interface RemoteSearch {
+  errorMessage?: string;
+  isLoading: boolean;
+  onRetry: () => void;
+  onSearch: (query: string) => void;
+}
 
 interface OptionSheetProps<Value extends string> extends ChoiceProps<Value> {
   emptyHint?: string;
@@ -17,6 +27,7 @@ interface OptionSheetProps<Value extends string> extends ChoiceProps<Value> {
   /** Defaults to true for a long list. */
   isSearchable?: boolean;
   onClose: () => void;
+  remoteSearch?: RemoteSearch;
 }
 
 const MIN_SEARCHABLE_OPTION_COUNT = 7;
@@ -28,17 +39,50 @@ export function OptionSheet<Value extends string>({
   onChange,
   onClose,
   options,
-  isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
+  remoteSearch,
+  isSearchable = remoteSearch !== undefined ||
+    options.length >= MIN_SEARCHABLE_OPTION_COUNT,
   value,
 }: OptionSheetProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
   const searchText = query.trim().toLowerCase();
-  const matches = options.filter((option) =>
-    option.label.toLowerCase().includes(searchText),
-  );
+  const matches = remoteSearch
+    ? options
+    : options.filter((option) =>
+        option.label.toLowerCase().includes(searchText),
+      );
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    remoteSearch?.onSearch(text.trim());
+  }
+
+  function renderEmptyContent(): ReactElement {
+    if (remoteSearch?.isLoading) {
+      return <ListSkeleton rowCount={3} />;
+    }
+    if (remoteSearch?.errorMessage !== undefined) {
+      return (
+        <ErrorState
+          message={remoteSearch.errorMessage}
+          onRetry={remoteSearch.onRetry}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        hint={
+          searchText ? 'Check the spelling, or try fewer letters.' : emptyHint
+        }
+        icon={SearchX}
+        title="Nothing found"
+        tone="neutral"
+      />
+    );
+  }
 
   function closeSheet(): void {
-    setQuery('');
+    changeQuery('');
     onClose();
   }
 
@@ -51,27 +95,16 @@ export function OptionSheet<Value extends string>({
       title={label}
     >
       {isSearchable && (
-        <SearchField label="Search" onChangeText={setQuery} value={query} />
+        <SearchField label="Search" onChangeText={changeQuery} value={query} />
       )}
       {/* FlatList, because FlashList cannot size itself to its content. */}
       <FlatList
         aria-label={label}
-        data={matches}
+        data={remoteSearch?.errorMessage === undefined ? matches : []}
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => option.value}
-        ListEmptyComponent={
-          <EmptyState
-            hint={
-              searchText
-                ? 'Check the spelling, or try fewer letters.'
-                : emptyHint
-            }
-            icon={SearchX}
-            title="Nothing found"
-            tone="neutral"
-          />
-        }
+        ListEmptyComponent={renderEmptyContent()}
         renderItem={({ item }) => (
           <RadioRow
             isSelected={item.value === value}

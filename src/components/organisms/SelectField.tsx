@@ -4,13 +4,16 @@ import type { FieldProps } from '@/components/molecules/Field';
 import type { ChoiceProps } from '@/components/molecules/option';
 import { PickerField } from '@/components/molecules/PickerField';
 
-import { OptionSheet } from './OptionSheet';
+import { OptionSheet, type RemoteSearch } from './OptionSheet';
 
 interface SelectFieldProps<Value extends string>
   extends ChoiceProps<Value>, FieldProps {
   emptyHint?: string;
   isSearchable?: boolean;
   placeholder?: string;
+  remoteSearch?: RemoteSearch;
+  /** The label of a `value` that may be missing from `options`. */
+  valueText?: string;
 }
 
 export function SelectField<Value extends string>({
@@ -18,7 +21,9 @@ export function SelectField<Value extends string>({
   isSearchable,
   onChange,
   options,
+  remoteSearch,
   value,
+  valueText,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -28,7 +33,9 @@ export function SelectField<Value extends string>({
         onPress={() => {
           setIsOpen(true);
         }}
-        valueText={options.find((option) => option.value === value)?.label}
+        valueText={
+          options.find((option) => option.value === value)?.label ?? valueText
+        }
         {...fieldProps}
       />
       <OptionSheet
@@ -41,6 +48,7 @@ export function SelectField<Value extends string>({
           setIsOpen(false);
         }}
         options={options}
+        remoteSearch={remoteSearch}
         value={value}
       />
     </>

@@ -19,6 +19,7 @@ export function ConfirmDialog({
   confirmLabel,
   details = [],
   icon = CircleAlert,
+  isTitleLarge,
   message,
   onResult,
   title,
@@ -30,12 +31,14 @@ export function ConfirmDialog({
   return (
     <SheetSurface
       actions={[
-        <Button
-          key="cancel"
-          label={cancelLabel}
-          onPress={cancelDialog}
-          variant="outline"
-        />,
+        cancelLabel !== null && (
+          <Button
+            key="cancel"
+            label={cancelLabel}
+            onPress={cancelDialog}
+            variant="outline"
+          />
+        ),
         <Button
           key="confirm"
           label={confirmLabel}
@@ -52,7 +55,7 @@ export function ConfirmDialog({
     >
       <IconCircle icon={icon} size={48} tone={tone} />
       <View style={styles.text}>
-        <AppText role="heading" variant="header">
+        <AppText role="heading" variant={isTitleLarge ? 'display' : 'header'}>
           {title}
         </AppText>
         <AppText color="textSecondary">{message}</AppText>

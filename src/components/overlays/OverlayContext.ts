@@ -4,11 +4,13 @@ import { createContext, useContext, type ReactNode } from 'react';
 import type { Tone } from '@/assets/theme';
 
 export interface ConfirmOptions {
-  cancelLabel?: string;
+  /** Null leaves a single button. */
+  cancelLabel?: string | null;
   confirmLabel: string;
   /** Listed under the message. */
   details?: readonly string[];
   icon?: LucideIcon;
+  isTitleLarge?: boolean;
   message: string;
   title: string;
   tone?: Tone;
@@ -36,4 +38,11 @@ export function useOverlayController(): OverlayController {
     );
   }
   return controller;
+}
+
+export const OverlayOpenContext = createContext(false);
+
+/** True while a sheet, dialog or full-screen layer is displayed. */
+export function useIsOverlayOpen(): boolean {
+  return useContext(OverlayOpenContext);
 }

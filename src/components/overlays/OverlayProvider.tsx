@@ -1,8 +1,10 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 import {
   OverlayContext,
+  OverlayOpenContext,
   type OverlayController,
   type ToastOptions,
 } from './OverlayContext';
@@ -51,10 +53,18 @@ export function OverlayProvider({
           key={id}
           style={StyleSheet.absoluteFill}
         >
-          {content}
+          {/* A layer that fails to render must not unmount the SOS button. */}
+          <ErrorBoundary
+            fallback={null}
+            onError={() => controller.removeLayer(id)}
+          >
+            {content}
+          </ErrorBoundary>
         </View>
       ))}
-      {topLayer}
+      <OverlayOpenContext value={layers.size > 0}>
+        {topLayer}
+      </OverlayOpenContext>
       {toast && <Toast onDismiss={setToast} toast={toast} />}
     </OverlayContext>
   );

@@ -1,11 +1,5 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
-  useEffect,
-  useEffectEvent,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import {
-  BackHandler,
   Keyboard,
   Pressable,
   ScrollView,
@@ -19,6 +13,7 @@ import { radii, SOS_CLEARANCE, spacing, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { FadeIn } from '@/components/atoms/FadeIn';
 import { ActionRow } from '@/components/molecules/ActionRow';
+import { useBackPress } from '@/hooks/app/useBackPress';
 
 export interface SheetSurfaceProps {
   /** Buttons pinned to the bottom, beside the SOS button. */
@@ -43,21 +38,8 @@ export function SheetSurface({
 }: SheetSurfaceProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const handleBackPress = useEffectEvent(onClose);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        handleBackPress();
-        return true;
-      },
-    );
-    return () => {
-      subscription.remove();
-    };
-  }, []);
+  useBackPress(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <>

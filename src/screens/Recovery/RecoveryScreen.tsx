@@ -1,7 +1,6 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-import type { FallbackProps } from 'react-error-boundary';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,8 +11,10 @@ import { Hero } from '@/components/molecules/Hero';
 
 /** Replaces a screen that failed to render. It depends on neither the store nor the navigator. */
 export function RecoveryScreen({
-  resetErrorBoundary,
-}: FallbackProps): ReactElement {
+  onRetry,
+}: {
+  onRetry: () => void;
+}): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -40,7 +41,7 @@ export function RecoveryScreen({
           icon={RotateCw}
           label="Try again"
           onPress={() => {
-            resetErrorBoundary();
+            onRetry();
           }}
         />
       </ActionRow>

@@ -1,0 +1,5 @@
+import type { Role } from '@/data/services/accounts';
+
+export function hasShifts(role: Role): boolean {
+  return role === 'officer' || role === 'supervisor';
+}

@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+
+import { ActiveAlertsSection } from '@/components/organisms/alerts/ActiveAlertsSection';
+import type { Role } from '@/data/services/accounts';
+
+import { QuickActionsSection } from './QuickActionsSection';
+import { TodaySection } from './TodaySection';
+import { UserSection } from './UserSection';
+import { WarningsSection } from './WarningsSection';
+
+interface HomeSection {
+  /** Fetches its own data, and renders null when it has nothing to show. */
+  component: ComponentType;
+  key: string;
+  /** Absent when every role has the section. */
+  roles?: Role[];
+}
+
+/** In display order. */
+export const HOME_SECTIONS: HomeSection[] = [
+  { component: WarningsSection, key: 'warnings' },
+  { component: ActiveAlertsSection, key: 'activeAlerts' },
+  { component: UserSection, key: 'user' },
+  { component: QuickActionsSection, key: 'quickActions' },
+  { component: TodaySection, key: 'today' },
+];
