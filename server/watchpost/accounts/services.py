@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from django.contrib.auth.hashers import make_password
 from django.db import transaction
 from rest_framework.exceptions import ValidationError
 
@@ -9,6 +10,7 @@ from watchpost.accounts.authentication import InvalidTokenError
 from watchpost.accounts.models import DeviceSession, Organisation, SignInAttempt, User
 from watchpost.accounts.selectors import lock_user
 from watchpost.accounts.sessions import revoke_sessions
+from watchpost.core.database import release_connection
 from watchpost.core.errors import ConflictError
 from watchpost.core.roles import Role
 from watchpost.core.throttling import RateLimit
@@ -55,17 +57,19 @@ def change_password(
     if not user.has_password:
         raise ConflictError("You use single sign-on, so you have no Watchpost password to change.")
     PASSWORD_CHANGE_RATE_LIMIT.record_attempt(str(user.id))
+    release_connection()
     if not user.must_change_password and not user.check_password(current_password):
         raise ValidationError({"current_password": ["That isn't your current password."]})
     if user.check_password(new_password):
         raise ValidationError({"new_password": ["Choose a password different from your old one."]})
+    password_hash = make_password(new_password)
 
     with transaction.atomic():
         lock_user(user)
         # An admin's reset, or a change on another phone, may have revoked this session meanwhile.
         if not user.sessions.filter(id=session.id).exists():
             raise InvalidTokenError
-        user.set_password(new_password)
+        user.password = password_hash
         user.must_change_password = False
         user.save(update_fields=["password", "must_change_password"])
         SignInAttempt.objects.filter(user=user).delete()

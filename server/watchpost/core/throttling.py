@@ -36,14 +36,15 @@ class RateLimit:
         Call it outside a transaction, because a rollback would undo the count.
         """
         now = timezone.now()
-        new_window = {"count": 0, "expires_at": now + self.window}
+        window_end = now + self.window
         with transaction.atomic():
             counter, _ = RateLimitCounter.objects.select_for_update().get_or_create(
-                key_digest=self._get_key_digest(key), defaults=new_window
+                key_digest=self._get_key_digest(key),
+                defaults={"count": 0, "expires_at": window_end},
             )
             if counter.expires_at <= now:
                 counter.count = 0
-                counter.expires_at = now + self.window
+                counter.expires_at = window_end
             counter.count += 1
             counter.save()
         if counter.count > self.max_count:

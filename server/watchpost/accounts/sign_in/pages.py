@@ -1,6 +1,7 @@
 """The pages that the webview shows. A cookie session carries the attempt between them."""
 
 import logging
+import secrets
 from typing import Any, cast
 from urllib.parse import quote, urlencode, urlsplit
 from uuid import UUID
@@ -20,7 +21,8 @@ logger = logging.getLogger(__name__)
 
 ATTEMPT_SESSION_KEY = "sign_in_attempt_id"
 CONTENT_SECURITY_POLICY = (
-    "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:; base-uri 'none'"
+    "default-src 'none'; script-src 'nonce-{nonce}'; style-src 'nonce-{nonce}'; "
+    "font-src data:; img-src data:; base-uri 'none'"
 )
 
 
@@ -109,6 +111,7 @@ def _render_expired_page(request: HttpRequest, status: int = 410) -> HttpRespons
 
 
 def _render_page(request: HttpRequest, page_name: str, **context: Any) -> HttpResponse:
-    response = render(request, f"accounts/{page_name}.html", context)
-    response["Content-Security-Policy"] = CONTENT_SECURITY_POLICY
+    nonce = secrets.token_urlsafe(16)
+    response = render(request, f"accounts/{page_name}.html", {**context, "nonce": nonce})
+    response["Content-Security-Policy"] = CONTENT_SECURITY_POLICY.format(nonce=nonce)
     return response

@@ -8,6 +8,7 @@ from watchpost.accounts.models import User
 from watchpost.accounts.passwords import MAX_PASSWORD_LENGTH
 from watchpost.accounts.selectors import find_user_by_email
 from watchpost.accounts.sign_in.attempts import SignInRefusedError, check_user_is_active
+from watchpost.core.database import release_connection
 from watchpost.core.throttling import RateLimit
 
 # Above one site's shift change, and a bound on the CPU time that one address can spend on hashes.
@@ -41,6 +42,7 @@ def authenticate_password(
     ACCOUNT_AT_ADDRESS_LIMIT.record_attempt(account_at_address_key)
     ACCOUNT_LIMIT.record_attempt(account_key)
 
+    release_connection()
     if user is None:
         # This hashes the password too, so the response time does not reveal who has an account.
         verify_password(password, "")

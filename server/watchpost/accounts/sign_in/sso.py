@@ -12,6 +12,7 @@ from social_django.utils import load_strategy
 from watchpost.accounts.models import SsoIdentity, SsoProvider, User
 from watchpost.accounts.selectors import find_user_by_email
 from watchpost.accounts.sign_in.attempts import SignInRefusedError, check_user_is_active
+from watchpost.core.database import release_connection
 
 
 class OrganisationBackend(OpenIdConnectAuth[HttpResponse]):
@@ -35,6 +36,10 @@ class OrganisationBackend(OpenIdConnectAuth[HttpResponse]):
             "TOKEN_ENDPOINT_AUTH_METHOD": self.provider.token_auth_method,
         }
         return provider_settings.get(name) or super().setting(name, default)
+
+    def request(self, *args: Any, **kwargs: Any) -> Any:
+        release_connection()
+        return super().request(*args, **kwargs)
 
 
 def get_callback_url() -> str:

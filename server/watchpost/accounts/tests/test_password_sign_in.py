@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import jwt
 import pytest
+from django.db import connection
 from django.test import Client
 from django.utils import timezone
 
@@ -149,6 +150,18 @@ def test_a_code_expires(user, time_machine):
     time_machine.move_to(timezone.now() + timedelta(minutes=3))
 
     assert exchange_code(code).status_code == 400
+
+
+@pytest.mark.django_db(transaction=True)
+def test_holds_no_database_connection_while_hashing(organisation, user, monkeypatch):
+    connections = []
+    monkeypatch.setattr(
+        User, "check_password", lambda *args: connections.append(connection.connection)
+    )
+
+    submit_password(organisation, user.email)
+
+    assert connections == [None]
 
 
 def test_logs_hold_no_password_code_or_token(user, caplog):

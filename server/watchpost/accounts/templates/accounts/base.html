@@ -6,7 +6,7 @@
     <meta name="color-scheme" content="dark">
     <link rel="icon" href="data:,">
     <title>{% block title %}{% endblock %} · Watchpost</title>
-    <style>{% include "accounts/fonts.css" %}{% include "accounts/page.css" %}</style>
+    <style nonce="{{ nonce }}">{% include "accounts/fonts.css" %}{% include "accounts/page.css" %}</style>
   </head>
   <body>
     <main>

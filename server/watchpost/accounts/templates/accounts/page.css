@@ -47,8 +47,6 @@ form {
 label {
   display: block;
   margin: 16px 0 8px;
-  color: var(--text-secondary);
-  font-size: 0.75rem;
   font-weight: 700;
 }
 input,
@@ -82,7 +80,8 @@ button {
   font-weight: 700;
   cursor: pointer;
 }
-button:active {
+button:active,
+button:disabled {
   opacity: 0.8;
 }
 .banner {
@@ -91,6 +90,7 @@ button:active {
   padding: 12px 16px;
   border-radius: 12px;
   background: var(--danger-tint);
+  color: var(--danger);
 }
 .banner svg {
   flex: none;

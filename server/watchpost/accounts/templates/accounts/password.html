@@ -27,4 +27,11 @@
     <button type="submit">Sign in</button>
   </form>
   <p class="hint">Forgotten your password? Ask your admin to reset it.</p>
+  <script nonce="{{ nonce }}">
+    const button = document.querySelector("button");
+    document.querySelector("form").addEventListener("submit", () => {
+      button.disabled = true;
+      button.textContent = "Signing in...";
+    });
+  </script>
 {% endblock %}
