@@ -16,6 +16,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: getLaunchOptions(),
     locale: 'en-GB',
+    // Looping animations, drawn without a GPU, would starve the other phones.
+    reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     timezoneId: 'Africa/Lagos',
     viewport: { height: 844, width: 390 },

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  expect,
+  type BrowserContext,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 import type { Credentials } from '@/data/credentials';
 import type { LocalNotification } from '@/device/notifier';
@@ -100,9 +105,22 @@ export class Phone {
     );
   }
 
+  getButton(name: RegExp | string): Locator {
+    return this.page.getByRole('button', { exact: true, name });
+  }
+
+  getHeading(name: RegExp | string): Locator {
+    return this.page.getByRole('heading', { exact: true, name });
+  }
+
   /** Every notification shown since the app started, replacements included. */
   getNotifications(): Promise<LocalNotification[]> {
     return this.evaluateDevice((device) => device.notifier.history);
+  }
+
+  /** Skips the hidden screens that the navigators keep mounted. */
+  getText(text: RegExp | string): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
   /** Ends the app's process. Its storage and keychain remain. */
