@@ -24,12 +24,13 @@ async function buildBundle(platform: string): Promise<string[]> {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${ROOT_DIRECTORY}`,
   ]);
   const sourceMap: { sources: string[] } = JSON.parse(
     readText(`${bundlePath}.map`),
   );
-  return sourceMap.sources;
+  return sourceMap.sources.map((source) =>
+    path.relative(ROOT_DIRECTORY, source),
+  );
 }
 
 for (const platform of ['android', 'ios']) {
