@@ -14,7 +14,7 @@ export const shiftsApi = api.injectEndpoints({
       providesTags: ['Shift'],
       query: () => ({ url: '/shifts/current' }),
     }),
-    sendLocationPing: build.mutation<void, Schemas['LocationPingRequest']>({
+    sendLocationPing: build.mutation<void, Schemas['PositionRequest']>({
       // A 409 means that the shift or its sharing has ended on the server.
       invalidatesTags: (_, error) => (error?.status === 409 ? ['Shift'] : []),
       query: (data) => ({ data, method: 'POST', url: '/location-pings' }),
