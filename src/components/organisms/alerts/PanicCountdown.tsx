@@ -77,7 +77,7 @@ export function PanicCountdown({
       </View>
       <NoticeHeading
         category="PANIC ALERT"
-        subtitle="Responders will be told who and where you are."
+        subtitle="Cancel if you pressed by mistake."
         title="Calling for help"
       />
     </FullScreenNotice>
