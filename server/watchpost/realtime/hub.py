@@ -28,7 +28,7 @@ class Hub:
     def __init__(self) -> None:
         self._connections = ConnectionMap()
         self._confirmations: set[Confirmation] = set()
-        self._channel_name: str | None = None
+        self._channel_name: asyncio.Future[str] = asyncio.Future()
         self._group_names: set[str] = set()
         self._tasks: list[asyncio.Task[None]] = []
 
@@ -49,6 +49,7 @@ class Hub:
         jobs = (self._subscription_job, self._confirmation_job, self._delivery_job)
         for job in (*jobs, *self._sweep_jobs.values()):
             self._start_task(job.run_forever())
+        self._start_task(self._receive_messages())
 
     async def stop(self) -> None:
         get_bus().local_receiver = None
@@ -79,7 +80,8 @@ class Hub:
         if message.sweep:
             self._sweep_jobs[message.sweep].wake()
 
-    async def _receive_messages(self, channel_name: str) -> None:
+    async def _receive_messages(self) -> None:
+        channel_name = await asyncio.shield(self._channel_name)
         while True:
             try:
                 self._dispatch(await get_bus().receive(channel_name))
@@ -91,11 +93,10 @@ class Hub:
         group_names = set().union(*map(_get_group_names, self._connections))
         try:
             async with asyncio.timeout(REDIS_TIMEOUT_S):
-                if self._channel_name is None:
-                    self._channel_name = await get_layer().new_channel()
-                    self._start_task(self._receive_messages(self._channel_name))
+                if not self._channel_name.done():
+                    self._channel_name.set_result(await get_layer().new_channel())
                 for group_name in group_names - self._group_names:
-                    await get_layer().group_add(group_name, self._channel_name)
+                    await get_layer().group_add(group_name, self._channel_name.result())
                     self._group_names.add(group_name)
         except (RedisError, OSError) as error:
             logger.warning("Subscribing to the channel layer failed: %r", error)

@@ -18,7 +18,8 @@ class PeriodicJob:
         self._wake_event.set()
 
     async def run_forever(self) -> None:
-        while True:
+        # redis-py can swallow a CancelledError, so the request to cancel is checked as well.
+        while (task := asyncio.current_task()) and not task.cancelling():
             with contextlib.suppress(TimeoutError):
                 async with asyncio.timeout(self._interval_s):
                     await self._wake_event.wait()
