@@ -43,7 +43,7 @@ export class Stack {
   private readonly services: Service[] = [];
 
   private constructor(
-    private readonly settings: StackSettings,
+    readonly settings: StackSettings,
     private readonly options: StackOptions,
   ) {
     this.apiUrl = getOrigin(settings.ports.api);
