@@ -4,6 +4,7 @@ import {
   waitForEmptyOutbox,
 } from '../alerts/support/phoneActions';
 import { waitForAlert } from '../alerts/support/serverState';
+import { listActiveAlerts } from '../support/alertActions';
 import { expectSingleAlert, RAISE_URL, raiseAndCapture } from './support';
 
 test('an app killed before its request reaches the server sends the alert on restart', async ({
@@ -17,6 +18,7 @@ test('an app killed before its request reaches the server sends the alert on res
   expect(await getOutboxKeys(staff)).not.toEqual([]);
 
   await staff.killApp();
+  expect(await listActiveAlerts(officer.api)).toEqual([]);
   await staff.startApp();
 
   await waitForEmptyOutbox(staff);

@@ -25,11 +25,12 @@ test.beforeEach(async ({ openPhone, stack }) => {
   credentials.accessToken = await stack.arrange('alerts.expire_access_token', {
     access_token: credentials.accessToken,
   });
-  await staff.evaluateDevice(
-    ({ keychain }, json) => keychain.setItem('credentials', json),
-    JSON.stringify(credentials),
-  );
   await staff.killApp();
+  await staff.page.addInitScript((json) => {
+    window.configureDevice = ({ keychain }) => {
+      keychain.entries.credentials = json;
+    };
+  }, JSON.stringify(credentials));
   const refresh = new Promise<Route>((resolve) => {
     void staff.page.route(REFRESH_URL, resolve, { times: 1 });
   });
