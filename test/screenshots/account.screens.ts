@@ -19,7 +19,7 @@ test('signing in', async ({ capture, installPhone, organisation, stack }) => {
   await getSignInPage(phone).getByLabel('Email').waitFor();
   await capture(phone, '03-password-page');
   await phone.getButton('Use my browser instead').click();
-  await phone.getText(/in your browser/).waitFor();
+  await phone.getText(/Carry on in your browser/).waitFor();
   await capture(phone, '04-browser');
   await phone.setAirplaneMode(true);
   await phone.getButton('Sign in').click();

@@ -2,7 +2,7 @@ import { test } from './support/fixtures';
 
 test('the practice guide', async ({ capture, openPhone }) => {
   const phone = await openPhone('staff', {
-    configureDevice(device) {
+    configureDevice: (device) => {
       device.config.platform = 'ios';
       device.location.permission = 'denied';
     },
@@ -13,9 +13,9 @@ test('the practice guide', async ({ capture, openPhone }) => {
   await capture(phone, '02-countdown');
   await phone.getButton('Next').click();
   await phone.getButton('Practice button').click({ delay: 600 });
-  await phone.getButton('Duress').click();
   await capture(phone, '03-hold');
   await phone.getButton('Next').click();
+  await phone.getButton('Practice title').click({ clickCount: 5 });
   await capture(phone, '04-title');
   await phone.getButton('Next').click();
   await capture(phone, '05-phone-setup');

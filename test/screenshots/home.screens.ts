@@ -19,7 +19,7 @@ test('an officer starts a shift', async ({ capture, openPhone }) => {
 
 test('a phone that is not ready', async ({ capture, openPhone }) => {
   const phone = await openPhone('officer', {
-    configureDevice(device) {
+    configureDevice: (device) => {
       device.location.permission = 'blocked';
       device.readiness.failingCheckIds = ['batteryOptimisation'];
     },
@@ -76,6 +76,7 @@ test('the outbox', async ({ capture, openPhone }) => {
   );
   await phone.getButton('SOS').click();
   await phone.getButton(/m safe$/).click();
+  await phone.getButton("Yes, I'm safe").click();
   await phone.getButton('Back').click();
   await phone.getButton(/^Discard/).waitFor();
   await capture(phone, '14-outbox-failed');

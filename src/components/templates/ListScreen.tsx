@@ -85,7 +85,11 @@ export function ListScreen<Item>({
     if (errorMessage !== undefined && !isStale) {
       return <ErrorState message={errorMessage} onRetry={onRefresh} />;
     }
-    return <EmptyState {...empty} />;
+    return (
+      <View style={styles.empty}>
+        <EmptyState {...empty} />
+      </View>
+    );
   }
 
   return (
@@ -142,6 +146,7 @@ export function ListScreen<Item>({
 }
 
 const styles = StyleSheet.create({
+  empty: { paddingTop: spacing.xxl },
   filledHeader: { paddingBottom: spacing.md },
   footer: { padding: spacing.lg },
   header: { gap: spacing.md, paddingTop: spacing.md },

@@ -68,7 +68,7 @@ export function ChangePasswordScreen(): ReactElement {
       {isForced ? (
         <Hero
           icon={KeyRound}
-          message="The one you were given only works for your first sign-in. Pick one that only you know."
+          message="Replace the one you were given with one that only you know."
           title="Choose a password"
         />
       ) : (

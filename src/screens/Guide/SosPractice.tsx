@@ -1,63 +1,81 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { AlertChoiceSheet } from '@/components/organisms/alerts/AlertChoiceSheet';
-import { PanicCountdown } from '@/components/organisms/alerts/PanicCountdown';
+import { spacing } from '@/assets/theme';
+import { Button } from '@/components/atoms/Button';
+import { ALERT_TYPE_APPEARANCES } from '@/components/organisms/alerts/appearance';
 import { SosButton } from '@/components/organisms/alerts/SosButton';
-import { useToast } from '@/components/overlays/useToast';
 import type { AlertType } from '@/data/services/alerts';
 
 import { PracticeArea } from './PracticeArea';
+import { PracticeCountdown } from './PracticeCountdown';
 
-type Stage = 'choice' | 'countdown';
+type Stage = 'button' | 'choice' | 'countdown';
 
 const FEEDBACK: Record<AlertType, string> = {
-  duress:
-    "That's a duress alert. For real, the sheet closes and your phone shows nothing.",
+  duress: "That's a duress alert. For real, your phone would show nothing.",
   panic: "That's a panic alert. For real, you would now see who is coming.",
 };
 
+/** Stays inside the practice area: a full-screen copy could be mistaken for the real SOS. */
 export function SosPractice({ prompt }: { prompt: string }): ReactElement {
-  const displayToast = useToast();
-  const [stage, setStage] = useState<Stage | null>(null);
-  const [feedback, setFeedback] = useState<string>();
+  const [stage, setStage] = useState<Stage>('button');
+  const [practisedType, setPractisedType] = useState<AlertType | null>(null);
+  const prompts = {
+    button: prompt,
+    choice: 'Now choose one',
+    countdown: 'It sends by itself at zero',
+  };
 
-  function openStage(nextStage: Stage): void {
-    // The countdown and the sheet are the real ones, so the toast marks them as practice.
-    displayToast({
-      message: 'Practice only. Nothing is sent.',
-      tone: 'accent',
-    });
-    setFeedback(undefined);
-    setStage(nextStage);
-  }
-
-  function finishPractice(type: AlertType): void {
-    setStage(null);
-    setFeedback(FEEDBACK[type]);
+  function finishPractice(type: AlertType | null): void {
+    setStage('button');
+    setPractisedType(type);
   }
 
   return (
-    <>
-      <PracticeArea feedback={feedback} prompt={prompt}>
+    <PracticeArea
+      feedback={
+        stage === 'button' && practisedType
+          ? FEEDBACK[practisedType]
+          : undefined
+      }
+      prompt={prompts[stage]}
+    >
+      {stage === 'button' && (
         <SosButton
           label="Practice button"
           onAction={finishPractice}
-          onLongPress={() => openStage('choice')}
-          onPress={() => openStage('countdown')}
+          onLongPress={() => setStage('choice')}
+          onPress={() => setStage('countdown')}
         />
-      </PracticeArea>
+      )}
       {stage === 'countdown' && (
-        <PanicCountdown
-          onCancel={() => setStage(null)}
+        <PracticeCountdown
+          onCancel={() => finishPractice(null)}
           onSend={() => finishPractice('panic')}
         />
       )}
       {stage === 'choice' && (
-        <AlertChoiceSheet
-          onChoose={finishPractice}
-          onClose={() => setStage(null)}
-        />
+        <View style={styles.choices}>
+          <Button
+            icon={ALERT_TYPE_APPEARANCES.panic.icon}
+            label="Panic"
+            onPress={() => finishPractice('panic')}
+            size="large"
+            tone="danger"
+          />
+          <Button
+            icon={ALERT_TYPE_APPEARANCES.duress.icon}
+            label="Duress"
+            onPress={() => finishPractice('duress')}
+            variant="outline"
+          />
+        </View>
       )}
-    </>
+    </PracticeArea>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { alignSelf: 'stretch', gap: spacing.md },
+});

@@ -18,8 +18,8 @@ interface HomeSection {
 
 /** In display order. */
 export const HOME_SECTIONS: HomeSection[] = [
-  { component: WarningsSection, key: 'warnings' },
   { component: ActiveAlertsSection, key: 'activeAlerts' },
+  { component: WarningsSection, key: 'warnings' },
   { component: UserSection, key: 'user' },
   { component: QuickActionsSection, key: 'quickActions' },
   { component: TodaySection, key: 'today' },

@@ -48,7 +48,7 @@ export function SignInScreen(): ReactElement {
       return (
         <Banner
           icon={ExternalLink}
-          message="Finish signing in in your browser. You'll come straight back here."
+          message="Carry on in your browser. You'll come back here once you're signed in."
           tone="accent"
         />
       );
