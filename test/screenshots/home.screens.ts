@@ -81,3 +81,13 @@ test('the outbox', async ({ capture, openPhone }) => {
   await phone.getButton(/^Discard/).waitFor();
   await capture(phone, '14-outbox-failed');
 });
+
+test('a screen that fails to render', async ({ capture, openPhone }) => {
+  const phone = await openPhone('staff');
+  await phone.page.route('**/activity', (route) =>
+    route.fulfill({ json: { results: [null] } }),
+  );
+  await selectMenuItem(phone, 'My activity');
+  await phone.getHeading('Something went wrong').waitFor();
+  await capture(phone, '15-recovery');
+});

@@ -83,7 +83,9 @@ export function ScreenHeader({
           tabIndex={-1}
         >
           <AppText
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.5}
+            minimumFontScale={0.8}
             numberOfLines={1}
             role="heading"
             selectable={false}

@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
@@ -70,6 +70,8 @@ export function GuideScreen(): ReactElement {
       headerRight={
         <Badge label={`${stepIndex + 1} of ${STEPS.length}`} tone="accent" />
       }
+      // Resets the scroll position and the practice state.
+      key={stepIndex}
       title="Practice guide"
     >
       <ProgressBar
@@ -82,7 +84,7 @@ export function GuideScreen(): ReactElement {
         </AppText>
         <AppText color="textSecondary">{text}</AppText>
       </View>
-      <Fragment key={title}>{content}</Fragment>
+      {content}
     </Screen>
   );
 }

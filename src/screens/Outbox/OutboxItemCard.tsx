@@ -48,7 +48,7 @@ export function OutboxItemCard({
         <ListRow
           icon={item.isSending ? CloudUpload : Clock}
           isFlush
-          subtitle={`${savedText} · ${describeProgress(item, now)}`}
+          subtitle={describeProgress(item, now)}
           title={item.label}
           tone="warning"
           trailing={<Badge label="Not sent yet" tone="warning" />}

@@ -19,16 +19,11 @@ export function SignInLayout({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.screen,
-        { backgroundColor: colors.background, paddingTop: insets.top },
-      ]}
-    >
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <ScrollView
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: insets.bottom + spacing.lg },
+          { paddingBottom: insets.bottom + spacing.lg, paddingTop: insets.top },
         ]}
       >
         <View style={styles.brand}>

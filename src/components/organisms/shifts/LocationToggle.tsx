@@ -18,7 +18,7 @@ export function LocationToggle(): ReactElement {
       label="Share my location"
       onChange={setIsSharing}
       subtitle={
-        isOnShift ? 'Stops when your shift ends' : 'Only while you are on shift'
+        isOnShift ? 'Stops when your shift ends' : 'Only while on shift'
       }
     />
   );

@@ -45,9 +45,7 @@ export function ShiftToggle(): ReactElement {
         label="On shift"
         onChange={toggleShift}
         subtitle={
-          shift
-            ? describeShift(shift.startedAt, now)
-            : "Turn on to get this site's alerts"
+          shift ? describeShift(shift.startedAt, now) : 'Turn on to get alerts'
         }
         tone="success"
       />
