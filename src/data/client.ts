@@ -5,6 +5,8 @@ import axios, {
   type AxiosInstance,
 } from 'axios';
 
+import { ignoreError } from '@/utils/async';
+
 import type { Credentials, CredentialStore } from './credentials';
 import { toRequestError } from './errors';
 import type { Schemas } from './types';
@@ -69,7 +71,8 @@ export function createApiClient({
         { refreshToken },
       );
       if (isSameSession()) {
-        await credentials.update(data);
+        // After a failed write, the tokens in memory still serve this process.
+        await credentials.update(data).catch(ignoreError);
       }
     } catch (error) {
       if (toRequestError(error).status === 401 && isSameSession()) {

@@ -4,12 +4,14 @@ import { isPermanentError, toRequestError } from '@/data/errors';
 import { ignoreError, waitAtMost } from '@/utils/async';
 
 import type { OutboxStorage } from './OutboxStorage';
-import { getRetryDelayMs } from './retrySchedule';
+import { getRetryDelayMs, isDue } from './retrySchedule';
 import type { OutboxEntry, OutboxItem, OutboxOwner } from './types';
 
 export interface OutboxOptions {
   getSignedInUserId(): string | undefined;
   onChange(items: OutboxItem[]): void;
+  /** Runs after `item` has been marked as failed. */
+  onRefused(item: OutboxItem): void;
   /** Runs before `item` leaves the list that `onChange` reports. */
   onSent(item: OutboxItem, response: unknown): void;
   send(item: OutboxItem): Promise<unknown>;
@@ -34,6 +36,8 @@ export class Outbox {
   private readonly attempts = new Map<string, Promise<void>>();
   private lastSequence = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
+  /** Items whose last write failed. Each failed attempt repeats the write. */
+  private readonly unwrittenIds = new Set<string>();
 
   constructor(private readonly options: OutboxOptions) {}
 
@@ -61,13 +65,14 @@ export class Outbox {
       sequence: ++this.lastSequence,
     };
     this.setItems([...this.items, item]);
-    const write = this.options.storage.write(item);
+    const write = this.writeItem(item);
     try {
       await (isAlertItem(item)
         ? waitAtMost(write.catch(ignoreError), ALERT_WRITE_TIMEOUT_MS)
         : write);
       this.updateItem(item.id, { isSending: false });
     } catch (error) {
+      this.unwrittenIds.delete(item.id);
       this.setItems(this.items.filter(({ id }) => id !== item.id));
       throw error;
     } finally {
@@ -79,7 +84,9 @@ export class Outbox {
   sendDueItems(): void {
     const now = Date.now();
     const candidates = this.getCandidates();
-    const dueItems = candidates.filter((item) => item.nextAttemptAt <= now);
+    const dueItems = candidates.filter((item) =>
+      isDue(item.nextAttemptAt, now),
+    );
     dueItems.filter(isAlertItem).forEach((item) => this.startAttempt(item));
     const nextItem = dueItems.find((item) => !isAlertItem(item));
     if (nextItem) {
@@ -89,7 +96,7 @@ export class Outbox {
     clearTimeout(this.timer);
     const dueTimes = candidates
       .map((item) => item.nextAttemptAt)
-      .filter((time) => time > now);
+      .filter((time) => !isDue(time, now));
     if (dueTimes.length > 0) {
       const delay = Math.min(...dueTimes) - now;
       this.timer = setTimeout(() => this.sendDueItems(), delay);
@@ -129,6 +136,7 @@ export class Outbox {
 
   async removeItems(predicate: (item: OutboxItem) => boolean): Promise<void> {
     const removedItems = this.items.filter(predicate);
+    removedItems.forEach(({ id }) => this.unwrittenIds.delete(id));
     this.setItems(this.items.filter((item) => !predicate(item)));
     await Promise.all(
       removedItems.map((item) => this.options.storage.remove(item)),
@@ -193,6 +201,19 @@ export class Outbox {
     if (isPermanentError(requestError)) {
       this.updateItem(item.id, { failureReason: requestError.message });
       this.persistItem(item.id);
+      this.options.onRefused(item);
+    } else if (this.unwrittenIds.has(item.id)) {
+      this.persistItem(item.id);
+    }
+  }
+
+  private async writeItem(item: OutboxItem): Promise<void> {
+    this.unwrittenIds.add(item.id);
+    await this.options.storage.write(item);
+    this.unwrittenIds.delete(item.id);
+    // A slow write can finish after its item has been sent or wiped.
+    if (!this.findItem(item.id)) {
+      await this.options.storage.remove(item);
     }
   }
 
@@ -200,7 +221,7 @@ export class Outbox {
   private persistItem(id: string): void {
     const item = this.findItem(id);
     if (item) {
-      this.options.storage.write(item).catch(ignoreError);
+      this.writeItem(item).catch(ignoreError);
     }
   }
 

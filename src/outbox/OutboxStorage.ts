@@ -28,8 +28,11 @@ export class OutboxStorage {
   ) {}
 
   async readAll(): Promise<StoredOutboxItem[]> {
+    // A failure of one store must not hold back the other's items.
     const items = await Promise.all(
-      [this.keychain, this.storage].map(readItems),
+      [this.keychain, this.storage].map((store) =>
+        readItems(store).catch(() => []),
+      ),
     );
     return items.flat().sort((a, b) => a.sequence - b.sequence);
   }

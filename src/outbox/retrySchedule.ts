@@ -5,3 +5,8 @@ const STEADY_RETRY_DELAY_MS = 60_000;
 export function getRetryDelayMs(attemptCount: number): number {
   return FIRST_RETRY_DELAYS_MS[attemptCount - 1] ?? STEADY_RETRY_DELAY_MS;
 }
+
+/** A `dueTime` beyond the longest delay means that the clock has been set back. */
+export function isDue(dueTime: number, now: number): boolean {
+  return dueTime <= now || dueTime > now + STEADY_RETRY_DELAY_MS;
+}

@@ -5,11 +5,13 @@ import type { AlertType } from '@/data/services/alerts';
 import type { Schemas } from '@/data/types';
 import type { LocationFix } from '@/device/location';
 import type { OutboxEntry } from '@/outbox/types';
-import { completeOutboxItem } from '@/store/actions';
+import { completeOutboxItem, discardOutboxItem } from '@/store/actions';
 import {
   addRaisedAlert,
   markAlertSent,
   recordMarkSafe,
+  removeMarkSafe,
+  removeRaisedAlert,
   selectMarkedSafeIds,
   selectRaisedAlerts,
 } from '@/store/slices/raisedAlerts';
@@ -67,8 +69,26 @@ export function createAlertRaising(
     );
   }
 
+  function enqueueRaise(owner: Credentials, data: RaiseRequest): void {
+    enqueue(owner, data, {
+      kind: RAISE_KIND,
+      label: 'Panic alert',
+      request: { data, method: 'POST', url: '/alerts' },
+    });
+  }
+
   function recordRaise({ createdAt, id, type }: RaiseRequest): void {
-    store.dispatch(addRaisedAlert({ createdAt, id, isSent: false, type }));
+    const userId = requireCredentials().user.id;
+    store.dispatch(
+      addRaisedAlert({ createdAt, id, isSent: false, type, userId }),
+    );
+  }
+
+  /** After sign-out, a token lasts only while an unsent item holds it. */
+  function isAlertTokenInUse(alertToken: string): boolean {
+    return [credentials.current, ...outbox.items].some(
+      (holder) => holder?.alertToken === alertToken,
+    );
   }
 
   function findMergeableAlertId(type: AlertType): string | undefined {
@@ -87,9 +107,21 @@ export function createAlertRaising(
   /** The outbox is the durable record: the store may be behind it, or wiped. */
   function reconcileWithOutbox(userId: string): void {
     const items = outbox.items.filter((item) => item.userId === userId);
-    selectRaisedAlerts(store.getState())
-      .filter(({ isSent }) => !isSent)
-      .forEach(({ id }) => store.dispatch(markAlertSent(id)));
+    // An unsent alert without an item was either sent just before the process
+    // died, or never written. Its request is idempotent, so it goes again.
+    for (const { isSent, userId: raiserId, ...alert } of selectRaisedAlerts(
+      store.getState(),
+    )) {
+      if (
+        !isSent &&
+        raiserId === userId &&
+        !items.some(
+          ({ groupId, kind }) => groupId === alert.id && kind === RAISE_KIND,
+        )
+      ) {
+        enqueueRaise(requireCredentials(), alert);
+      }
+    }
     for (const { groupId, kind, request } of items) {
       if (kind === RAISE_KIND) {
         recordRaise(request.data as RaiseRequest);
@@ -110,6 +142,17 @@ export function createAlertRaising(
     effect: ({ payload }) => {
       if (payload.kind === RAISE_KIND) {
         store.dispatch(markAlertSent(payload.groupId));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: discardOutboxItem,
+    effect: ({ payload: { groupId, kind } }) => {
+      if (kind === RAISE_KIND) {
+        store.dispatch(removeRaisedAlert(groupId));
+      } else if (kind === MARK_SAFE_KIND) {
+        store.dispatch(removeMarkSafe(groupId));
       }
     },
   });
@@ -143,17 +186,12 @@ export function createAlertRaising(
         siteId: owner.user.currentSiteId,
         type,
       };
-      enqueue(owner, data, {
-        kind: RAISE_KIND,
-        label: 'Panic alert',
-        request: { data, method: 'POST', url: '/alerts' },
-      });
+      enqueueRaise(owner, data);
       recordRaise(data);
       location
         .getFreshFix()
         .then((fix) => {
-          // After sign-out the token may be revoked, and nothing may be stored.
-          if (fix && credentials.current?.alertToken === owner.alertToken) {
+          if (fix && isAlertTokenInUse(owner.alertToken)) {
             enqueue(owner, data, {
               kind: 'alert.location',
               label: 'Your location for the alert',

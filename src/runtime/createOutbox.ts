@@ -2,7 +2,7 @@ import { shallowEqual } from 'react-redux';
 
 import { api, type CacheTag } from '@/data/api';
 import { formatBearer, type ApiClient } from '@/data/client';
-import { Outbox } from '@/outbox/Outbox';
+import { isAlertItem, Outbox } from '@/outbox/Outbox';
 import { OutboxStorage } from '@/outbox/OutboxStorage';
 import type { OutboxItem } from '@/outbox/types';
 import { completeOutboxItem } from '@/store/actions';
@@ -72,13 +72,26 @@ export function createOutbox({
   }
 
   function onSent(item: OutboxItem, response: unknown): void {
-    const { alertToken, groupId, invalidatedTags, kind } = item;
+    const { groupId, invalidatedTags, kind } = item;
     if (item.userId === getSignedInUserId()) {
       store.dispatch(completeOutboxItem({ groupId, kind, response }));
       store.dispatch(api.util.invalidateTags(invalidatedTags as CacheTag[]));
     }
+    releaseAlertToken(item);
+  }
+
+  function onRefused(item: OutboxItem): void {
+    // Nobody can see or retry the failed item of a user who has signed out.
+    if (isAlertItem(item) && item.userId !== getSignedInUserId()) {
+      outbox.removeItems(({ id }) => id === item.id).catch(ignoreError);
+    }
+    releaseAlertToken(item);
+  }
+
+  /** Revokes the token of an ended session once its last item has settled. */
+  function releaseAlertToken({ alertToken, id }: OutboxItem): void {
     if (alertToken !== null && alertToken !== credentials.current?.alertToken) {
-      const otherItems = outbox.items.filter(({ id }) => id !== item.id);
+      const otherItems = outbox.items.filter((item) => item.id !== id);
       revokeUnusedAlertToken(client, alertToken, otherItems);
     }
   }
@@ -86,6 +99,7 @@ export function createOutbox({
   const outbox = new Outbox({
     getSignedInUserId,
     onChange,
+    onRefused,
     onSent,
     send,
     storage: new OutboxStorage(device.storage, device.keychain),

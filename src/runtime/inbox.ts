@@ -14,6 +14,7 @@ import {
 import {
   addIncomingAlert,
   dismissIncomingAlert,
+  removeLiveAlert,
   selectIncomingDeliveries,
   selectLiveAlertsById,
   storeLiveAlert,
@@ -38,6 +39,8 @@ import {
 export interface Inbox {
   receiveAlert(liveAlert: LiveAlert): void;
   receiveNotice(notice: Notice): void;
+  /** Drops an alert that has closed, or is no longer the user's to see. */
+  removeAlert(alertId: string): void;
   updateAlert(alert: Alert): void;
 }
 
@@ -82,6 +85,7 @@ export function createInbox(context: RuntimeContext): Inbox {
       return;
     }
     const hasBeenAnswered =
+      !alert.isActive ||
       (previous.isAwaitingResponse && !alert.isAwaitingResponse) ||
       (previous.status !== 'escalated' && alert.status === 'escalated');
     if (hasBeenAnswered) {
@@ -157,6 +161,12 @@ export function createInbox(context: RuntimeContext): Inbox {
       if (claimReceipt({ sequence, subjectId })) {
         showNotification(buildNoticeNotification(notice));
       }
+    },
+
+    removeAlert(alertId) {
+      store.dispatch(removeLiveAlert(alertId));
+      store.dispatch(api.util.invalidateTags(getAlertTags(alertId)));
+      cancelNotification(alertId);
     },
 
     updateAlert,

@@ -1,16 +1,12 @@
 import { api, CACHE_TAGS } from '@/data/api';
 import { toRequestError } from '@/data/errors';
-import { getAlertTags } from '@/data/services/alerts';
 import type { Schemas } from '@/data/types';
 import {
   selectConnectionStatus,
   setServerReachable,
 } from '@/store/slices/connection';
 import { setSiteEmergency } from '@/store/slices/emergency';
-import {
-  removeLiveAlert,
-  selectLiveAlertsById,
-} from '@/store/slices/liveAlerts';
+import { selectLiveAlertsById } from '@/store/slices/liveAlerts';
 import type { DeliveryReceipt } from '@/store/slices/notifications';
 import { selectUser } from '@/store/slices/session';
 import { ignoreError } from '@/utils/async';
@@ -63,8 +59,7 @@ export function createLiveState(
     data.notices.forEach((notice) => inbox.receiveNotice(notice));
     for (const alertId of knownIds) {
       if (!data.alerts.some(({ alert }) => alert.id === alertId)) {
-        store.dispatch(removeLiveAlert(alertId));
-        store.dispatch(api.util.invalidateTags(getAlertTags(alertId)));
+        inbox.removeAlert(alertId);
       }
     }
     if (knownEventCount === emergencyEventCount) {
@@ -93,7 +88,8 @@ export function createLiveState(
     isFetching = true;
     const failure = await applySnapshot().then(() => null, toRequestError);
     isFetching = false;
-    if (isSignedIn()) {
+    // A failure may predate the reconnect or sign-in that requested the refetch.
+    if (isSignedIn() && !(failure && isRefetchRequested)) {
       // A 403 before the first password change still shows a working connection.
       recordReachability(failure === null || failure.status === 403);
     }

@@ -1,7 +1,7 @@
 import { shiftsApi } from '@/data/services/shifts';
 import type { LocationFix } from '@/device/location';
 import type { Unsubscribe } from '@/device/system';
-import { selectUser } from '@/store/slices/session';
+import { selectIsSessionLoaded, selectUser } from '@/store/slices/session';
 import {
   optOutOfSharing,
   selectIsOptOutUnsent,
@@ -61,10 +61,11 @@ export function createLocationService(
     if (isSharing() && !(await hasPermission())) {
       store.dispatch(optOutOfSharing());
     }
+    // A watch that began while the phone's Location switch was off stays silent.
+    stopWatching?.();
     if (isSharing()) {
-      stopWatching ??= device.location.watchFixes(handleFix);
+      stopWatching = device.location.watchFixes(handleFix);
     } else {
-      stopWatching?.();
       stopWatching = null;
       lastFix = null;
       lastPingAt = 0;
@@ -75,11 +76,18 @@ export function createLocationService(
   }
 
   function updateServices(): void {
-    // Android refuses to start the service from the background; foreground retries.
-    applySharingState().catch(ignoreError);
+    // Android refuses to start the service from the background, so a service that
+    // is running must not be stopped before the session is known. Foreground retries.
+    if (selectIsSessionLoaded(store.getState())) {
+      applySharingState().catch(ignoreError);
+    }
   }
 
-  watchState(context, (state) => selectUser(state)?.id, updateServices);
+  watchState(
+    context,
+    (state) => selectIsSessionLoaded(state) && selectUser(state)?.id,
+    updateServices,
+  );
   watchState(context, selectIsSharingLocation, updateServices);
   device.lifecycle.onChange((isForeground) => isForeground && updateServices());
 

@@ -1,5 +1,6 @@
 import type { CacheTag } from '@/data/api';
 import type { OutboxEntry } from '@/outbox/types';
+import { discardOutboxItem } from '@/store/actions';
 
 import type { RuntimeContext } from './context';
 
@@ -19,9 +20,21 @@ export interface Queue {
   retryGroup(groupId: string): void;
 }
 
-export function createQueue({ credentials, outbox }: RuntimeContext): Queue {
+export function createQueue({
+  credentials,
+  outbox,
+  store,
+}: RuntimeContext): Queue {
   return {
-    discardItem: (itemId) => outbox.removeItems(({ id }) => id === itemId),
+    async discardItem(itemId) {
+      const item = outbox.items.find(({ id }) => id === itemId);
+      if (item) {
+        store.dispatch(
+          discardOutboxItem({ groupId: item.groupId, kind: item.kind }),
+        );
+        await outbox.removeItems(({ id }) => id === itemId);
+      }
+    },
     async enqueue(entry) {
       const user = credentials.current?.user;
       if (!user) {

@@ -112,7 +112,7 @@ export function createSession(context: RuntimeContext): Session {
 
     async restore() {
       await Promise.allSettled([credentials.load(), context.rehydration]);
-      await outbox.load().catch(ignoreError);
+      await outbox.load();
       if (credentials.current) {
         store.dispatch(startSession(credentials.current.user));
       } else {

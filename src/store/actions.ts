@@ -15,3 +15,9 @@ export const completeOutboxItem = createAction<{
   kind: string;
   response: unknown;
 }>('completeOutboxItem');
+
+/** Dispatched when the user discards an outbox item without sending it. */
+export const discardOutboxItem = createAction<{
+  groupId: string;
+  kind: string;
+}>('discardOutboxItem');

@@ -8,6 +8,7 @@ export interface RaisedAlert {
   id: string;
   isSent: boolean;
   type: AlertType;
+  userId: string;
 }
 
 interface RaisedAlertsState {
@@ -41,6 +42,12 @@ export const raisedAlertsSlice = createSlice({
         MAX_ALERT_COUNT,
       );
     },
+    removeMarkSafe: (state, { payload: alertId }: PayloadAction<string>) => {
+      state.markedSafeIds = state.markedSafeIds.filter((id) => id !== alertId);
+    },
+    removeRaisedAlert: (state, { payload: alertId }: PayloadAction<string>) => {
+      state.alerts = state.alerts.filter(({ id }) => id !== alertId);
+    },
   },
   selectors: {
     selectMarkedSafeIds: (state) => state.markedSafeIds,
@@ -48,7 +55,12 @@ export const raisedAlertsSlice = createSlice({
   },
 });
 
-export const { addRaisedAlert, markAlertSent, recordMarkSafe } =
-  raisedAlertsSlice.actions;
+export const {
+  addRaisedAlert,
+  markAlertSent,
+  recordMarkSafe,
+  removeMarkSafe,
+  removeRaisedAlert,
+} = raisedAlertsSlice.actions;
 export const { selectMarkedSafeIds, selectRaisedAlerts } =
   raisedAlertsSlice.selectors;

@@ -44,7 +44,11 @@ function matchQuery(outcome: 'fulfilled' | 'rejected') {
 }
 
 function isSearch(args: unknown): boolean {
-  return Boolean((args as { search?: string } | undefined)?.search);
+  // A string argument also has a `search` property: its method.
+  return (
+    typeof args === 'object' &&
+    Boolean((args as { search?: string } | null)?.search)
+  );
 }
 
 function keepFirstPage(data: unknown): unknown {
