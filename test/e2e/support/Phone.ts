@@ -6,10 +6,10 @@ import {
   type Page,
 } from '@playwright/test';
 
+import type { ThemePreference } from '@/assets/theme';
 import type { Credentials } from '@/data/credentials';
 import type { LocalNotification } from '@/device/notifier';
 import type { RootState } from '@/store/reducer';
-import type { ThemePreference } from '@/store/slices/preferences';
 import { hashText } from '@/utils/pkce';
 
 import type { FakeDevice } from '../../../dev/device/createFakeDevice';
