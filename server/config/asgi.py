@@ -1,5 +1,6 @@
 import os
 
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
@@ -10,8 +11,13 @@ http_application = get_asgi_application()
 from channels.routing import ProtocolTypeRouter  # noqa: E402
 
 from watchpost.core.body_limit import BodyLimitMiddleware  # noqa: E402
+from watchpost.core.concurrency_limit import ConcurrencyLimitMiddleware  # noqa: E402
 from watchpost.realtime.routing import websocket_application  # noqa: E402
 
+# Urgent and ordinary requests each get half of the database connections.
+limited_application = ConcurrencyLimitMiddleware(
+    http_application, slot_count=max(1, settings.DATABASE_POOL_SIZE // 2)
+)
 application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(http_application), "websocket": websocket_application}
+    {"http": BodyLimitMiddleware(limited_application), "websocket": websocket_application}
 )

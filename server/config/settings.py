@@ -84,11 +84,12 @@ CSRF_FAILURE_VIEW = "watchpost.accounts.sign_in.pages.show_csrf_failure"
 
 # PostgreSQL and Redis
 
+DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=10)
 DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    "max_size": DATABASE_POOL_SIZE,
     "max_idle": 60,
     "timeout": 10,
 }

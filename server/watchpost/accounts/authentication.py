@@ -57,9 +57,9 @@ class AlertTokenAuthentication(BearerAuthentication):
         if not token.startswith(ALERT_TOKEN_PREFIX):
             return None
         try:
-            alert_token = AlertToken.objects.select_related("user__organisation").get(
-                digest=calculate_digest(token), user__is_active=True
-            )
+            # Raising an alert reads both relations.
+            tokens = AlertToken.objects.select_related("user__organisation", "user__current_site")
+            alert_token = tokens.get(digest=calculate_digest(token), user__is_active=True)
         except AlertToken.DoesNotExist as error:
             raise InvalidTokenError from error
         return alert_token.user, alert_token
