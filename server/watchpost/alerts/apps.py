@@ -11,17 +11,20 @@ class AlertsConfig(AppConfig):
         from watchpost.alerts import activity, emergencies, events, recipients
         from watchpost.alerts.models import DELIVERY_TOPIC
         from watchpost.core.scheduling import register_periodic_task
+        from watchpost.realtime import registry
         from watchpost.realtime.events import register_event
-        from watchpost.realtime.registry import Topic, register_site_state_provider, register_topic
         from watchpost.shifts.hooks import shift_started
 
         for serializer_class in events.EVENT_SERIALIZER_CLASSES:
             register_event(serializer_class)
-        register_topic(
+        registry.register_topic(
             DELIVERY_TOPIC,
-            Topic(build_event=events.build_resent_event, on_delivered=recipients.record_delivery),
+            registry.Topic(
+                build_event=events.build_resent_event, on_delivered=recipients.record_delivery
+            ),
         )
-        register_site_state_provider(emergencies.get_site_states)
+        registry.register_change_provider(events.get_changes)
+        registry.register_site_state_provider(emergencies.get_site_states)
         shift_started.register(recipients.add_late_recipient)
         activity_providers.register(activity.get_alert_entries)
         for task_name in ("process_alert_deadlines", "send_alert_emails"):

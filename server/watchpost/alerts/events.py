@@ -1,9 +1,10 @@
 """The socket events about alerts, and their audiences."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from dataclasses import replace
 from uuid import UUID
 
+from django.db.models import Q
 from rest_framework import serializers
 
 from watchpost.alerts.models import Alert
@@ -75,7 +76,7 @@ def build_resent_event(notification: Notification) -> Event:
     return build_new_event(alert, notification)
 
 
-def get_viewer_audience(alert: Alert, recipient_ids: Collection[UUID]) -> Audience:
+def get_viewer_audience(alert: Alert, recipient_ids: Iterable[UUID]) -> Audience:
     """Return who can see `alert`. It mirrors `selectors.get_visible_alerts`."""
     return Audience(
         organisation_id=alert.organisation_id,
@@ -98,7 +99,29 @@ def publish_raise(alert: Alert, recipient_ids: Collection[UUID]) -> None:
 
 
 def publish_change(alert: Alert, serializer_class: type[AlertEventSerializer]) -> None:
-    recipient_ids = list(alert.deliveries.values_list("user_id", flat=True))
-    publish_event(
-        serializer_class.build_event(alert=alert), get_viewer_audience(alert, recipient_ids)
-    )
+    publish_event(serializer_class.build_event(alert=alert), _load_viewer_audience(alert))
+
+
+def get_changes(
+    organisation_ids: Collection[UUID], sent_versions: dict[UUID, int]
+) -> list[tuple[Event, Audience]]:
+    """Return an update for each alert that has changed since the previous sweep.
+
+    A lost acknowledgement would otherwise leave sirens ringing. `sent_versions` holds the alerts
+    that were active then, so that their closure is noticed too.
+    """
+    active_filter = Q(organisation_id__in=organisation_ids, is_active=True)
+    alerts = Alert.objects.filter(active_filter | Q(id__in=sent_versions.keys()))
+    rows = list(alerts.values_list("id", "version", "is_active"))
+    changed_ids = [key for key, version, _ in rows if sent_versions.get(key) != version]
+    changes = [
+        (AlertUpdateEventSerializer.build_event(alert=alert), _load_viewer_audience(alert))
+        for alert in load_summary(Alert.objects.filter(id__in=changed_ids))
+    ]
+    sent_versions.clear()
+    sent_versions.update((key, version) for key, version, is_active in rows if is_active)
+    return changes
+
+
+def _load_viewer_audience(alert: Alert) -> Audience:
+    return get_viewer_audience(alert, alert.deliveries.values_list("user_id", flat=True))

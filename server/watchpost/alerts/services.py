@@ -84,9 +84,10 @@ def _store_alert(alert: Alert) -> None:
 
 
 def _get_site(user: User, site_id: UUID | None) -> Site | None:
+    if site_id in (None, user.current_site_id):
+        return user.current_site
     sites = Site.objects.for_organisation(user.organisation_id).unarchived()
-    requested_site = sites.filter(id=site_id).first() if site_id else None
-    return requested_site or user.current_site
+    return sites.filter(id=site_id).first() or user.current_site
 
 
 def _set_position(

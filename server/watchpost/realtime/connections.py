@@ -72,7 +72,14 @@ class ConnectionMap:
     def get_for_user(self, user_id: UUID) -> set[Connection]:
         return self._by_user_id.get(user_id, set())
 
-    def get_for_audience(self, audience: Audience) -> set[Connection]:
+    def get_organisation_ids(self) -> list[UUID]:
+        return [key for key, members in self._by_organisation_id.items() if members]
+
+    def send_to_audience(self, text: str, audience: Audience) -> None:
+        for connection in self._get_for_audience(audience):
+            connection.send(text)
+
+    def _get_for_audience(self, audience: Audience) -> set[Connection]:
         members = self._by_organisation_id.get(audience.organisation_id, set())
         matches: set[Connection] = set()
         for user_id in audience.user_ids:

@@ -7,7 +7,9 @@ the sweeps, so the hub keeps working while Redis is down.
 import asyncio
 import contextvars
 import logging
+from collections import defaultdict
 from collections.abc import Coroutine
+from uuid import UUID
 
 from redis import RedisError
 
@@ -30,12 +32,14 @@ class Hub:
         self._confirmations: set[Confirmation] = set()
         self._channel_name: asyncio.Future[str] = asyncio.Future()
         self._group_names: set[str] = set()
+        self._versions_by_provider: defaultdict[int, dict[UUID, int]] = defaultdict(dict)
         self._tasks: list[asyncio.Task[None]] = []
 
         # Separate jobs, so that a slow or failing one never delays an emergency.
         self._subscription_job = PeriodicJob(self._subscribe_to_groups, SWEEP_INTERVAL_S)
         self._confirmation_job = PeriodicJob(self._store_confirmations, SWEEP_INTERVAL_S)
         self._delivery_job = PeriodicJob(self._sweep_deliveries, SWEEP_INTERVAL_S)
+        self._change_job = PeriodicJob(self._sweep_changes, SWEEP_INTERVAL_S)
         self._sweep_jobs = {
             SweepName.ACCOUNTS: PeriodicJob(self._sweep_accounts, SWEEP_INTERVAL_S),
             SweepName.SITE_STATES: PeriodicJob(self._sweep_site_states, SWEEP_INTERVAL_S),
@@ -46,7 +50,12 @@ class Hub:
         get_bus().local_receiver = lambda message: loop.call_soon_threadsafe(
             self._dispatch, message
         )
-        jobs = (self._subscription_job, self._confirmation_job, self._delivery_job)
+        jobs = (
+            self._subscription_job,
+            self._confirmation_job,
+            self._delivery_job,
+            self._change_job,
+        )
         for job in (*jobs, *self._sweep_jobs.values()):
             self._start_task(job.run_forever())
         self._start_task(self._receive_messages())
@@ -75,8 +84,7 @@ class Hub:
 
     def _dispatch(self, message: Message) -> None:
         if message.text:
-            for connection in self._connections.get_for_audience(message.audience):
-                connection.send(message.text)
+            self._connections.send_to_audience(message.text, message.audience)
         if message.sweep:
             self._sweep_jobs[message.sweep].wake()
 
@@ -113,6 +121,9 @@ class Hub:
     async def _sweep_deliveries(self) -> None:
         await sweeps.resend_pending_deliveries(self._connections)
         await sweeps.record_presence(self._connections, get_bus().process_id)
+
+    async def _sweep_changes(self) -> None:
+        await sweeps.resend_changes(self._connections, self._versions_by_provider)
 
     async def _sweep_accounts(self) -> None:
         if await sweeps.refresh_accounts(self._connections):

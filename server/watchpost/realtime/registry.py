@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
 
+from watchpost.realtime.audiences import Audience
 from watchpost.realtime.events import Event
 
 
@@ -37,12 +38,22 @@ class SiteState:
 # Returns a state for each given site id. None stands for the users who have no site.
 SiteStateProvider = Callable[[Collection[UUID | None]], Mapping[UUID | None, SiteState]]
 
+# Takes organisation ids, and the versions of the records that it returned before, which it updates.
+# Returns an event for each record that has changed since.
+ChangeProvider = Callable[[Collection[UUID], dict[UUID, int]], list[tuple[Event, Audience]]]
+
 topics: dict[str, Topic] = {}
+change_providers: list[ChangeProvider] = []
 site_state_providers: list[SiteStateProvider] = []
 
 
 def register_topic(name: str, topic: Topic) -> None:
     topics[name] = topic
+
+
+def register_change_provider(provider: ChangeProvider) -> None:
+    """Repeat the provider's changes in each sweep, in case publishing them failed."""
+    change_providers.append(provider)
 
 
 def register_site_state_provider(provider: SiteStateProvider) -> None:

@@ -10,7 +10,7 @@ from channels.db import database_sync_to_async
 from watchpost.realtime import selectors, services
 from watchpost.realtime.connections import CloseCode, Connection, ConnectionMap
 from watchpost.realtime.events import ACCOUNT_UPDATE_TEXT, encode_event
-from watchpost.realtime.registry import site_state_providers, topics
+from watchpost.realtime.registry import change_providers, site_state_providers, topics
 
 Result = TypeVar("Result")
 
@@ -19,6 +19,18 @@ async def run_query(function: Callable[..., Result], *args: object) -> Result:
     """Run `function` off the shared synchronous thread, where authentications queue."""
     result: Result = await database_sync_to_async(function, thread_sensitive=False)(*args)
     return result
+
+
+async def resend_changes(
+    connections: ConnectionMap, versions_by_provider: defaultdict[int, dict[UUID, int]]
+) -> None:
+    organisation_ids = connections.get_organisation_ids()
+    if not organisation_ids:
+        return
+    for index, provider in enumerate(change_providers):
+        changes = await run_query(provider, organisation_ids, versions_by_provider[index])
+        for event, audience in changes:
+            connections.send_to_audience(encode_event(event), audience)
 
 
 async def resend_pending_deliveries(connections: ConnectionMap) -> None:

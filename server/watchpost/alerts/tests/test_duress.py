@@ -75,6 +75,18 @@ def test_socket_gets_only_the_silent_emergency(sockets, raiser, officer, supervi
     assert all(event["emergency"]["isSilent"] for event in events if event["emergency"])
 
 
+def test_sweeps_send_the_raiser_no_alert(sweeping_sockets, duress_id, staff, officer):
+    raiser_socket = sweeping_sockets.connect(staff)
+    officer_socket = sweeping_sockets.connect(officer)
+
+    confirm_delivery(officer, duress_id)
+
+    while officer_socket.receive_event("alert:update")["alert"]["version"] != 2:
+        pass
+    officer_socket.receive_event("alert:update")  # The same version again, from the sweep.
+    assert set(raiser_socket.drain_event_types()) <= {"emergency:update"}
+
+
 def test_raiser_gets_the_instruction_silently(sockets, duress_id, staff, supervisor, admin):
     raiser_socket, admin_socket = sockets.connect(staff), sockets.connect(admin)
 

@@ -100,6 +100,15 @@ def test_confirmation_tells_the_raiser(sockets, panic_id, staff, officer):
     assert get_detail(staff, panic_id)["deliveredCount"] == 1
 
 
+def test_sweep_sends_a_closure_that_was_never_published(sweeping_sockets, panic_id, staff):
+    socket = sweeping_sockets.connect(staff)
+    socket.receive_event("alert:update")
+
+    Alert.objects.update(status="resolved", is_active=False, version=2)
+
+    assert socket.receive_event("alert:update")["alert"]["status"] == "resolved"
+
+
 def test_closed_alert_is_not_resent(panic_id, supervisor):
     post_action(supervisor, panic_id, "resolve")
 
