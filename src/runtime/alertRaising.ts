@@ -28,6 +28,10 @@ export interface AlertRaising {
   markSafe(alertId: string, type: AlertType): void;
   /** Returns the alert's id at once. Nothing is awaited but the outbox write. */
   raiseAlert(type: AlertType): string;
+  /** Raises the panic of a running countdown, which is about to lose its screen. */
+  raisePendingPanic(): void;
+  /** True from the start of a countdown until the user cancels it. */
+  setPanicPending(isPending: boolean): void;
 }
 
 type RaiseRequest = Schemas['RaiseAlertRequest'] & { createdAt: string };
@@ -44,6 +48,7 @@ export function createAlertRaising(
   location: LocationService,
 ): AlertRaising {
   const { credentials, outbox, startListening, store } = context;
+  let isPanicPending = false;
 
   function requireCredentials(): Credentials {
     if (!credentials.current) {
@@ -157,7 +162,7 @@ export function createAlertRaising(
     },
   });
 
-  return {
+  const alertRaising: AlertRaising = {
     markSafe(id, type) {
       store.dispatch(recordMarkSafe(id));
       enqueue(
@@ -172,6 +177,7 @@ export function createAlertRaising(
     },
 
     raiseAlert(type) {
+      isPanicPending = false;
       const mergedId = findMergeableAlertId(type);
       if (mergedId !== undefined) {
         outbox.retryGroup(mergedId);
@@ -206,5 +212,17 @@ export function createAlertRaising(
         .catch(ignoreError);
       return data.id;
     },
+
+    raisePendingPanic() {
+      if (isPanicPending && credentials.current) {
+        alertRaising.raiseAlert('panic');
+      }
+      isPanicPending = false;
+    },
+
+    setPanicPending(isPending) {
+      isPanicPending = isPending;
+    },
   };
+  return alertRaising;
 }

@@ -23,7 +23,10 @@ export interface Runtime {
 }
 
 export function createRuntime(options: RuntimeOptions): Runtime {
-  const context = createContext(options, () => void session.expire());
+  const context = createContext(options, () => {
+    alerts.raisePendingPanic();
+    void session.expire();
+  });
   const session = createSession(context);
   const location = createLocationService(context);
   const alerts = createAlertRaising(context, location);

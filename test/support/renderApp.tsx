@@ -66,6 +66,15 @@ export async function pressControl(
   await flushUpdates();
 }
 
+export async function pressDrawerItem(label: string): Promise<void> {
+  await pressControl('Open menu');
+  // The drawer reveals itself through animated props, which Jest does not apply.
+  fireEvent.press(
+    screen.getByLabelText(label, { includeHiddenElements: true }),
+  );
+  await flushUpdates();
+}
+
 export async function enterText(
   label: RegExp | string,
   text: string,

@@ -4,7 +4,7 @@ import { flushUpdates } from './clock';
 import { pressControl } from './renderApp';
 
 export function getSosButton() {
-  return screen.getByRole('button', { name: 'SOS' });
+  return screen.getByLabelText('SOS');
 }
 
 /** Long-presses the SOS button and presses `choice` on its sheet. */

@@ -18,6 +18,11 @@ function restartOnline(phone: TestPhone) {
   });
 }
 
+function refuseRefresh({ api, socketServer }: TestPhone) {
+  api.refuseAll('POST /auth/refresh', 401);
+  return flushUpdates(() => socketServer.closeConnection(4401));
+}
+
 describe('sending', () => {
   test('the request has the id, type, site, time and alert token', async () => {
     const phone = await startRuntime();
@@ -150,12 +155,23 @@ describe('sending', () => {
     expect(getRaisedIds(phone)).toEqual([]);
   });
 
+  test('a refused refresh during the countdown sends the panic at once', async () => {
+    const phone = await startRuntime();
+    phone.runtime.alerts.setPanicPending(true);
+
+    await refuseRefresh(phone);
+
+    expect(phone.api.getBodies('POST /alerts')).toMatchObject([
+      { type: 'panic' },
+    ]);
+  });
+
   test('an unsent alert survives a refused refresh', async () => {
     const phone = await startRuntime();
     phone.api.refuseNext('POST /alerts', 503);
     const alertId = await raiseAlert(phone, 'panic');
 
-    await flushUpdates(phone.runtime.session.expire);
+    await refuseRefresh(phone);
     await advanceTime(5_000);
 
     expect(getRaisedIds(phone)).toEqual([alertId, alertId]);

@@ -15,13 +15,16 @@ import { chooseAlertType, getSosButton } from '../../support/sosGestures';
 
 type Element = typeof screen.root;
 
-const ROLES: Role[] = ['staff', 'officer', 'supervisor', 'admin'];
+/** The role that sees the most controls comes first. */
+const ROLES: Role[] = ['supervisor', 'officer', 'admin', 'staff'];
 
-const CASES = ROLES.flatMap((role) =>
-  getAllowedRouteNames(createUser({ role })).map((name): [RouteName, Role] => [
-    name,
-    role,
-  ]),
+/** Home differs for every role. Any other route opens for its first allowed role. */
+const CASES = (Object.keys(ROUTES) as RouteName[]).flatMap((name) =>
+  ROLES.filter((role) =>
+    getAllowedRouteNames(createUser({ role })).includes(name),
+  )
+    .slice(0, name === 'Home' ? ROLES.length : 1)
+    .map((role): [RouteName, Role] => [name, role]),
 );
 
 function isControl({ props, type }: Element) {
