@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   track: {
     borderRadius: radii.card,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
   },
 });

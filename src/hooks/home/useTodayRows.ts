@@ -2,7 +2,9 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { useAppSelector } from '@/hooks/app/useStore';
+import { useInvestigationsRow } from '@/hooks/incidents/useInvestigationsRow';
 import { useOpenDestination } from '@/hooks/navigation/useAppNavigation';
+import { useVisitorsRow } from '@/hooks/visitors/useVisitorsRow';
 import { selectActivePanicId } from '@/store/selectors';
 import { selectConnectionStatus } from '@/store/slices/connection';
 import { selectEmergency } from '@/store/slices/emergency';
@@ -52,6 +54,8 @@ function useNoAlertsRow(): TodayRow | null {
 export function useTodayRows(): TodayRow[] {
   const rows = [
     useOutboxRow(),
+    useVisitorsRow(),
+    useInvestigationsRow(),
     // Shown last, after everything that needs attention.
     useNoAlertsRow(),
   ];

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { fonts, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
@@ -11,14 +11,10 @@ import { useOpenDestination } from '@/hooks/navigation/useAppNavigation';
 import { QUICK_ACTIONS } from './quickActions';
 
 const MAX_ACTION_COUNT = 4;
-/** Above this scale a label no longer fits a quarter of the screen. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
 
 export function QuickActionsSection(): ReactElement {
   const { role } = useUser();
   const openDestination = useOpenDestination();
-  const isTwoColumn =
-    useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   const actions = QUICK_ACTIONS.filter(
     ({ roles }) => roles?.includes(role) ?? true,
   ).slice(0, MAX_ACTION_COUNT);
@@ -30,7 +26,7 @@ export function QuickActionsSection(): ReactElement {
           key={name}
           label={label}
           onPress={() => openDestination(name)}
-          style={[styles.tile, isTwoColumn && styles.wideTile]}
+          style={styles.tile}
         >
           <IconCircle icon={icon} size={42} />
           <AppText isCentered style={styles.label} variant="caption">
@@ -43,14 +39,13 @@ export function QuickActionsSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { fontFamily: fonts.semiBold },
+  // Equalises the tiles at the default text size. Larger text wraps the row.
+  label: { fontFamily: fonts.semiBold, minWidth: 62 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     alignItems: 'center',
-    flexBasis: '20%',
     flexGrow: 1,
     gap: 6,
     paddingVertical: spacing.md,
   },
-  wideTile: { flexBasis: '40%' },
 });

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
+import { SetupSection } from '@/components/organisms/admin/SetupSection';
 import { ActiveAlertsSection } from '@/components/organisms/alerts/ActiveAlertsSection';
+import { PatrolSection } from '@/components/organisms/patrols/PatrolSection';
 import type { Role } from '@/data/services/accounts';
 
 import { QuickActionsSection } from './QuickActionsSection';
@@ -20,7 +22,9 @@ interface HomeSection {
 export const HOME_SECTIONS: HomeSection[] = [
   { component: ActiveAlertsSection, key: 'activeAlerts' },
   { component: WarningsSection, key: 'warnings' },
+  { component: SetupSection, key: 'setup', roles: ['admin'] },
   { component: UserSection, key: 'user' },
   { component: QuickActionsSection, key: 'quickActions' },
+  { component: PatrolSection, key: 'patrol', roles: ['officer', 'supervisor'] },
   { component: TodaySection, key: 'today' },
 ];

@@ -1,6 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,8 +8,9 @@ import { spacing, useTheme } from '@/assets/theme';
 import { Button } from '@/components/atoms/Button';
 import { ActionRow } from '@/components/molecules/ActionRow';
 import { Hero } from '@/components/molecules/Hero';
+import { useScreenInsets } from '@/components/templates/useScreenInsets';
 
-/** Replaces a screen that failed to render. It depends on neither the store nor the navigator. */
+/** Replaces a screen that failed to render. It also renders outside any route. */
 export function RecoveryScreen({
   onRetry,
 }: {
@@ -17,13 +18,15 @@ export function RecoveryScreen({
 }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { bottomInset } = useScreenInsets(true);
+  const navigation = useContext(NavigationContext);
   return (
     <View
       style={[
         styles.screen,
         {
           backgroundColor: colors.background,
-          paddingBottom: insets.bottom,
+          paddingBottom: bottomInset,
           paddingTop: insets.top,
         },
       ]}
@@ -37,8 +40,14 @@ export function RecoveryScreen({
         />
       </ScrollView>
       <ActionRow>
+        {navigation?.canGoBack() && (
+          <Button
+            label="Go back"
+            onPress={() => navigation.goBack()}
+            variant="outline"
+          />
+        )}
         <Button
-          icon={RotateCw}
           label="Try again"
           onPress={() => {
             onRetry();
