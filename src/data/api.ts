@@ -17,10 +17,17 @@ export interface ApiRequest {
 export const CACHE_TAGS = [
   'Account',
   'Activity',
+  'Admin',
   'Alert',
   'Contact',
+  'Dashboard',
+  'Gate',
+  'Incident',
+  'Muster',
+  'Patrol',
   'Shift',
   'Site',
+  'Visitor',
 ] as const;
 
 export type CacheTag = (typeof CACHE_TAGS)[number];

@@ -4,9 +4,26 @@ import type { ComponentType } from 'react';
 import type { Role } from '@/data/services/accounts';
 
 import type { AccountParams } from './params/account';
+import type { AdminParams } from './params/admin';
 import type { AlertParams } from './params/alerts';
+import type { ContactParams } from './params/contacts';
+import type { DashboardParams } from './params/dashboard';
+import type { GateParams } from './params/gate';
+import type { IncidentParams } from './params/incidents';
+import type { MusterParams } from './params/musters';
+import type { PatrolParams } from './params/patrols';
+import type { VisitorParams } from './params/visitors';
 
-export type ScreenParams = AccountParams & AlertParams;
+export type ScreenParams = AccountParams &
+  AlertParams &
+  AdminParams &
+  ContactParams &
+  DashboardParams &
+  GateParams &
+  IncidentParams &
+  MusterParams &
+  PatrolParams &
+  VisitorParams;
 
 /** The screens that open without parameters, and so can be a tab or a drawer item. */
 export type DestinationName = {

@@ -12,6 +12,7 @@ import { selectDeviceToken } from '@/store/slices/preferences';
 import { selectUser } from '@/store/slices/session';
 
 import { watchState, type RuntimeContext } from './context';
+import { EVENT_TAGS } from './eventTags';
 import { createInbox } from './inbox';
 import { createLiveState } from './liveState';
 
@@ -39,11 +40,6 @@ export function createConnection(context: RuntimeContext): Connection {
 
   function handleEvent(event: ServerEvent): void {
     switch (event.type) {
-      case 'account:update':
-        store.dispatch(
-          api.util.invalidateTags(['Account', 'Contact', 'Shift', 'Site']),
-        );
-        break;
       case 'alert:new':
         inbox.receiveAlert(event);
         liveState.confirmDeliveries([
@@ -73,6 +69,10 @@ export function createConnection(context: RuntimeContext): Connection {
       case 'ready':
         refetchEverything();
         break;
+    }
+    const outdatedTags = EVENT_TAGS[event.type];
+    if (outdatedTags) {
+      store.dispatch(api.util.invalidateTags(outdatedTags));
     }
     store.dispatch(receiveServerEvent(event));
     outbox.sendDueItems();

@@ -28,6 +28,7 @@ import { selectUser } from '@/store/slices/session';
 import { ignoreError } from '@/utils/async';
 
 import { watchState, type RuntimeContext } from './context';
+import { NOTICE_TAGS } from './eventTags';
 import {
   buildAlertNotification,
   buildAllClearNotification,
@@ -160,6 +161,7 @@ export function createInbox(context: RuntimeContext): Inbox {
       const { sequence, subjectId } = notice;
       if (claimReceipt({ sequence, subjectId })) {
         showNotification(buildNoticeNotification(notice));
+        store.dispatch(api.util.invalidateTags(NOTICE_TAGS[notice.topic]));
       }
     },
 

@@ -5,6 +5,7 @@ import { api } from '@/data/api';
 import { clearAccountState } from './actions';
 import { connectionSlice } from './slices/connection';
 import { emergencySlice } from './slices/emergency';
+import { incidentDraftSlice } from './slices/incidentDraft';
 import { liveAlertsSlice } from './slices/liveAlerts';
 import { notificationsSlice } from './slices/notifications';
 import { outboxSlice } from './slices/outbox';
@@ -13,11 +14,13 @@ import { raisedAlertsSlice } from './slices/raisedAlerts';
 import { responseCacheSlice } from './slices/responseCache';
 import { sessionSlice } from './slices/session';
 import { shiftSlice } from './slices/shift';
+import { uploadsSlice } from './slices/uploads';
 
 const combinedReducer = combineSlices(
   api,
   connectionSlice,
   emergencySlice,
+  incidentDraftSlice,
   liveAlertsSlice,
   notificationsSlice,
   outboxSlice,
@@ -26,6 +29,7 @@ const combinedReducer = combineSlices(
   responseCacheSlice,
   sessionSlice,
   shiftSlice,
+  uploadsSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;
@@ -33,6 +37,7 @@ export type RootState = ReturnType<typeof combinedReducer>;
 /** The session lives in the keychain, and the outbox stores itself. */
 export const PERSISTED_SLICES: (keyof RootState)[] = [
   'emergency',
+  'incidentDraft',
   'liveAlerts',
   'notifications',
   'preferences',

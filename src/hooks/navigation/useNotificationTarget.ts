@@ -24,6 +24,18 @@ export function useNotificationTarget(): void {
           dispatch(dismissIncomingAlert(subjectId));
           navigation.navigate('AlertDetail', { alertId: subjectId });
           break;
+        case 'incident':
+          navigation.navigate('IncidentDetail', { incidentId: subjectId });
+          break;
+        case 'muster':
+          navigation.navigate('MusterDetail', { musterId: subjectId });
+          break;
+        case 'patrol':
+          navigation.navigate('PatrolRun', { runId: subjectId });
+          break;
+        case 'visitor':
+          navigation.navigate('VisitorDetail', { visitorId: subjectId });
+          break;
         case 'test':
           navigation.navigate('Readiness');
           break;

@@ -4,13 +4,29 @@ import type { Me } from '@/data/services/accounts';
 
 import type { Routes, ScreenParams } from '../types';
 import { accountRoutes } from './account';
+import { adminRoutes } from './admin';
 import { alertRoutes } from './alerts';
+import { contactRoutes } from './contacts';
+import { dashboardRoutes } from './dashboard';
+import { gateRoutes } from './gate';
+import { incidentRoutes } from './incidents';
+import { musterRoutes } from './musters';
+import { patrolRoutes } from './patrols';
+import { visitorRoutes } from './visitors';
 
 export type RouteName = keyof ScreenParams;
 
 export const ROUTES: Routes<ScreenParams> = {
   ...accountRoutes,
   ...alertRoutes,
+  ...adminRoutes,
+  ...contactRoutes,
+  ...dashboardRoutes,
+  ...gateRoutes,
+  ...incidentRoutes,
+  ...musterRoutes,
+  ...patrolRoutes,
+  ...visitorRoutes,
 };
 
 /** The first is the initial route. The second keeps the SOS button useful. */

@@ -45,6 +45,12 @@ export function ActivityScreen(): ReactElement {
         return () => navigation.navigate('StatusNote', { noteId: id });
       case 'panic':
         return () => navigation.navigate('OwnAlert', { alertId: id });
+      case 'incident':
+        return () => navigation.navigate('IncidentDetail', { incidentId: id });
+      case 'patrol':
+        return () => navigation.navigate('PatrolRun', { runId: id });
+      case 'visitor':
+        return () => navigation.navigate('VisitorDetail', { visitorId: id });
       default:
         return undefined;
     }

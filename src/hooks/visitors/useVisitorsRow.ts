@@ -1,0 +1,5 @@
+import type { TodayRow } from '@/hooks/home/types';
+
+export function useVisitorsRow(): TodayRow | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type ContactParams = {
+  Contacts: undefined;
+};

@@ -1,0 +1,4 @@
+export type GateParams = {
+  Gate: undefined;
+  VehicleSearch: undefined;
+};

@@ -1,0 +1,5 @@
+export type IncidentParams = {
+  Incidents: undefined;
+  NewIncident: { alertId: string } | undefined;
+  IncidentDetail: { incidentId: string };
+};

@@ -1,0 +1,4 @@
+export type MusterParams = {
+  Musters: undefined;
+  MusterDetail: { musterId: string };
+};

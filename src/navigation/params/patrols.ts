@@ -1,0 +1,4 @@
+export type PatrolParams = {
+  Patrols: undefined;
+  PatrolRun: { runId: string };
+};

@@ -1,0 +1,4 @@
+export type VisitorParams = {
+  Visitors: undefined;
+  VisitorDetail: { visitorId: string };
+};

@@ -1,0 +1,8 @@
+import { DashboardScreen } from '@/screens/Dashboard/DashboardScreen';
+
+import type { DashboardParams } from '../params/dashboard';
+import type { Routes } from '../types';
+
+export const dashboardRoutes: Routes<DashboardParams> = {
+  Dashboard: { component: DashboardScreen, roles: ['supervisor'] },
+};

@@ -1,0 +1,10 @@
+import { PatrolRunScreen } from '@/screens/Patrols/PatrolRunScreen';
+import { PatrolsScreen } from '@/screens/Patrols/PatrolsScreen';
+
+import type { PatrolParams } from '../params/patrols';
+import type { Routes } from '../types';
+
+export const patrolRoutes: Routes<PatrolParams> = {
+  Patrols: { component: PatrolsScreen, roles: ['officer', 'supervisor'] },
+  PatrolRun: { component: PatrolRunScreen, roles: ['officer', 'supervisor'] },
+};

@@ -1,0 +1,19 @@
+import type { CacheTag } from '@/data/api';
+import type { Notice } from '@/data/services/deliveries';
+
+/** The cached queries that each event outdates. The inbox handles alerts. */
+export const EVENT_TAGS: Partial<Record<string, CacheTag[]>> = {
+  'account:update': ['Account', 'Contact', 'Shift', 'Site'],
+  'incident:update': ['Incident'],
+  'muster:update': ['Muster'],
+  'patrol:update': ['Patrol'],
+  'visitor:update': ['Visitor'],
+};
+
+export const NOTICE_TAGS: Record<Notice['topic'], CacheTag[]> = {
+  incident: ['Incident'],
+  muster: ['Muster'],
+  patrol: ['Patrol'],
+  test: [],
+  visitor: ['Visitor'],
+};
