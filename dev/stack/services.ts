@@ -127,7 +127,7 @@ export function defineOidcProvider({
 }
 
 export function definePreview(
-  { dataDirectory, ports }: StackSettings,
+  { dataDirectory, ports }: Pick<StackSettings, 'dataDirectory' | 'ports'>,
   viteArgs: string[],
 ): ServiceDefinition {
   return {
