@@ -1,4 +1,6 @@
+import gc
 import os
+from importlib import import_module
 
 from django.conf import settings
 from django.core.asgi import get_asgi_application
@@ -21,3 +23,8 @@ limited_application = ConcurrencyLimitMiddleware(
 application = ProtocolTypeRouter(
     {"http": BodyLimitMiddleware(limited_application), "websocket": websocket_application}
 )
+
+# Django would import the views during the first request, which may be an alert.
+import_module(settings.ROOT_URLCONF)
+# Full collections pause every socket. This keeps the modules loaded so far out of them.
+gc.freeze()

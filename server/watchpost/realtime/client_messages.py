@@ -1,15 +1,27 @@
 """The messages that a phone sends over its socket."""
 
 import json
+from functools import lru_cache
 from typing import Any
 
-from djangorestframework_camel_case.util import underscoreize
+from djangorestframework_camel_case.util import camel_to_underscore
 from rest_framework import serializers
 
 from watchpost.realtime.events import EventTypeField
 from watchpost.realtime.serializers import DeliveryKeySerializer
 
 MAX_MESSAGE_LENGTH = 4096
+INVALID_MESSAGE_ERRORS = (
+    ValueError,
+    RecursionError,
+    AttributeError,
+    TypeError,
+    KeyError,
+    serializers.ValidationError,
+)
+
+# Messages are flat and share a few keys, whose conversion would dominate the cost of parsing.
+_convert_key = lru_cache(maxsize=32)(camel_to_underscore)
 
 
 class InvalidMessageError(Exception):
@@ -48,8 +60,8 @@ def parse_message(text: str | None) -> dict[str, Any]:
     if text is None or len(text) > MAX_MESSAGE_LENGTH:
         raise InvalidMessageError
     try:
-        data = underscoreize(json.loads(text))
+        data = {_convert_key(key): value for key, value in json.loads(text).items()}
         message: dict[str, Any] = MESSAGE_SERIALIZERS[data["type"]].run_validation(data)
-    except (ValueError, RecursionError, TypeError, KeyError, serializers.ValidationError) as error:
+    except INVALID_MESSAGE_ERRORS as error:
         raise InvalidMessageError from error
     return message

@@ -49,10 +49,11 @@ class Connection:
 class ConnectionMap:
     def __init__(self) -> None:
         self._by_user_id: dict[UUID, set[Connection]] = defaultdict(set)
-        self._by_organisation_id: dict[UUID, set[Connection]] = defaultdict(set)
+        # Keyed by organisation id and role, so that an event for responders skips the staff.
+        self._by_role: dict[tuple[UUID, str], set[Connection]] = defaultdict(set)
 
     def __iter__(self) -> Iterator[Connection]:
-        for connections in self._by_organisation_id.values():
+        for connections in self._by_role.values():
             yield from connections
 
     def add(self, connection: Connection) -> None:
@@ -61,37 +62,40 @@ class ConnectionMap:
             if other.device_token == connection.device_token:
                 other.close(CloseCode.REPLACED)
         self._by_user_id[connection.user_id].add(connection)
-        self._by_organisation_id[connection.organisation_id].add(connection)
+        self._by_role[connection.organisation_id, connection.role].add(connection)
 
     def remove(self, connection: Connection) -> None:
-        self._by_organisation_id[connection.organisation_id].remove(connection)
+        self._by_role[connection.organisation_id, connection.role].remove(connection)
         self._by_user_id[connection.user_id].remove(connection)
         if not self._by_user_id[connection.user_id]:
             del self._by_user_id[connection.user_id]
 
+    def update(self, connection: Connection, *, role: str, site_id: UUID | None) -> None:
+        if connection in self.get_for_user(connection.user_id):
+            self._by_role[connection.organisation_id, connection.role].remove(connection)
+            connection.role, connection.site_id = role, site_id
+            self._by_role[connection.organisation_id, role].add(connection)
+
     def get_for_user(self, user_id: UUID) -> set[Connection]:
         return self._by_user_id.get(user_id, set())
 
-    def get_organisation_ids(self) -> list[UUID]:
-        return [key for key, members in self._by_organisation_id.items() if members]
+    def get_organisation_ids(self) -> set[UUID]:
+        return {key for (key, _), connections in self._by_role.items() if connections}
 
     def send_to_audience(self, text: str, audience: Audience) -> None:
-        for connection in self._get_for_audience(audience):
-            connection.send(text)
-
-    def _get_for_audience(self, audience: Audience) -> set[Connection]:
-        members = self._by_organisation_id.get(audience.organisation_id, set())
-        matches: set[Connection] = set()
-        for user_id in audience.user_ids:
-            matches |= self.get_for_user(user_id) & members
-        if audience.roles:
-            matches.update(member for member in members if member.role in audience.roles)
-        if audience.site_id:
-            matches.update(
-                member
-                for member in members
-                if member.role in audience.site_roles and member.site_id == audience.site_id
-            )
+        organisation_id = audience.organisation_id
+        matches = {
+            connection
+            for user_id in audience.user_ids
+            for connection in self.get_for_user(user_id)
+            if connection.organisation_id == organisation_id
+        }
+        for role in audience.roles:
+            matches |= self._by_role[organisation_id, role]
+        for role in audience.site_roles if audience.site_id else ():
+            members = self._by_role[organisation_id, role]
+            matches.update(member for member in members if member.site_id == audience.site_id)
         for user_id in audience.excluded_user_ids:
             matches -= self.get_for_user(user_id)
-        return matches
+        for connection in matches:
+            connection.send(text)

@@ -115,11 +115,14 @@ class Hub:
         """Store confirmations in batches. If a batch fails, the resend prompts new ones."""
         if self._confirmations:
             await asyncio.sleep(CONFIRMATION_BATCH_DELAY_S)
-            batch, self._confirmations = self._confirmations, set()
-            await sweeps.run_query(confirm_deliveries, batch)
+            batch = frozenset(self._confirmations)
+            try:
+                await sweeps.run_query(confirm_deliveries, batch)
+            finally:
+                self._confirmations -= batch
 
     async def _sweep_deliveries(self) -> None:
-        await sweeps.resend_pending_deliveries(self._connections)
+        await sweeps.resend_pending_deliveries(self._connections, frozenset(self._confirmations))
         await sweeps.record_presence(self._connections, get_bus().process_id)
 
     async def _sweep_changes(self) -> None:

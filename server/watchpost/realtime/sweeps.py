@@ -11,6 +11,7 @@ from watchpost.realtime import selectors, services
 from watchpost.realtime.connections import CloseCode, Connection, ConnectionMap
 from watchpost.realtime.events import ACCOUNT_UPDATE_TEXT, encode_event
 from watchpost.realtime.registry import change_providers, site_state_providers, topics
+from watchpost.realtime.services import Confirmation
 
 Result = TypeVar("Result")
 
@@ -33,21 +34,35 @@ async def resend_changes(
             connections.send_to_audience(encode_event(event), audience)
 
 
-async def resend_pending_deliveries(connections: ConnectionMap) -> None:
+async def resend_pending_deliveries(
+    connections: ConnectionMap, unstored_confirmations: frozenset[Confirmation]
+) -> None:
     user_ids = [connection.user_id for connection in connections]
     if not user_ids:
         return
-    for text, recipient_ids in await run_query(_encode_overdue_deliveries, user_ids):
+    resends = await run_query(_encode_overdue_deliveries, user_ids, unstored_confirmations)
+    for text, recipient_ids in resends:
         for user_id in recipient_ids:
             for connection in connections.get_for_user(user_id):
                 connection.send(text)
 
 
-def _encode_overdue_deliveries(user_ids: Collection[UUID]) -> list[tuple[str, list[UUID]]]:
-    return [
-        (encode_event(topics[notification.topic].build_event(notification)), recipient_ids)
-        for notification, recipient_ids in selectors.get_overdue_notifications(user_ids).items()
-    ]
+def _encode_overdue_deliveries(
+    user_ids: Collection[UUID], unstored_confirmations: frozenset[Confirmation]
+) -> list[tuple[str, list[UUID]]]:
+    resends = []
+    for notification, pending_ids in selectors.get_overdue_notifications(user_ids).items():
+        # Under load confirmations queue up, and resending to their senders would add to it.
+        recipient_ids = [
+            user_id
+            for user_id in pending_ids
+            if Confirmation(user_id, notification.subject_id, notification.sequence)
+            not in unstored_confirmations
+        ]
+        if recipient_ids:
+            event = topics[notification.topic].build_event(notification)
+            resends.append((encode_event(event), recipient_ids))
+    return resends
 
 
 async def send_site_states(connections: ConnectionMap) -> None:
@@ -89,7 +104,7 @@ async def refresh_accounts(connections: ConnectionMap) -> bool:
         elif account.must_change_password:
             connection.close(CloseCode.PASSWORD_CHANGE_REQUIRED)
         elif (account.role, account.site_id) != (connection.role, connection.site_id):
-            connection.role, connection.site_id = account.role, account.site_id
+            connections.update(connection, role=account.role, site_id=account.site_id)
             connection.send(ACCOUNT_UPDATE_TEXT)
             has_changed = True
     return has_changed
