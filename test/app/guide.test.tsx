@@ -46,3 +46,23 @@ test('five taps on the practice title send no alert', async () => {
   expect(screen.getByText(/That's a duress alert/)).toBeOnTheScreen();
   expect(api.getRequests('POST /alerts')).toEqual([]);
 });
+
+test.each(['Skip', 'Back'])(
+  '%s requests a missing notification permission once',
+  async (name) => {
+    const { device } = await openGuide();
+    device.readiness.failingCheckIds = ['notifications'];
+
+    await pressControl(name);
+
+    expect(device.prompts).toEqual(['notifications']);
+  },
+);
+
+test('Skip requests nothing when notifications are allowed', async () => {
+  const { device } = await openGuide();
+
+  await pressControl('Skip');
+
+  expect(device.prompts).toEqual([]);
+});

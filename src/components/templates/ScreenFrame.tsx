@@ -15,12 +15,15 @@ export interface ScreenFrameProps extends ScreenHeaderProps {
   /** A button, or a fragment of buttons, pinned to the bottom beside the SOS button. */
   actions?: ReactNode;
   children: ReactNode;
+  /** A full-width button above `actions`. Shown only together with them. */
+  leadAction?: ReactNode;
 }
 
 /** The header and action bar around a body that does not scroll by itself. */
 export function ScreenFrame({
   actions,
   children,
+  leadAction,
   ...headerProps
 }: ScreenFrameProps): ReactElement {
   const { colors } = useTheme();
@@ -44,6 +47,9 @@ export function ScreenFrame({
               },
             ]}
           >
+            {Boolean(leadAction) && (
+              <View style={styles.leadAction}>{leadAction}</View>
+            )}
             <ActionRow>{actions}</ActionRow>
           </View>
         </KeyboardStickyView>
@@ -56,4 +62,5 @@ const styles = StyleSheet.create({
   actions: { paddingHorizontal: spacing.lg },
   divided: { borderTopWidth: 1 },
   fill: { flex: 1 },
+  leadAction: { paddingTop: spacing.lg },
 });

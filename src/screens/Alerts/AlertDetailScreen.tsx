@@ -33,16 +33,15 @@ export function AlertDetailScreen({
     detail?.allowedActions.includes(action) ?? false;
   const secondaryVariant = isAllowed('acknowledge') ? 'outline' : 'fill';
 
-  const actions = [
-    isAllowed('acknowledge') && (
-      <Button
-        icon={Check}
-        isLoading={pendingAction === 'acknowledge'}
-        key="acknowledge"
-        label="Acknowledge"
-        onPress={() => void performAction({ action: 'acknowledge', alertId })}
-      />
-    ),
+  const acknowledgeButton = isAllowed('acknowledge') && (
+    <Button
+      icon={Check}
+      isLoading={pendingAction === 'acknowledge'}
+      label="Acknowledge"
+      onPress={() => void performAction({ action: 'acknowledge', alertId })}
+    />
+  );
+  const otherActions = [
     isAllowed('request_escalation') && (
       <Button
         isLoading={pendingAction === 'request-escalation'}
@@ -71,12 +70,14 @@ export function AlertDetailScreen({
       />
     ),
   ].filter(Boolean);
+  const hasOtherActions = otherActions.length > 0;
 
   return (
     <Screen
-      actions={actions.length > 0 ? actions : undefined}
+      actions={hasOtherActions ? otherActions : acknowledgeButton}
       headerRight={alert && <Badge {...getStatusBadge(alert)} />}
       isRefreshing={state.isRefreshing}
+      leadAction={hasOtherActions && acknowledgeButton}
       onRefresh={state.onRefresh}
       title="Alert"
     >

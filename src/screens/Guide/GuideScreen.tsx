@@ -8,6 +8,7 @@ import { Button } from '@/components/atoms/Button';
 import { ProgressBar } from '@/components/atoms/ProgressBar';
 import { Screen } from '@/components/templates/Screen';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { useNotificationPromptOnExit } from '@/hooks/settings/useNotificationPromptOnExit';
 
 import { PhoneSetup } from './PhoneSetup';
 import { SosPractice } from './SosPractice';
@@ -41,6 +42,7 @@ export function GuideScreen(): ReactElement {
   const [stepIndex, setStepIndex] = useState(0);
   const { content, text, title } = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
+  useNotificationPromptOnExit();
 
   return (
     <Screen
