@@ -1,10 +1,12 @@
 import {
   configureStore,
   createListenerMiddleware,
+  type Action,
   type Store,
   type ThunkDispatch,
   type TypedStartListening,
   type UnknownAction,
+  type UnsubscribeListener,
 } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 
@@ -14,7 +16,11 @@ import type { KeyValueStorage } from '@/device/storage';
 
 import { PERSISTED_SLICES, reduceRootState, type RootState } from './reducer';
 
-export type AppDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
+/** Dispatching `addListener` returns the function that removes the listener. */
+export type AppDispatch = ((
+  action: Action<'listenerMiddleware/add'>,
+) => UnsubscribeListener) &
+  ThunkDispatch<RootState, ApiClient, UnknownAction>;
 
 export interface AppStore extends Omit<Store<RootState>, 'dispatch'> {
   dispatch: AppDispatch;
