@@ -5,7 +5,12 @@ import {
   getDeliveries,
 } from '../alerts/support/serverState';
 import { getEmergencyNotice, getIncomingAlert } from '../support/alertActions';
-import { expectNotifications, expectSingleAlert, postPanic } from './support';
+import {
+  blockSnapshots,
+  expectNotifications,
+  expectSingleAlert,
+  postPanic,
+} from './support';
 
 const IDLE_TIMEOUT_MS = 25_000;
 const PONG_TIMEOUT_MS = 5000;
@@ -18,7 +23,7 @@ test('a recipient with a half-open socket gets the alert once the heartbeat fail
   const officer = await openPhone('officer', { isOnShift: true });
   await officer.page.clock.install();
   await restartApp(officer);
-  await officer.page.waitForLoadState('networkidle');
+  const unblockSnapshots = await blockSnapshots(officer);
   officer.network.stallSockets();
   const raise = await postPanic(await organisation.createApiClient('staff'));
   expect(await getDeliveries(stack, raise.id)).toContainEqual({
@@ -32,6 +37,7 @@ test('a recipient with a half-open socket gets the alert once the heartbeat fail
 
   await expect(getIncomingAlert(officer)).toBeVisible();
   await officer.waitForSocket(3);
+  await unblockSnapshots();
   await expectSingleAlert(stack, raise, [officer]);
 });
 

@@ -31,14 +31,14 @@ test('a duress pending across an offline organisation switch arrives under the o
       /not sent|panic|duress/i,
     );
     await raiser.getButton('Switch').click();
-    await expect(raiser.getButton(/^Organisation/)).toBeVisible();
+    await expect(raiser.getButton(/Retry/)).toBeVisible();
   });
   const previousEventCount = raiser.network.receivedEvents.length;
 
   await test.step('the alert is sent while another account is signed in', async () => {
     await raiser.page.route(RAISE_URL, (route) => route.abort());
     await raiser.setAirplaneMode(false);
-    await reopenApp(raiser);
+    await raiser.getButton(/Retry/).click();
     await signInWithSso(raiser, 'Savanna Energy', raiser.user.email);
     await skipGuide(raiser);
     await raiser.page.unroute(RAISE_URL);

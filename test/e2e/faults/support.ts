@@ -15,6 +15,7 @@ import type { Phone } from '../support/Phone';
 import type { Stack } from '../support/Stack';
 
 export const RAISE_URL = /\/alerts$/;
+const SNAPSHOT_URL = /\/alerts\/live$/;
 
 /** Raises a panic through the API, with a `createdAt` that the server's clock cannot produce. */
 export async function postPanic(api: ApiClient): Promise<RaiseRequest> {
@@ -36,6 +37,29 @@ export async function raiseAndCapture(
   return raise;
 }
 
+/** Fails every GET /alerts/live, so that only the socket can deliver. Returns the undo function. */
+export async function blockSnapshots(
+  phone: Phone,
+): Promise<() => Promise<void>> {
+  await phone.page.route(SNAPSHOT_URL, (route) => route.abort());
+  // The app sends one at a time, so after a failed one no earlier one is pending.
+  await Promise.all([
+    phone.page.waitForEvent('requestfailed', (request) =>
+      SNAPSHOT_URL.test(request.url()),
+    ),
+    reopenApp(phone),
+  ]);
+  return () => phone.page.unroute(SNAPSHOT_URL);
+}
+
+async function refetchSnapshot(phone: Phone): Promise<void> {
+  const [request] = await Promise.all([
+    phone.page.waitForRequest(SNAPSHOT_URL),
+    reopenApp(phone),
+  ]);
+  await request.response();
+}
+
 /** Asserts that `phone` confirmed `sequence`, and showed `notificationCount` notifications. */
 export async function expectNotifications(
   stack: Stack,
@@ -47,12 +71,8 @@ export async function expectNotifications(
     .poll(() => getDeliveries(stack, alertId))
     .toContainEqual({ isPending: false, name: phone.user.name, sequence });
   // The second snapshot is requested after the first, which repeats the delivery, is applied.
-  for (let count = 0; count < 2; count += 1) {
-    await Promise.all([
-      phone.page.waitForResponse('**/alerts/live'),
-      reopenApp(phone),
-    ]);
-  }
+  await refetchSnapshot(phone);
+  await refetchSnapshot(phone);
   expect(await getAlertNotifications(phone, alertId)).toHaveLength(
     notificationCount,
   );
