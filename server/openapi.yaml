@@ -637,6 +637,190 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /media:
+    post:
+      operationId: media_create
+      tags:
+      - media
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Upload'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Upload'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /media/{id}:
+    get:
+      operationId: media_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /media/{id}/thumbnail:
+    get:
+      operationId: media_thumbnail_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /media/{id}/upload:
+    get:
+      operationId: media_upload_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Upload'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: media_upload_partial_update
+      parameters:
+      - in: header
+        name: Upload-Offset
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      requestBody:
+        content:
+          application/offset+octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: media_upload_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /organisations:
     get:
       operationId: organisations_list
@@ -1290,6 +1474,36 @@ components:
       - medical
       - road_safety
       type: string
+    CreateUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentType:
+          $ref: '#/components/schemas/MediaParentType'
+        parentId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/MediaKind'
+        bytes:
+          type: integer
+          minimum: 1
+        thumbnail:
+          type: string
+          minLength: 1
+          description: A frame of a video, as a JPEG in Base64.
+          maxLength: 245760
+        shouldRestart:
+          type: boolean
+          description: Starts a failed upload again from offset 0.
+      required:
+      - bytes
+      - id
+      - kind
+      - parentId
+      - parentType
     CurrentShift:
       type: object
       properties:
@@ -1536,6 +1750,72 @@ components:
       - organisationName
       - phone
       - role
+    MediaItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        parentType:
+          $ref: '#/components/schemas/MediaParentType'
+        parentId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/MediaKind'
+        url:
+          type: string
+          description: A path on the API, which takes the bearer token.
+        thumbnailUrl:
+          type:
+          - string
+          - 'null'
+        bytes:
+          type: integer
+        durationMs:
+          type:
+          - integer
+          - 'null'
+          maximum: 2147483647
+          minimum: 0
+        uploadState:
+          $ref: '#/components/schemas/UploadState'
+        failureReason:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        uploaderId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - bytes
+      - createdAt
+      - durationMs
+      - failureReason
+      - id
+      - kind
+      - parentId
+      - parentType
+      - thumbnailUrl
+      - uploadState
+      - uploaderId
+      - url
+    MediaKind:
+      enum:
+      - photo
+      - video
+      - audio
+      type: string
+    MediaParentType:
+      enum:
+      - incident
+      - gate
+      type: string
     NoteState:
       enum:
       - sent
@@ -2072,6 +2352,22 @@ components:
           type: boolean
       required:
       - shareLocation
+    Upload:
+      type: object
+      properties:
+        item:
+          $ref: '#/components/schemas/MediaItem'
+        offset:
+          type: integer
+      required:
+      - item
+      - offset
+    UploadState:
+      enum:
+      - pending
+      - uploaded
+      - failed
+      type: string
   securitySchemes:
     accessToken:
       type: http

@@ -1,0 +1,18 @@
+from datetime import timedelta
+
+from django.apps import AppConfig
+
+
+class UploadsConfig(AppConfig):
+    name = "watchpost.uploads"
+
+    def ready(self) -> None:
+        from watchpost.core.scheduling import register_periodic_task
+
+        # Polling keeps Redis out of the request path, and recovers from a killed worker.
+        register_periodic_task(
+            "watchpost.uploads.tasks.process_received_uploads", interval=timedelta(seconds=1)
+        )
+        register_periodic_task(
+            "watchpost.uploads.tasks.purge_abandoned_uploads", interval=timedelta(hours=1)
+        )
