@@ -16,11 +16,13 @@ import type { KeyValueStorage } from '@/device/storage';
 
 import { PERSISTED_SLICES, reduceRootState, type RootState } from './reducer';
 
+type ThunkAwareDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
+
 /** Dispatching `addListener` returns the function that removes the listener. */
 export type AppDispatch = ((
   action: Action<'listenerMiddleware/add'>,
 ) => UnsubscribeListener) &
-  ThunkDispatch<RootState, ApiClient, UnknownAction>;
+  ThunkAwareDispatch;
 
 export interface AppStore extends Omit<Store<RootState>, 'dispatch'> {
   dispatch: AppDispatch;
@@ -30,7 +32,7 @@ export interface StoreBundle {
   persistor: Persistor;
   /** Resolves once the persisted slices are in the store. */
   rehydration: Promise<void>;
-  startListening: TypedStartListening<RootState, AppDispatch>;
+  startListening: TypedStartListening<RootState, ThunkAwareDispatch>;
   store: AppStore;
 }
 
@@ -40,7 +42,7 @@ export function createStore(
   storage: KeyValueStorage,
   client: ApiClient,
 ): StoreBundle {
-  const listeners = createListenerMiddleware<RootState, AppDispatch>();
+  const listeners = createListenerMiddleware<RootState, ThunkAwareDispatch>();
   const store = configureStore({
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

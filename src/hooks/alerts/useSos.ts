@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import type { AlertType } from '@/data/services/alerts';
 import { useRuntime } from '@/hooks/app/useRuntime';
@@ -18,8 +18,14 @@ export function useSos(): Sos {
   const navigation = useAppNavigation();
   const [mode, setMode] = useState<Sos['mode']>('idle');
 
+  // A change of role remounts the tree, and must not lose a countdown's alert.
+  useEffect(() => alerts.raisePendingPanic, [alerts]);
+
   return {
-    close: () => setMode('idle'),
+    close() {
+      alerts.setPanicPending(false);
+      setMode('idle');
+    },
     handleLongPress() {
       device.haptics.trigger('impact');
       setMode('choice');
@@ -27,6 +33,7 @@ export function useSos(): Sos {
     handlePress() {
       const alertId = selectActivePanicId(store.getState());
       if (alertId === undefined) {
+        alerts.setPanicPending(true);
         setMode('countdown');
       } else {
         navigation.navigate('OwnAlert', { alertId });

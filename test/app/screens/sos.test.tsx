@@ -81,6 +81,28 @@ describe('the countdown', () => {
 
     expect(getRaisedTypes(app)).toEqual(['panic']);
   });
+
+  test('still sends when the session expires during it', async () => {
+    const app = await renderApp();
+    await pressControl('SOS');
+
+    app.api.refuseAll('POST /auth/refresh', 401);
+    await flushUpdates(() => app.socketServer.closeConnection(4401));
+    await advanceSeconds(3);
+
+    expect(getRaisedTypes(app)).toEqual(['panic']);
+  });
+
+  test("still sends when the user's role changes during it", async () => {
+    const app = await renderApp();
+    await pressControl('SOS');
+
+    app.api.records.me = { ...app.user, role: 'supervisor' };
+    await app.emitEvent({ type: 'account:update' });
+    await advanceSeconds(3);
+
+    expect(getRaisedTypes(app)).toEqual(['panic']);
+  });
 });
 
 test("a tap during the user's own panic opens it", async () => {
