@@ -8,6 +8,7 @@ from django.utils import timezone
 from testing.clients import create_client
 from testing.factories import UserFactory
 from testing.sockets import wait_until
+from watchpost.realtime import hub
 from watchpost.realtime.choices import NoticeTopic
 from watchpost.realtime.models import Delivery
 from watchpost.realtime.services import cancel_deliveries, send_notice
@@ -65,6 +66,19 @@ def test_socket_confirmation_clears_the_notice(sockets, staff):
     sockets.connect(staff).send_message(type="confirm", subjectId=str(SUBJECT_ID), sequence=1)
 
     wait_until(lambda: get_notices(staff) == [])
+
+
+def test_sweep_skips_a_notice_whose_confirmation_is_queued(sweeping_sockets, staff, monkeypatch):
+    monkeypatch.setattr(hub, "CONFIRMATION_BATCH_DELAY_S", 3600)
+    socket = sweeping_sockets.connect(staff)
+    socket.send_message(type="confirm", subjectId=str(SUBJECT_ID), sequence=1)
+    socket.drain_events()
+    notify_users(staff)
+    create_client(staff).post("/deliveries/test")
+
+    topics = [socket.receive_event("notice")["notice"]["topic"] for _ in range(4)]
+
+    assert topics == ["muster", "test", "test", "test"]
 
 
 def test_http_confirmation_clears_only_the_callers_notice(staff, officer):
