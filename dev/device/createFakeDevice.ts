@@ -1,29 +1,48 @@
 import type { Device } from '@/device';
 
+import { createFakeCameraViews } from './createFakeCameraViews';
+import { FakeAudioRecorder } from './FakeAudioRecorder';
 import { FakeBackgroundService } from './FakeBackgroundService';
+import { FakeCamera } from './FakeCamera';
 import { FakeConnectivity } from './FakeConnectivity';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeFiles } from './FakeFiles';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocation } from './FakeLocation';
 import { FakeMapView } from './FakeMapView';
+import { FakeMediaPicker } from './FakeMediaPicker';
+import {
+  FakeAudioPlayer,
+  FakeMediaImage,
+  FakeVideoPlayer,
+} from './FakeMediaViews';
 import { FakeNotifier } from './FakeNotifier';
+import { FakePermissions } from './FakePermissions';
 import { FakeReadiness } from './FakeReadiness';
+import { FakeSharing } from './FakeSharing';
 import { FakeSignInWebView } from './FakeSignInWebView';
 import { FakeStorage } from './FakeStorage';
 
 export interface FakeDevice extends Device {
+  audioRecorder: FakeAudioRecorder;
   backgroundService: FakeBackgroundService;
+  camera: FakeCamera;
   connectivity: FakeConnectivity;
+  files: FakeFiles;
   haptics: FakeHaptics;
   keychain: FakeStorage;
   lifecycle: FakeLifecycle;
   links: FakeLinks;
   location: FakeLocation;
+  mediaPicker: FakeMediaPicker;
   notifier: FakeNotifier;
+  permissions: FakePermissions;
   /** Every system prompt shown so far, by permission name. */
   prompts: string[];
   readiness: FakeReadiness;
+  sharing: FakeSharing;
   storage: FakeStorage;
 }
 
@@ -32,8 +51,13 @@ export function createFakeDevice(
   overrides: Partial<FakeDevice> = {},
 ): FakeDevice {
   const prompts: string[] = [];
+  const camera = overrides.camera ?? new FakeCamera();
   return {
+    ...createFakeCameraViews(camera),
+    AudioPlayer: FakeAudioPlayer,
+    audioRecorder: new FakeAudioRecorder(),
     backgroundService: new FakeBackgroundService(),
+    camera,
     config: {
       apiUrl: 'https://watchpost.test',
       appVersion: '1.0.0',
@@ -41,17 +65,25 @@ export function createFakeDevice(
       signInRedirectUri: 'watchpost://auth',
     },
     connectivity: new FakeConnectivity(),
+    DateTimePicker: FakeDateTimePicker,
+    files: new FakeFiles(),
     haptics: new FakeHaptics(),
     keychain: new FakeStorage(),
     lifecycle: new FakeLifecycle(),
     links: new FakeLinks(),
     location: new FakeLocation(prompts),
     MapView: FakeMapView,
+    MediaImage: FakeMediaImage,
+    mediaPicker: new FakeMediaPicker(),
     notifier: new FakeNotifier(),
+    permissions: new FakePermissions(prompts),
     prompts,
     readiness: new FakeReadiness(prompts),
+    sharing: new FakeSharing(),
     SignInWebView: FakeSignInWebView,
     storage: new FakeStorage(),
+    textRecognizer: camera,
+    VideoPlayer: FakeVideoPlayer,
     ...overrides,
   };
 }

@@ -1,5 +1,14 @@
 import { createFakeDevice, type FakeDevice } from '../device/createFakeDevice';
+import { FakeCamera } from '../device/FakeCamera';
+import { FakeFiles } from '../device/FakeFiles';
 import { FakeStorage } from '../device/FakeStorage';
+import {
+  BrowserAudioPlayer,
+  BrowserImage,
+  BrowserVideoPlayer,
+} from './BrowserMediaViews';
+import { drawPlatePhoto } from './drawPlatePhoto';
+import { fetchDataUri } from './fetchDataUri';
 import { SignInFrame } from './SignInFrame';
 
 /** sessionStorage survives a reload and makes each tab a separate phone. */
@@ -12,9 +21,14 @@ function createTabStorage(name: string): FakeStorage {
 
 export function createPreviewDevice(): FakeDevice {
   const device = createFakeDevice({
+    AudioPlayer: BrowserAudioPlayer,
+    camera: new FakeCamera(drawPlatePhoto),
+    files: new FakeFiles(createTabStorage('files'), fetchDataUri),
     keychain: createTabStorage('keychain'),
+    MediaImage: BrowserImage,
     SignInWebView: SignInFrame,
     storage: createTabStorage('storage'),
+    VideoPlayer: BrowserVideoPlayer,
   });
   device.config.apiUrl = location.origin;
   device.config.signInRedirectUri = `${location.origin}/preview/signed-in.html`;

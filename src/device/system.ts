@@ -40,3 +40,12 @@ export interface BackgroundService {
   start(options: { isSharingLocation: boolean }): Promise<void>;
   stop(): Promise<void>;
 }
+
+export type PermissionName = 'camera' | 'microphone';
+
+export interface Permissions {
+  /** Never prompts. Android reports `blocked` only from a request. */
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  /** Prompts only when the status is `denied`. */
+  requestPermission(name: PermissionName): Promise<PermissionStatus>;
+}

@@ -23,3 +23,19 @@ export interface MapViewProps {
   /** Called when no Maps key is configured or the tiles fail to load. */
   onTilesUnavailable: () => void;
 }
+
+export type DateTimeMode = 'date' | 'datetime' | 'time';
+
+/**
+ * On Android, a dialog that opens on mount and reports once. On iOS, an inline
+ * wheel that reports every change.
+ */
+export interface DateTimePickerProps {
+  isDark: boolean;
+  maximum?: Date;
+  minimum?: Date;
+  mode: DateTimeMode;
+  onChange: (value: Date) => void;
+  onDismiss: () => void;
+  value: Date;
+}

@@ -9,6 +9,7 @@ import {
   createFakeDevice,
   type FakeDevice,
 } from '../../dev/device/createFakeDevice';
+import { FakeFiles } from '../../dev/device/FakeFiles';
 import { FakeStorage } from '../../dev/device/FakeStorage';
 import { createCredentials, createUser } from '../factories/accounts';
 import { FakeApi } from '../fakes/FakeApi';
@@ -85,6 +86,9 @@ async function startPhone(
       await advanceTime(1_000);
       jest.clearAllTimers();
       const nextDevice = createFakeDevice({
+        files: new FakeFiles(
+          new FakeStorage({ ...device.files.storage.entries }),
+        ),
         keychain: new FakeStorage({ ...device.keychain.entries }),
         storage: new FakeStorage({ ...device.storage.entries }),
       });
