@@ -1929,6 +1929,110 @@ components:
             $ref: '#/components/schemas/Site'
       required:
       - results
+    PatrolProgressEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: patrol:progress
+        run:
+          $ref: '#/components/schemas/PatrolRunSummary'
+      required:
+      - run
+      - type
+    PatrolRunSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        name:
+          type: string
+          maxLength: 120
+        status:
+          $ref: '#/components/schemas/PatrolStatus'
+        scheduleId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        officerId:
+          type: string
+          format: uuid
+        officerName:
+          type: string
+        scheduledAt:
+          type: string
+          format: date-time
+        opensAt:
+          type: string
+          format: date-time
+        windowEndsAt:
+          type: string
+          format: date-time
+        startedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        checkpointCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        checkedInCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        flaggedCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+      required:
+      - checkedInCount
+      - checkpointCount
+      - endedAt
+      - flaggedCount
+      - id
+      - name
+      - officerId
+      - officerName
+      - opensAt
+      - scheduleId
+      - scheduledAt
+      - siteId
+      - siteName
+      - startedAt
+      - status
+      - version
+      - windowEndsAt
+    PatrolStatus:
+      enum:
+      - scheduled
+      - in_progress
+      - completed
+      - missed
+      type: string
+    PatrolUpdateEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: patrol:update
+      required:
+      - type
     PingEvent:
       type: object
       properties:
@@ -2161,6 +2265,8 @@ components:
       - $ref: '#/components/schemas/AlertResolvedEvent'
       - $ref: '#/components/schemas/AlertUpdateEvent'
       - $ref: '#/components/schemas/EmergencyUpdateEvent'
+      - $ref: '#/components/schemas/PatrolProgressEvent'
+      - $ref: '#/components/schemas/PatrolUpdateEvent'
       - $ref: '#/components/schemas/ReadyEvent'
       - $ref: '#/components/schemas/PingEvent'
       - $ref: '#/components/schemas/PongEvent'
@@ -2177,6 +2283,8 @@ components:
           alert:resolved: '#/components/schemas/AlertResolvedEvent'
           alert:update: '#/components/schemas/AlertUpdateEvent'
           emergency:update: '#/components/schemas/EmergencyUpdateEvent'
+          patrol:progress: '#/components/schemas/PatrolProgressEvent'
+          patrol:update: '#/components/schemas/PatrolUpdateEvent'
           ready: '#/components/schemas/ReadyEvent'
           ping: '#/components/schemas/PingEvent'
           pong: '#/components/schemas/PongEvent'
