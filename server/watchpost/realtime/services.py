@@ -125,9 +125,11 @@ def build_notice_event(notification: Notification) -> Event:
     return NoticeEventSerializer.build_event(notice=notification)
 
 
-def cancel_deliveries(*, topic: str, subject_id: UUID) -> None:
-    """Stop resending the notifications about a subject that no longer needs attention."""
+def cancel_deliveries(*, topic: str, subject_id: UUID, user_id: UUID | None = None) -> None:
+    """Stop resending the notifications about a subject, to `user_id` or else to everyone."""
     pending = Delivery.objects.filter(topic=topic, subject_id=subject_id, is_pending=True)
+    if user_id:
+        pending = pending.filter(user_id=user_id)
     with transaction.atomic():
         delivery_ids = list(_lock_deliveries(pending).values_list("id", flat=True))
         Delivery.objects.filter(selectors.IsAnyOf(F("id"), delivery_ids)).update(is_pending=False)

@@ -1,0 +1,73 @@
+"""Which incidents a user may see. Every read of incidents, in any app, starts here."""
+
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models.functions import Lower
+from rest_framework.exceptions import PermissionDenied
+
+from watchpost.accounts.models import User
+from watchpost.core.roles import RESPONDER_ROLES, Role
+from watchpost.incidents.choices import IncidentScope, IncidentStatusFilter
+from watchpost.incidents.models import IS_ACTIVE, Incident
+from watchpost.incidents.search import search_incidents
+from watchpost.shifts.models import Shift
+
+
+def get_visible_incidents(user: User) -> QuerySet[Incident]:
+    """Return the incidents that `user` may see, never one made from their own duress alert."""
+    incidents = Incident.objects.for_organisation(user.organisation_id).exclude(hidden_from=user)
+    if user.role != Role.SUPERVISOR:
+        incidents = incidents.filter(Q(reporter=user) | Q(assignee=user))
+    return incidents.defer("search_vector")
+
+
+def get_visible_open_incidents(user: User) -> QuerySet[Incident]:
+    """Return the visible incidents in any status but closed."""
+    return get_visible_incidents(user).filter(IS_ACTIVE)
+
+
+def list_incidents(
+    user: User,
+    *,
+    scope: str,
+    status: str | None = None,
+    search: str = "",
+    **exact_filters: str | UUID,
+) -> QuerySet[Incident]:
+    incidents = _filter_by_scope(user, scope).filter(**exact_filters)
+    if status == IncidentStatusFilter.ACTIVE:
+        incidents = incidents.filter(IS_ACTIVE)
+    elif status:
+        incidents = incidents.filter(status=status)
+    if search:
+        incidents = search_incidents(incidents, search)
+    return incidents.select_related("site", "reporter", "assignee").order_by("-received_at")
+
+
+def get_assignable_users(incident: Incident) -> QuerySet[User]:
+    users = User.objects.for_organisation(incident.organisation_id)
+    assignable_users: QuerySet[User] = users.filter(is_active=True, role__in=RESPONDER_ROLES)
+    return assignable_users.exclude(id=incident.hidden_from_id)
+
+
+def search_assignable_users(incident: Incident, *, search: str = "") -> QuerySet[User]:
+    """Return the assignable users whose name contains `search`, those on shift first."""
+    open_shifts = Shift.objects.filter(user=OuterRef("id"), ended_at=None)
+    users = get_assignable_users(incident).filter(name__icontains=search)
+    return (
+        users.annotate(is_on_shift=Exists(open_shifts))
+        .select_related("current_site")
+        .order_by("-is_on_shift", Lower("name"))
+    )
+
+
+def _filter_by_scope(user: User, scope: str) -> QuerySet[Incident]:
+    incidents = get_visible_incidents(user)
+    if scope == IncidentScope.MINE:
+        return incidents.filter(reporter=user)
+    if scope == IncidentScope.ASSIGNED:
+        return incidents.filter(assignee=user)
+    if user.role != Role.SUPERVISOR:
+        raise PermissionDenied("Only supervisors can list every incident.")
+    return incidents
