@@ -570,6 +570,392 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /incidents:
+    get:
+      operationId: incidents_list
+      parameters:
+      - in: query
+        name: alertId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - mine
+          - assigned
+          - all
+          type: string
+          default: mine
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: severity
+        schema:
+          enum:
+          - low
+          - medium
+          - high
+          - critical
+          type: string
+          minLength: 1
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - active
+          - open
+          - assigned
+          - investigating
+          - escalated
+          - closed
+          type: string
+          minLength: 1
+      tags:
+      - incidents
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIncidentList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: incidents_create
+      description: File an incident. Repeating an id returns the stored incident with
+        a 200.
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FileIncidentRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /incidents/{id}:
+    get:
+      operationId: incidents_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /incidents/{id}/assign:
+    post:
+      operationId: incidents_assign_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignIncidentRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /incidents/{id}/assignees:
+    get:
+      operationId: incidents_assignees_list
+      description: The users to whom this incident can be assigned.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - incidents
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedIncidentAssigneeList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /incidents/{id}/close:
+    post:
+      operationId: incidents_close_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /incidents/{id}/escalate:
+    post:
+      operationId: incidents_escalate_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /incidents/{id}/investigate:
+    post:
+      operationId: incidents_investigate_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /incidents/{id}/notes:
+    post:
+      operationId: incidents_notes_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddNoteRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /incidents/{id}/witnesses:
+    post:
+      operationId: incidents_witnesses_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddWitnessRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /incidents/{id}/witnesses/{witness_id}/confirm:
+    post:
+      operationId: incidents_witnesses_confirm_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: witnessId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /location-pings:
     post:
       operationId: location_pings_create
@@ -1023,6 +1409,35 @@ components:
       - visitor
       - muster
       type: string
+    AddNoteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - id
+      - text
+    AddWitnessRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        contact:
+          type: string
+          maxLength: 120
+      required:
+      - id
+      - name
     Alert:
       type: object
       description: The part of an alert that is the same for every viewer.
@@ -1394,6 +1809,14 @@ components:
       - code
       - fieldErrors
       - message
+    AssignIncidentRequest:
+      type: object
+      properties:
+        assigneeId:
+          type: string
+          format: uuid
+      required:
+      - assigneeId
     AuthenticateMessage:
       type: object
       properties:
@@ -1632,6 +2055,309 @@ components:
       required:
       - code
       - codeVerifier
+    FileIncidentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/IncidentCategory'
+        severity:
+          $ref: '#/components/schemas/IncidentSeverity'
+        description:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        createdAt:
+          type: string
+          format: date-time
+        witnesses:
+          type: array
+          items:
+            $ref: '#/components/schemas/AddWitnessRequest'
+          maxItems: 20
+        alertId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - category
+      - description
+      - id
+      - severity
+      - siteId
+    Incident:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/IncidentCategory'
+        severity:
+          $ref: '#/components/schemas/IncidentSeverity'
+        status:
+          $ref: '#/components/schemas/IncidentStatus'
+        excerpt:
+          type: string
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        reporterId:
+          type: string
+          format: uuid
+        reporterName:
+          type: string
+        assigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        assigneeName:
+          type:
+          - string
+          - 'null'
+        createdAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        closedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        mediaCount:
+          type: integer
+      required:
+      - assigneeId
+      - assigneeName
+      - category
+      - closedAt
+      - createdAt
+      - excerpt
+      - id
+      - mediaCount
+      - receivedAt
+      - reporterId
+      - reporterName
+      - severity
+      - siteId
+      - siteName
+      - status
+    IncidentAction:
+      enum:
+      - assign
+      - investigate
+      - escalate
+      - close
+      - add_note
+      - add_witness
+      - add_media
+      - confirm_witness
+      type: string
+    IncidentAssignee:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        siteName:
+          type:
+          - string
+          - 'null'
+        isOnShift:
+          type: boolean
+      required:
+      - id
+      - isOnShift
+      - name
+      - role
+      - siteName
+    IncidentCategory:
+      enum:
+      - theft
+      - injury
+      - trespass
+      - fire
+      - vandalism
+      - other
+      type: string
+    IncidentDetail:
+      type: object
+      description: An incident as one user may see it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/IncidentCategory'
+        severity:
+          $ref: '#/components/schemas/IncidentSeverity'
+        status:
+          $ref: '#/components/schemas/IncidentStatus'
+        excerpt:
+          type: string
+          readOnly: true
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        reporterId:
+          type: string
+          format: uuid
+        reporterName:
+          type: string
+        assigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        assigneeName:
+          type:
+          - string
+          - 'null'
+        createdAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        closedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        mediaCount:
+          type: integer
+        description:
+          type: string
+        alertId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        hiddenFromName:
+          type:
+          - string
+          - 'null'
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/IncidentTimelineEntry'
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/MediaItem'
+        witnesses:
+          type: array
+          items:
+            $ref: '#/components/schemas/Witness'
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResponseNote'
+        allowedActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/IncidentAction'
+      required:
+      - alertId
+      - allowedActions
+      - assigneeId
+      - assigneeName
+      - category
+      - closedAt
+      - createdAt
+      - description
+      - excerpt
+      - hiddenFromName
+      - id
+      - media
+      - mediaCount
+      - notes
+      - receivedAt
+      - reporterId
+      - reporterName
+      - severity
+      - siteId
+      - siteName
+      - status
+      - timeline
+      - witnesses
+    IncidentSeverity:
+      enum:
+      - low
+      - medium
+      - high
+      - critical
+      type: string
+    IncidentStatus:
+      enum:
+      - open
+      - assigned
+      - investigating
+      - escalated
+      - closed
+      type: string
+    IncidentTimelineEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/IncidentTimelineKind'
+        actorName:
+          type: string
+        assigneeName:
+          type:
+          - string
+          - 'null'
+        at:
+          type: string
+          format: date-time
+      required:
+      - actorName
+      - assigneeName
+      - at
+      - id
+      - kind
+    IncidentTimelineKind:
+      enum:
+      - reported
+      - assigned
+      - reassigned
+      - investigating
+      - escalated
+      - closed
+      type: string
+    IncidentUpdateEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: incident:update
+        incidentId:
+          type: string
+          format: uuid
+      required:
+      - incidentId
+      - type
     Instruction:
       enum:
       - evacuate
@@ -1910,6 +2636,29 @@ components:
           items:
             $ref: '#/components/schemas/EmergencyContact'
       required:
+      - results
+    PaginatedIncidentAssigneeList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/IncidentAssignee'
+      required:
+      - results
+    PaginatedIncidentList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Incident'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
       - results
     PaginatedOrganisationList:
       type: object
@@ -2249,6 +2998,28 @@ components:
       - role
       - seenAt
       - userId
+    ResponseNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        text:
+          type: string
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - authorId
+      - authorName
+      - id
+      - text
     Role:
       enum:
       - staff
@@ -2265,6 +3036,7 @@ components:
       - $ref: '#/components/schemas/AlertResolvedEvent'
       - $ref: '#/components/schemas/AlertUpdateEvent'
       - $ref: '#/components/schemas/EmergencyUpdateEvent'
+      - $ref: '#/components/schemas/IncidentUpdateEvent'
       - $ref: '#/components/schemas/PatrolProgressEvent'
       - $ref: '#/components/schemas/PatrolUpdateEvent'
       - $ref: '#/components/schemas/ReadyEvent'
@@ -2283,6 +3055,7 @@ components:
           alert:resolved: '#/components/schemas/AlertResolvedEvent'
           alert:update: '#/components/schemas/AlertUpdateEvent'
           emergency:update: '#/components/schemas/EmergencyUpdateEvent'
+          incident:update: '#/components/schemas/IncidentUpdateEvent'
           patrol:progress: '#/components/schemas/PatrolProgressEvent'
           patrol:update: '#/components/schemas/PatrolUpdateEvent'
           ready: '#/components/schemas/ReadyEvent'
@@ -2476,6 +3249,40 @@ components:
       - uploaded
       - failed
       type: string
+    Witness:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        contact:
+          type: string
+        confirmed:
+          type: boolean
+        confirmedBy:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        confirmedByName:
+          type:
+          - string
+          - 'null'
+        confirmedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - confirmed
+      - confirmedAt
+      - confirmedBy
+      - confirmedByName
+      - contact
+      - id
+      - name
   securitySchemes:
     accessToken:
       type: http

@@ -32,7 +32,7 @@ export type DestinationName = {
     : never;
 }[keyof ScreenParams];
 
-export type TabParams = Record<DestinationName, undefined>;
+export type TabParams = Pick<ScreenParams, DestinationName>;
 
 export type DrawerParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;

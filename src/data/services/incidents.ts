@@ -24,7 +24,8 @@ export type IncidentChange =
   | { data: Schemas['AddNoteRequest']; path: 'notes' }
   | { data: Schemas['AssignIncidentRequest']; path: 'assign' }
   | {
-      path: 'close' | 'escalate' | 'investigate' | `witnesses/${string}/confirm`;
+      path:
+        'close' | 'escalate' | 'investigate' | `witnesses/${string}/confirm`;
     };
 
 export const incidentsApi = api.injectEndpoints({
