@@ -32,6 +32,8 @@ export interface AlertRaising {
   raisePendingPanic(): void;
   /** True from the start of a countdown until the user cancels it. */
   setPanicPending(isPending: boolean): void;
+  /** Resolves once the latest item's first attempt has started: 1 s at most. */
+  waitUntilDispatched(): Promise<void>;
 }
 
 type RaiseRequest = Schemas['RaiseAlertRequest'] & { createdAt: string };
@@ -49,6 +51,7 @@ export function createAlertRaising(
 ): AlertRaising {
   const { credentials, outbox, startListening, store } = context;
   let isPanicPending = false;
+  let latestEnqueue = Promise.resolve();
 
   function requireCredentials(): Credentials {
     if (!credentials.current) {
@@ -63,7 +66,7 @@ export function createAlertRaising(
     entry: Pick<OutboxEntry, 'kind' | 'label' | 'request'>,
   ): void {
     const isHidden = alert.type === 'duress';
-    void outbox.enqueue(
+    latestEnqueue = outbox.enqueue(
       {
         ...entry,
         groupId: alert.id,
@@ -222,6 +225,12 @@ export function createAlertRaising(
 
     setPanicPending(isPending) {
       isPanicPending = isPending;
+    },
+
+    async waitUntilDispatched() {
+      await latestEnqueue;
+      // axios reaches the network in microtasks, which all run before a timer.
+      await new Promise((resolve) => setTimeout(resolve, 0));
     },
   };
   return alertRaising;

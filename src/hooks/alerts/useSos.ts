@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { AlertType } from '@/data/services/alerts';
 import { useRuntime } from '@/hooks/app/useRuntime';
@@ -46,7 +46,9 @@ export function useSos(): Sos {
       if (type === 'panic') {
         device.haptics.trigger('success');
         // Rendering the next screen must not delay the request.
-        startTransition(() => navigation.navigate('OwnAlert', { alertId }));
+        void alerts
+          .waitUntilDispatched()
+          .then(() => navigation.navigate('OwnAlert', { alertId }));
       }
     },
   };
