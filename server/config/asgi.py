@@ -26,5 +26,7 @@ application = ProtocolTypeRouter(
 
 # Django would import the views during the first request, which may be an alert.
 import_module(settings.ROOT_URLCONF)
-# Full collections pause every socket. This keeps the modules loaded so far out of them.
+# A full collection pauses every socket. Freezing keeps the loaded modules out of it, and the
+# larger threshold lets a request's objects die before they are promoted and trigger one.
 gc.freeze()
+gc.set_threshold(20_000)

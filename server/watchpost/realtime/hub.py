@@ -31,7 +31,8 @@ class Hub:
         self._connections = ConnectionMap()
         self._confirmations: set[Confirmation] = set()
         self._channel_name: asyncio.Future[str] = asyncio.Future()
-        self._group_names: set[str] = set()
+        self._required_groups: set[str] = set()
+        self._subscribed_groups: set[str] = set()
         self._versions_by_provider: defaultdict[int, dict[UUID, int]] = defaultdict(dict)
         self._tasks: list[asyncio.Task[None]] = []
 
@@ -68,8 +69,7 @@ class Hub:
 
     def add_connection(self, connection: Connection) -> None:
         self._connections.add(connection)
-        if not _get_group_names(connection) <= self._group_names:
-            self._subscription_job.wake()
+        self._require_groups(connection)
 
     def remove_connection(self, connection: Connection) -> None:
         self._connections.remove(connection)
@@ -77,6 +77,15 @@ class Hub:
     def add_confirmation(self, confirmation: Confirmation) -> None:
         self._confirmations.add(confirmation)
         self._confirmation_job.wake()
+
+    def _require_groups(self, connection: Connection) -> None:
+        group_names = {
+            get_group_name(connection.organisation_id),
+            get_group_name(connection.organisation_id, connection.site_id),
+        }
+        if not group_names <= self._required_groups:
+            self._required_groups |= group_names
+            self._subscription_job.wake()
 
     def _start_task(self, coroutine: Coroutine[None, None, None]) -> None:
         # An empty context, because the hub outlives the socket that started it.
@@ -98,18 +107,15 @@ class Hub:
 
     async def _subscribe_to_groups(self) -> None:
         """Hold one subscription per group. They are few (one per site), so none is dropped."""
-        group_names = set().union(*map(_get_group_names, self._connections))
         try:
             async with asyncio.timeout(REDIS_TIMEOUT_S):
                 if not self._channel_name.done():
                     self._channel_name.set_result(await get_layer().new_channel())
-                for group_name in group_names - self._group_names:
+                for group_name in self._required_groups - self._subscribed_groups:
                     await get_layer().group_add(group_name, self._channel_name.result())
-                    self._group_names.add(group_name)
+                    self._subscribed_groups.add(group_name)
         except (RedisError, OSError) as error:
             logger.warning("Subscribing to the channel layer failed: %r", error)
-            # Each new socket wakes this job; without a pause they would retry continuously.
-            await asyncio.sleep(SWEEP_INTERVAL_S)
 
     async def _store_confirmations(self) -> None:
         """Store confirmations in batches. If a batch fails, the resend prompts new ones."""
@@ -129,19 +135,12 @@ class Hub:
         await sweeps.resend_changes(self._connections, self._versions_by_provider)
 
     async def _sweep_accounts(self) -> None:
-        if await sweeps.refresh_accounts(self._connections):
-            self._subscription_job.wake()
+        for connection in await sweeps.refresh_accounts(self._connections):
+            self._require_groups(connection)
             self._sweep_jobs[SweepName.SITE_STATES].wake()
 
     async def _sweep_site_states(self) -> None:
         await sweeps.send_site_states(self._connections)
-
-
-def _get_group_names(connection: Connection) -> set[str]:
-    return {
-        get_group_name(connection.organisation_id),
-        get_group_name(connection.organisation_id, connection.site_id),
-    }
 
 
 _hub: Hub | None = None

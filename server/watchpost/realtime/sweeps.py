@@ -88,15 +88,15 @@ async def send_site_states(connections: ConnectionMap) -> None:
                     connection.send(text)
 
 
-async def refresh_accounts(connections: ConnectionMap) -> bool:
-    """Close the sockets of ended sessions, and return whether any other's role or site changed."""
+async def refresh_accounts(connections: ConnectionMap) -> list[Connection]:
+    """Close the sockets of ended sessions, and return those whose role or site has changed."""
     # A socket that authenticates during the query has newer data than the query's result.
     snapshot = list(connections)
     if not snapshot:
-        return False
+        return []
     session_ids = [connection.session_id for connection in snapshot]
     accounts = await run_query(selectors.get_accounts_by_session_id, session_ids)
-    has_changed = False
+    changed_connections = []
     for connection in snapshot:
         account = accounts.get(connection.session_id)
         if account is None:
@@ -106,8 +106,8 @@ async def refresh_accounts(connections: ConnectionMap) -> bool:
         elif (account.role, account.site_id) != (connection.role, connection.site_id):
             connections.update(connection, role=account.role, site_id=account.site_id)
             connection.send(ACCOUNT_UPDATE_TEXT)
-            has_changed = True
-    return has_changed
+            changed_connections.append(connection)
+    return changed_connections
 
 
 async def record_presence(connections: ConnectionMap, process_id: UUID) -> None:
