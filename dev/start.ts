@@ -10,6 +10,7 @@ import { Service, type ServiceListener } from './stack/Service';
 import {
   DATABASE_URL,
   defineBeat,
+  defineMediaWorker,
   defineOidcProvider,
   definePreview,
   defineWeb,
@@ -101,6 +102,7 @@ async function startStack(): Promise<void> {
       '--reload-dir=watchpost',
     ]),
     defineWorker(settings),
+    defineMediaWorker(settings),
     defineBeat(settings),
     defineOidcProvider(settings),
     definePreview(settings, ['dev']),

@@ -21,9 +21,11 @@ export class FakeFiles implements Files {
     ) => Promise<string> = getSamplePhotoUri,
   ) {}
 
-  async deleteAllFiles(): Promise<void> {
+  async deleteAllFiles(keptFileNames: string[] = []): Promise<void> {
     for (const fileName of await this.listFileNames()) {
-      await this.deleteFile(fileName);
+      if (!keptFileNames.includes(fileName)) {
+        await this.deleteFile(fileName);
+      }
     }
   }
 

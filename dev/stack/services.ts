@@ -100,6 +100,21 @@ export function defineWorker(settings: StackSettings): ServiceDefinition {
   ]);
 }
 
+/** Joins uploads, so that the other worker is always free for alert deadlines. */
+export function defineMediaWorker(settings: StackSettings): ServiceDefinition {
+  return definePythonService('media', settings, [
+    'celery',
+    '--app=config',
+    '--quiet',
+    'worker',
+    '--queues=media',
+    '--hostname=media@%h',
+    '--pool=solo',
+    '--without-gossip',
+    '--without-mingle',
+  ]);
+}
+
 export function defineBeat(settings: StackSettings): ServiceDefinition {
   return definePythonService('beat', settings, [
     'celery',

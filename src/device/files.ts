@@ -11,8 +11,8 @@ export class DownloadError extends Error {
  * name and never its URI, because iOS moves the directory on every update.
  */
 export interface Files {
-  /** Deletes every stored, downloaded and temporary file. */
-  deleteAllFiles(): Promise<void>;
+  /** Deletes every stored, downloaded and temporary file but `keptFileNames`. */
+  deleteAllFiles(keptFileNames?: string[]): Promise<void>;
   /** Succeeds when the file is already gone. */
   deleteFile(fileName: string): Promise<void>;
   /** Deletes a captured or downloaded file. Succeeds when it is already gone. */

@@ -4,7 +4,7 @@ import { isPermanentError, toRequestError } from '@/data/errors';
 import { ignoreError, waitAtMost } from '@/utils/async';
 
 import type { OutboxStorage } from './OutboxStorage';
-import { getRetryDelayMs, isDue } from './retrySchedule';
+import { getRetryDelayMs, isDue, scheduleNextAttempt } from './retrySchedule';
 import type { OutboxEntry, OutboxItem, OutboxOwner } from './types';
 
 export interface OutboxOptions {
@@ -25,12 +25,19 @@ export function isAlertItem(item: OutboxItem): boolean {
   return item.alertToken !== null;
 }
 
+/** The device-generated id of the record that `entry` creates, if it creates one. */
+export function getCreatedRecordId({ request }: OutboxEntry): unknown {
+  return (request.data as { id?: unknown } | undefined)?.id;
+}
+
 /**
  * The durable send queue. Every alert group sends on its own, even after its
  * owner has signed out. Other items go one at a time, which leaves the HTTP
  * client's connections free for alerts, and only while their owner is signed in.
  */
 export class Outbox {
+  /** The upload queue, which waits for this one and shares its retry triggers. */
+  dependentQueue?: { retryNow(): void; sendDueItems(): void };
   items: OutboxItem[] = [];
 
   private readonly attempts = new Map<string, Promise<void>>();
@@ -94,19 +101,17 @@ export class Outbox {
     }
 
     clearTimeout(this.timer);
-    const dueTimes = candidates
-      .map((item) => item.nextAttemptAt)
-      .filter((time) => !isDue(time, now));
-    if (dueTimes.length > 0) {
-      const delay = Math.min(...dueTimes) - now;
-      this.timer = setTimeout(() => this.sendDueItems(), delay);
-    }
+    this.timer = scheduleNextAttempt(candidates, now, () =>
+      this.sendDueItems(),
+    );
+    this.dependentQueue?.sendDueItems();
   }
 
   /** Makes every pending item due. One in flight is repeated at once if it fails. */
   retryNow(): void {
     this.setItems(this.items.map((item) => ({ ...item, nextAttemptAt: 0 })));
     this.sendDueItems();
+    this.dependentQueue?.retryNow();
   }
 
   /** Makes the group's failed items pending again, in their original order. */

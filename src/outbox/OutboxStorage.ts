@@ -4,16 +4,16 @@ import type { OutboxItem, StoredOutboxItem } from './types';
 
 const KEY_PREFIX = 'outbox.';
 
-async function readItems(store: KeyValueStorage): Promise<StoredOutboxItem[]> {
+export async function readItems<Item>(
+  store: KeyValueStorage,
+  keyPrefix: string,
+): Promise<Item[]> {
   const keys = await store.getAllKeys();
   // An unreadable item stays in storage and must not hold back the others.
   const results = await Promise.allSettled(
     keys
-      .filter((key) => key.startsWith(KEY_PREFIX))
-      .map(
-        async (key) =>
-          JSON.parse((await store.getItem(key)) ?? '') as StoredOutboxItem,
-      ),
+      .filter((key) => key.startsWith(keyPrefix))
+      .map(async (key) => JSON.parse((await store.getItem(key)) ?? '') as Item),
   );
   return results.flatMap((result) =>
     result.status === 'fulfilled' ? [result.value] : [],
@@ -31,7 +31,7 @@ export class OutboxStorage {
     // A failure of one store must not hold back the other's items.
     const items = await Promise.all(
       [this.keychain, this.storage].map((store) =>
-        readItems(store).catch(() => []),
+        readItems<StoredOutboxItem>(store, KEY_PREFIX).catch(() => []),
       ),
     );
     return items.flat().sort((a, b) => a.sequence - b.sequence);

@@ -10,3 +10,17 @@ export function getRetryDelayMs(attemptCount: number): number {
 export function isDue(dueTime: number, now: number): boolean {
   return dueTime <= now || dueTime > now + STEADY_RETRY_DELAY_MS;
 }
+
+/** Starts a timer for the earliest of `items` that is not due yet, if any. */
+export function scheduleNextAttempt(
+  items: { nextAttemptAt: number }[],
+  now: number,
+  onDue: () => void,
+): ReturnType<typeof setTimeout> | undefined {
+  const dueTimes = items
+    .map((item) => item.nextAttemptAt)
+    .filter((time) => !isDue(time, now));
+  return dueTimes.length > 0
+    ? setTimeout(onDue, Math.min(...dueTimes) - now)
+    : undefined;
+}

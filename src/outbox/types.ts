@@ -1,6 +1,6 @@
 export interface OutboxRequest<Data = unknown> {
   data: Data;
-  method: 'PATCH' | 'POST' | 'PUT';
+  method: 'DELETE' | 'PATCH' | 'POST' | 'PUT';
   url: string;
 }
 

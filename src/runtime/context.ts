@@ -2,6 +2,7 @@ import type { ApiClient } from '@/data/client';
 import type { CredentialStore } from '@/data/credentials';
 import type { Device } from '@/device';
 import type { Outbox } from '@/outbox/Outbox';
+import type { UploadQueue } from '@/outbox/uploads/UploadQueue';
 import type { LiveSocket } from '@/sockets/LiveSocket';
 import type { PushGateway } from '@/sockets/PushGateway';
 import type { StoreBundle } from '@/store/createStore';
@@ -15,6 +16,7 @@ export interface RuntimeContext extends StoreBundle {
   outbox: Outbox;
   pushGateway: PushGateway;
   socket: LiveSocket;
+  uploadQueue: UploadQueue;
 }
 
 /** Calls `onChange` whenever the result of `selector` changes. */

@@ -13,6 +13,7 @@ import { setSocketReady } from '@/store/slices/connection';
 
 import type { RuntimeContext } from './context';
 import { createOutbox } from './createOutbox';
+import { createUploadQueue } from './createUploadQueue';
 
 export interface RuntimeOptions {
   createConnection?: (url: string) => SocketConnection;
@@ -47,13 +48,21 @@ export function createContext(
     refreshTokens: client.refreshTokens,
     url: `${apiUrl.replace(/^http/, 'ws')}/ws`,
   });
+  const outbox = createOutbox({ client, credentials, device, store });
   return {
     ...storeBundle,
     client,
     credentials,
     device,
-    outbox: createOutbox({ client, credentials, device, store }),
+    outbox,
     pushGateway: pushGateway ?? createSocketPushGateway(socket),
     socket,
+    uploadQueue: createUploadQueue({
+      client,
+      credentials,
+      device,
+      outbox,
+      store,
+    }),
   };
 }

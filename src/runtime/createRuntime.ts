@@ -8,6 +8,7 @@ import { createLocationService, type LocationService } from './location';
 import { listenForNotificationActions } from './notificationActions';
 import { createQueue, type Queue } from './queue';
 import { createSession, type Session } from './session';
+import { createUploads, type Uploads } from './uploads';
 
 /** Everything that runs with no screen mounted. Hooks are its only callers. */
 export interface Runtime {
@@ -20,6 +21,7 @@ export interface Runtime {
   /** Restores the session and resumes the outbox. Call it once. */
   start(): Promise<void>;
   store: AppStore;
+  uploads: Uploads;
 }
 
 export function createRuntime(options: RuntimeOptions): Runtime {
@@ -43,5 +45,6 @@ export function createRuntime(options: RuntimeOptions): Runtime {
       listenForNotificationActions(context);
     },
     store: context.store,
+    uploads: createUploads(context, session),
   };
 }

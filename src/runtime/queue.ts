@@ -1,4 +1,5 @@
 import type { CacheTag } from '@/data/api';
+import { getCreatedRecordId } from '@/outbox/Outbox';
 import type { OutboxEntry } from '@/outbox/types';
 import { discardOutboxItem } from '@/store/actions';
 
@@ -24,6 +25,7 @@ export function createQueue({
   credentials,
   outbox,
   store,
+  uploadQueue,
 }: RuntimeContext): Queue {
   return {
     async discardItem(itemId) {
@@ -31,6 +33,9 @@ export function createQueue({
       if (item) {
         store.dispatch(
           discardOutboxItem({ groupId: item.groupId, kind: item.kind }),
+        );
+        await uploadQueue.removeUploads(
+          ({ parentId }) => parentId === getCreatedRecordId(item),
         );
         await outbox.removeItems(({ id }) => id === itemId);
       }

@@ -113,6 +113,8 @@ export function createSession(context: RuntimeContext): Session {
     async restore() {
       await Promise.allSettled([credentials.load(), context.rehydration]);
       await outbox.load();
+      // After the outbox, in which an upload's parent may be waiting.
+      await context.uploadQueue.load().catch(ignoreError);
       if (credentials.current) {
         store.dispatch(startSession(credentials.current.user));
       } else {

@@ -11,12 +11,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, TOUCH_TARGET_SIZE } from '@/assets/theme';
-import { AppText } from '@/components/atoms/AppText';
+import { spacing } from '@/assets/theme';
 import { IconButton } from '@/components/atoms/IconButton';
+import { ScreenTitle } from '@/components/molecules/ScreenTitle';
 import { ScreenChromeContext } from '@/components/ScreenChromeContext';
 
 export interface ScreenHeaderProps {
@@ -67,33 +67,14 @@ export function ScreenHeader({
   title,
 }: ScreenHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const { banner, onTitlePress } = useContext(ScreenChromeContext);
+  const { banner } = useContext(ScreenChromeContext);
   const hasIconButton =
     isValidElement(headerRight) && headerRight.type === IconButton;
   return (
     <View style={{ paddingTop: top }}>
       <View style={styles.bar}>
         <NavigationButton onBack={onBack} />
-        {/* No role, pressed state or tap sound: the gesture on the title must stay covert. */}
-        <Pressable
-          accessible={false}
-          android_disableSound
-          onPress={onTitlePress}
-          style={styles.title}
-          tabIndex={-1}
-        >
-          <AppText
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.5}
-            minimumFontScale={0.8}
-            numberOfLines={1}
-            role="heading"
-            selectable={false}
-            variant="header"
-          >
-            {title}
-          </AppText>
-        </Pressable>
+        <ScreenTitle title={title} />
         <View style={[styles.right, hasIconButton && styles.iconButton]}>
           {headerRight}
         </View>
@@ -120,5 +101,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
   },
   spacer: { width: spacing.md },
-  title: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
 });

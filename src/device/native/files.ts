@@ -41,8 +41,12 @@ async function emptyDirectory(directory: string): Promise<void> {
 }
 
 export const files: Files = {
-  async deleteAllFiles() {
-    await deletePath(MEDIA_DIRECTORY);
+  async deleteAllFiles(keptFileNames = []) {
+    for (const fileName of await this.listFileNames()) {
+      if (!keptFileNames.includes(fileName)) {
+        await deletePath(getMediaPath(fileName));
+      }
+    }
     await emptyDirectory(CachesDirectoryPath);
     await emptyDirectory(TemporaryDirectoryPath);
   },

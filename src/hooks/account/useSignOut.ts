@@ -6,8 +6,8 @@ import { useState } from 'react';
 import type { ConfirmOptions } from '@/components/overlays/OverlayContext';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useRuntime } from '@/hooks/app/useRuntime';
-import { selectQueuedItems } from '@/store/slices/outbox';
 import { selectShift } from '@/store/slices/shift';
+import { selectUnsentItems } from '@/store/unsentItems';
 
 type SignOutAction = 'signOut' | 'switchOrganisation';
 
@@ -69,7 +69,7 @@ export function useSignOut(): SignOut {
       await session.flushOutbox();
       // Read after the flush, so that only what is still unsent is listed.
       const state = store.getState();
-      const unsentLabels = selectQueuedItems(state).map(({ label }) => label);
+      const unsentLabels = selectUnsentItems(state).map(({ label }) => label);
       if (
         await confirm(
           buildPrompt(action, unsentLabels, selectShift(state) !== null),

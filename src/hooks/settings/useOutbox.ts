@@ -1,49 +1,48 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-
-import { useConfirm } from '@/components/overlays/useConfirm';
-import { useToast } from '@/components/overlays/useToast';
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { useAppSelector } from '@/hooks/app/useStore';
-import { selectQueuedItems, type QueuedItem } from '@/store/slices/outbox';
+import { useUploadActions } from '@/hooks/media/useUploadActions';
+import { getCreatedRecordId } from '@/outbox/Outbox';
+import { selectUnsentItems, type UnsentItem } from '@/store/unsentItems';
+
+import { useConfirmedDiscard } from './useConfirmedDiscard';
 
 interface OutboxView {
-  discardItem: (item: QueuedItem) => Promise<void>;
+  discardItem: (item: UnsentItem) => void;
   /** Failed items first, because they need a decision. */
-  items: QueuedItem[];
-  retryItem: (item: QueuedItem) => void;
+  items: UnsentItem[];
+  retryItem: (item: UnsentItem) => void;
   retryPendingItems: () => void;
 }
 
 export function useOutbox(): OutboxView {
   const { queue } = useRuntime();
-  const confirm = useConfirm();
-  const displayToast = useToast();
-  const items = useAppSelector(selectQueuedItems);
+  const { discardUpload, retryUpload } = useUploadActions();
+  const discardAfterConfirmation = useConfirmedDiscard();
+  const items = useAppSelector(selectUnsentItems);
 
   return {
-    async discardItem({ id, label }) {
-      const isConfirmed = await confirm({
-        confirmLabel: 'Discard',
-        details: [label],
-        icon: Trash2,
-        message: 'It will be removed from this phone and never sent.',
-        title: 'Discard this?',
-        tone: 'danger',
-      });
-      if (isConfirmed) {
-        await queue.discardItem(id).catch(() =>
-          displayToast({
-            message: "Couldn't discard it. Try again.",
-            tone: 'danger',
-          }),
-        );
+    discardItem(item) {
+      if ('parentId' in item) {
+        discardUpload(item.id, item.label);
+        return;
       }
+      const attachedUploads = items.filter(
+        (other) =>
+          'parentId' in other && other.parentId === getCreatedRecordId(item),
+      );
+      void discardAfterConfirmation(
+        [item, ...attachedUploads].map(({ label }) => label),
+        () => queue.discardItem(item.id),
+      );
     },
     items: [
       ...items.filter((item) => item.failureReason !== null),
       ...items.filter((item) => item.failureReason === null),
     ],
-    retryItem: ({ groupId }) => queue.retryGroup(groupId),
+    retryItem: (item) =>
+      'parentId' in item
+        ? retryUpload(item.id)
+        : queue.retryGroup(item.groupId),
     retryPendingItems: () => queue.retryAll(),
   };
 }

@@ -11,7 +11,7 @@ import {
   selectConnectionStatus,
   type ConnectionStatus,
 } from '@/store/slices/connection';
-import { selectQueuedItems } from '@/store/slices/outbox';
+import { selectUnsentItems } from '@/store/unsentItems';
 
 interface SyncStatus {
   detail: string;
@@ -41,10 +41,10 @@ export const CONNECTION_STATUSES: Record<ConnectionStatus, SyncStatus> = {
   },
 };
 
-/** The most pressing fact about the connection and the outbox. */
+/** The most pressing fact about the connection, the outbox and the uploads. */
 export function useSyncStatus(): SyncStatus {
   const connectionStatus = useAppSelector(selectConnectionStatus);
-  const items = useAppSelector(selectQueuedItems);
+  const items = useAppSelector(selectUnsentItems);
   const failedCount = items.filter(
     (item) => item.failureReason !== null,
   ).length;

@@ -1,37 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
 import { Badge } from '@/components/atoms/Badge';
-import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
+import { ProgressBar } from '@/components/atoms/ProgressBar';
 import { Banner } from '@/components/molecules/Banner';
 import { ListRow } from '@/components/molecules/ListRow';
+import { RetryActions } from '@/components/molecules/RetryActions';
+import { MEDIA_KIND_ICONS } from '@/components/organisms/media/appearance';
 import { useNow } from '@/hooks/app/useNow';
-import type { QueuedItem } from '@/store/slices/outbox';
+import type { UnsentItem } from '@/store/unsentItems';
+import { formatByteCount } from '@/utils/media';
 import { formatRelativeTime } from '@/utils/time';
 
 interface OutboxItemCardProps {
-  item: QueuedItem;
+  item: UnsentItem;
   onDiscard: () => void;
   onRetry: () => void;
 }
 
-function describeProgress(
-  { attemptCount, isSending, nextAttemptAt }: QueuedItem,
-  now: number,
-): string {
-  const delaySeconds = Math.ceil((nextAttemptAt - now) / 1000);
-  if (isSending) {
+function describeProgress(item: UnsentItem, now: number): string {
+  const isUpload = 'parentId' in item;
+  const delaySeconds = Math.ceil((item.nextAttemptAt - now) / 1000);
+  if (!isUpload && item.isSending) {
     return 'Sending now';
   }
-  return attemptCount > 0 && delaySeconds > 0
-    ? `Retrying in ${delaySeconds} s`
+  if (isUpload && item.offset === item.byteCount) {
+    return 'Being checked';
+  }
+  if (item.attemptCount > 0 && delaySeconds > 0) {
+    return `Retrying in ${delaySeconds} s`;
+  }
+  return isUpload && item.offset > 0
+    ? `${formatByteCount(item.offset)} of ${formatByteCount(item.byteCount)}`
     : 'Waiting to send';
+}
+
+function getIcon(item: UnsentItem): LucideIcon {
+  if ('parentId' in item) {
+    return MEDIA_KIND_ICONS[item.kind];
+  }
+  return item.isSending || item.failureReason !== null ? CloudUpload : Clock;
 }
 
 export function OutboxItemCard({
@@ -46,20 +58,26 @@ export function OutboxItemCard({
     return (
       <Card>
         <ListRow
-          icon={item.isSending ? CloudUpload : Clock}
+          icon={getIcon(item)}
           isFlush
           subtitle={describeProgress(item, now)}
           title={item.label}
           tone="warning"
           trailing={<Badge label="Not sent yet" tone="warning" />}
         />
+        {'parentId' in item && item.offset > 0 && (
+          <ProgressBar
+            label={`Progress of ${item.label}`}
+            progress={item.offset / item.byteCount}
+          />
+        )}
       </Card>
     );
   }
   return (
     <Card tone="danger">
       <ListRow
-        icon={CloudUpload}
+        icon={getIcon(item)}
         isFlush
         subtitle={savedText}
         title={item.label}
@@ -67,29 +85,11 @@ export function OutboxItemCard({
         trailing={<Badge label="Failed" tone="danger" />}
       />
       <Banner icon={CircleAlert} message={item.failureReason} tone="danger" />
-      <View style={styles.actions}>
-        <Button
-          accessibilityLabel={`Discard ${item.label}`}
-          label="Discard"
-          onPress={onDiscard}
-          size="small"
-          style={styles.action}
-          variant="outline"
-        />
-        <Button
-          accessibilityLabel={`Retry ${item.label}`}
-          icon={RotateCw}
-          label="Retry"
-          onPress={onRetry}
-          size="small"
-          style={styles.action}
-        />
-      </View>
+      <RetryActions
+        label={item.label}
+        onDiscard={onDiscard}
+        onRetry={onRetry}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -53,7 +53,7 @@ export function OutboxScreen(): ReactElement {
       renderItem={({ item }) => (
         <OutboxItemCard
           item={item}
-          onDiscard={() => void discardItem(item)}
+          onDiscard={() => discardItem(item)}
           onRetry={() => retryItem(item)}
         />
       )}

@@ -10,6 +10,7 @@ import {
   createServerEnvironment,
   DATABASE_URL,
   defineBeat,
+  defineMediaWorker,
   defineOidcProvider,
   definePreview,
   defineWeb,
@@ -57,6 +58,7 @@ export class Stack {
     });
     this.web = this.addService(defineWeb(settings));
     this.worker = this.addService(defineWorker(settings));
+    this.addService(defineMediaWorker(settings));
     this.beat = this.addService(defineBeat(settings));
     this.addService(defineOidcProvider(settings));
     this.addService(

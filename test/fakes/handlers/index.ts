@@ -3,6 +3,7 @@ import { accountHandlers, createAccountRecords } from './accounts';
 import { activityHandlers, createActivityRecords } from './activity';
 import { alertHandlers, createAlertRecords } from './alerts';
 import { contactHandlers, createContactRecords } from './contacts';
+import { createMediaRecords, mediaHandlers } from './media';
 import { createShiftRecords, shiftHandlers } from './shifts';
 import { createSiteRecords, siteHandlers } from './sites';
 
@@ -11,6 +12,7 @@ export const HANDLERS: Handlers = {
   ...activityHandlers,
   ...alertHandlers,
   ...contactHandlers,
+  ...mediaHandlers,
   ...shiftHandlers,
   ...siteHandlers,
 };
@@ -21,6 +23,7 @@ export function createRecords() {
     ...createActivityRecords(),
     ...createAlertRecords(),
     ...createContactRecords(),
+    ...createMediaRecords(),
     ...createShiftRecords(),
     ...createSiteRecords(),
   };

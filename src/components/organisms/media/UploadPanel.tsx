@@ -1,0 +1,63 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Badge } from '@/components/atoms/Badge';
+import { ProgressBar } from '@/components/atoms/ProgressBar';
+import { Banner } from '@/components/molecules/Banner';
+import { RetryActions } from '@/components/molecules/RetryActions';
+import type { MediaEntry } from '@/hooks/media/mediaEntry';
+import { useUploadActions } from '@/hooks/media/useUploadActions';
+import { formatByteCount, MEDIA_KIND_LABELS } from '@/utils/media';
+import { joinDetails } from '@/utils/text';
+
+import { getUploadStatus } from './appearance';
+
+/** The viewer's caption: what the item is, and how its upload stands. */
+export function UploadPanel({ item }: { item: MediaEntry }): ReactElement {
+  const { discardUpload, retryUpload } = useUploadActions();
+  const { byteCount, failureReason, id, isLocal, kind, progress } = item;
+  const status = getUploadStatus(item);
+  const label = MEDIA_KIND_LABELS[kind];
+
+  return (
+    <View style={styles.panel}>
+      <View style={styles.caption}>
+        <AppText color="textSecondary" variant="metadata">
+          {joinDetails(label, formatByteCount(byteCount))}
+        </AppText>
+        {status && <Badge {...status} />}
+      </View>
+      {progress !== null && failureReason === null && (
+        <ProgressBar label="Upload progress" progress={progress} />
+      )}
+      {isLocal && failureReason !== null && (
+        <>
+          <Banner icon={CircleAlert} message={failureReason} tone="danger" />
+          <RetryActions
+            label={label.toLowerCase()}
+            onDiscard={() => discardUpload(id, label)}
+            onRetry={() => retryUpload(id)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+  },
+  panel: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+});
