@@ -49,7 +49,9 @@ test('raising a panic', async ({ capture, openPhone, organisation }) => {
   });
   await organisation.startShift('thirdOfficer');
   const staff = await openPhone('staff');
-  await staff.page.getByRole('button', { exact: true, name: 'SOS' }).click({ delay: 600 });
+  await staff.page
+    .getByRole('button', { exact: true, name: 'SOS' })
+    .click({ delay: 600 });
   await capture(staff, '01-choice');
   await pressButton(staff, 'Panic');
   await waitForText(staff, 'It has not reached a responder yet');
