@@ -1,4 +1,5 @@
 import hashlib
+import re
 
 from django.utils.crypto import get_random_string
 
@@ -15,3 +16,8 @@ def generate_qr_value() -> str:
 def calculate_digest(value: str) -> str:
     """Return the SHA-256 hex digest under which a random secret is stored."""
     return hashlib.sha256(value.encode()).hexdigest()
+
+
+def normalise_qr_value(text: str) -> str:
+    """Return a typed code in its stored form: upper case, without spaces or dashes."""
+    return re.sub(r"[\s\-\u2010-\u2015]", "", text).upper()

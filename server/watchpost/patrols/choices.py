@@ -24,6 +24,7 @@ class PatrolView(models.TextChoices):
     """The subsets of runs that a list can show."""
 
     ACTIVE = "active"
+    UPCOMING = "upcoming"
     RECENT = "recent"
     MISSED = "missed"
     FLAGGED = "flagged"

@@ -93,6 +93,7 @@ class PatrolRun(OrganisationModel):
     started_at = models.DateTimeField(null=True)
     ended_at = models.DateTimeField(null=True)
     start_received_at = models.DateTimeField(null=True)
+    last_check_in_at = models.DateTimeField(null=True)
     checkpoint_count = models.PositiveSmallIntegerField()
     checked_in_count = models.PositiveSmallIntegerField(default=0)
     flagged_count = models.PositiveSmallIntegerField(default=0)
@@ -139,6 +140,9 @@ class PatrolRun(OrganisationModel):
     @property
     def opens_at(self) -> datetime:
         return self.scheduled_at - EARLY_START_DURATION
+
+    def is_within_window(self, at: datetime) -> bool:
+        return self.opens_at <= at <= self.window_ends_at
 
 
 class RunCheckpoint(models.Model):

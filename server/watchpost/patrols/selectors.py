@@ -13,11 +13,12 @@ from watchpost.patrols.models import MAX_WINDOW_MIN, CheckIn, PatrolRun, RunChec
 from watchpost.sites.models import Site
 
 MAX_WINDOW = timedelta(minutes=MAX_WINDOW_MIN)
-# Covers the longest window and the longest run, so that a late start or finish finds its run.
-CURRENT_RUN_AGE = timedelta(hours=36)
+# Longer than any run stays scheduled or in progress. It bounds the index scan.
+MAX_CURRENT_RUN_AGE = timedelta(days=2)
 
 VIEW_FILTERS = {
     PatrolView.ACTIVE: Q(status=PatrolStatus.IN_PROGRESS),
+    PatrolView.UPCOMING: Q(status=PatrolStatus.SCHEDULED, is_superseded=False),
     PatrolView.RECENT: Q(status__in=[PatrolStatus.COMPLETED, PatrolStatus.MISSED]),
     PatrolView.MISSED: Q(status=PatrolStatus.MISSED),
     PatrolView.FLAGGED: Q(flagged_count__gt=0),
@@ -27,13 +28,14 @@ VIEW_FILTERS = {
 def get_runs(
     organisation_id: UUID, *, view: PatrolView, site_id: UUID | None = None
 ) -> QuerySet[PatrolRun]:
-    """Return the runs in `view`, newest first, ready for PatrolRunSummarySerializer."""
+    """Return the runs in `view`, nearest to now first, ready for PatrolRunSummarySerializer."""
     runs: QuerySet[PatrolRun] = (
         PatrolRun.objects.for_organisation(organisation_id).visible().filter(VIEW_FILTERS[view])
     )
     if site_id:
         runs = runs.filter(site_id=site_id)
-    return runs.select_related("site", "officer").order_by("-scheduled_at", "id")
+    time_order = "scheduled_at" if view == PatrolView.UPCOMING else "-scheduled_at"
+    return runs.select_related("site", "officer").order_by(time_order, "id")
 
 
 def get_missed_runs_today(organisation_id: UUID, sites: Iterable[Site]) -> QuerySet[PatrolRun]:
@@ -71,10 +73,12 @@ def get_readable_runs(user: User) -> QuerySet[PatrolRun]:
 
 def get_current_runs(user: User) -> QuerySet[PatrolRun]:
     """Return the runs that the phone of `user` needs offline, earliest first."""
-    own_runs = PatrolRun.objects.visible().filter(
-        officer=user, scheduled_at__gte=timezone.now() - CURRENT_RUN_AGE
+    runs = get_readable_runs(user).filter(
+        VIEW_FILTERS[PatrolView.ACTIVE] | VIEW_FILTERS[PatrolView.UPCOMING],
+        officer=user,
+        scheduled_at__gte=timezone.now() - MAX_CURRENT_RUN_AGE,
     )
-    return (get_readable_runs(user) & own_runs).order_by("scheduled_at", "id")
+    return runs.order_by("scheduled_at", "id")
 
 
 def _get_day_starts(sites: Iterable[Site]) -> dict[datetime, list[UUID]]:

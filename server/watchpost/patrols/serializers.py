@@ -1,5 +1,3 @@
-from typing import Any
-
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -33,6 +31,7 @@ class PatrolRunSummarySerializer(serializers.ModelSerializer[PatrolRun]):
             "window_ends_at",
             "started_at",
             "ended_at",
+            "last_check_in_at",
             "checkpoint_count",
             "checked_in_count",
             "flagged_count",
@@ -107,5 +106,5 @@ class PatrolRunSerializer(PatrolRunSummarySerializer):
         ]
 
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(PatrolAction.choices)))
-    def get_allowed_actions(self, run: PatrolRun) -> list[Any]:
+    def get_allowed_actions(self, run: PatrolRun) -> list[PatrolAction]:
         return rules.get_allowed_actions(run, self.context["request"].user.id)
