@@ -1234,6 +1234,205 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /patrol-runs:
+    get:
+      operationId: patrol_runs_list
+      description: A supervisor gets the organisation's runs, and an officer their
+        own.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: view
+        schema:
+          enum:
+          - active
+          - upcoming
+          - recent
+          - missed
+          - flagged
+          type: string
+          default: recent
+          minLength: 1
+      tags:
+      - patrol-runs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPatrolRunSummaryList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /patrol-runs/{id}:
+    get:
+      operationId: patrol_runs_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patrol-runs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatrolRun'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /patrol-runs/{id}/check-ins:
+    post:
+      operationId: patrol_runs_check_ins_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patrol-runs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateCheckInRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatrolRun'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /patrol-runs/{id}/finish:
+    post:
+      operationId: patrol_runs_finish_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patrol-runs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatrolTimeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatrolRun'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /patrol-runs/{id}/start:
+    post:
+      operationId: patrol_runs_start_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patrol-runs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatrolTimeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatrolRun'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /patrol-runs/current:
+    get:
+      operationId: patrol_runs_current_list
+      description: The caller's scheduled and running patrols, with their checkpoints.
+      tags:
+      - patrol-runs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPatrolRunList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /shifts:
     post:
       operationId: shifts_create
@@ -1844,6 +2043,83 @@ components:
           maxLength: 128
       required:
       - newPassword
+    CheckIn:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+        accuracyM:
+          type:
+          - number
+          - 'null'
+          format: double
+        distanceM:
+          type:
+          - number
+          - 'null'
+          format: double
+        flagged:
+          type: boolean
+        flagReason:
+          oneOf:
+          - $ref: '#/components/schemas/FlagReason'
+          - $ref: '#/components/schemas/Null'
+        isTyped:
+          type: boolean
+      required:
+      - accuracyM
+      - at
+      - distanceM
+      - flagReason
+      - flagged
+      - id
+      - isTyped
+      - lat
+      - lng
+      - receivedAt
+    CheckInLocationRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+        isMocked:
+          type: boolean
+      required:
+      - accuracyM
+      - isMocked
+      - lat
+      - lng
     ClientMessage:
       oneOf:
       - $ref: '#/components/schemas/AuthenticateMessage'
@@ -1897,6 +2173,28 @@ components:
       - medical
       - road_safety
       type: string
+    CreateCheckInRequest:
+      type: object
+      properties:
+        at:
+          type: string
+          format: date-time
+          description: The device's time of the action.
+        code:
+          type: string
+          minLength: 1
+          maxLength: 200
+        isTyped:
+          type: boolean
+        location:
+          oneOf:
+          - $ref: '#/components/schemas/CheckInLocationRequest'
+          - type: 'null'
+      required:
+      - at
+      - code
+      - isTyped
+      - location
     CreateUploadRequest:
       type: object
       properties:
@@ -2091,6 +2389,12 @@ components:
       - id
       - severity
       - siteId
+    FlagReason:
+      enum:
+      - too_far
+      - no_location
+      - mocked_location
+      type: string
     Incident:
       type: object
       properties:
@@ -2669,6 +2973,29 @@ components:
             $ref: '#/components/schemas/Organisation'
       required:
       - results
+    PaginatedPatrolRunList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatrolRun'
+      required:
+      - results
+    PaginatedPatrolRunSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatrolRunSummary'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PaginatedSiteList:
       type: object
       properties:
@@ -2678,6 +3005,12 @@ components:
             $ref: '#/components/schemas/Site'
       required:
       - results
+    PatrolAction:
+      enum:
+      - start
+      - check_in
+      - finish
+      type: string
     PatrolProgressEvent:
       type: object
       properties:
@@ -2689,6 +3022,107 @@ components:
       required:
       - run
       - type
+    PatrolRun:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        name:
+          type: string
+          maxLength: 120
+        status:
+          $ref: '#/components/schemas/PatrolStatus'
+        scheduleId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        officerId:
+          type: string
+          format: uuid
+        officerName:
+          type: string
+        scheduledAt:
+          type: string
+          format: date-time
+        opensAt:
+          type: string
+          format: date-time
+        windowEndsAt:
+          type: string
+          format: date-time
+        startedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        lastCheckInAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        checkpointCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        checkedInCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        flaggedCount:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        officerPhone:
+          type: string
+        isSuperseded:
+          type: boolean
+        checkpoints:
+          type: array
+          items:
+            $ref: '#/components/schemas/RunCheckpoint'
+        allowedActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatrolAction'
+          readOnly: true
+      required:
+      - allowedActions
+      - checkedInCount
+      - checkpointCount
+      - checkpoints
+      - endedAt
+      - flaggedCount
+      - id
+      - isSuperseded
+      - lastCheckInAt
+      - name
+      - officerId
+      - officerName
+      - officerPhone
+      - opensAt
+      - scheduleId
+      - scheduledAt
+      - siteId
+      - siteName
+      - startedAt
+      - status
+      - version
+      - windowEndsAt
     PatrolRunSummary:
       type: object
       properties:
@@ -2737,6 +3171,11 @@ components:
           - string
           - 'null'
           format: date-time
+        lastCheckInAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
         checkpointCount:
           type: integer
           maximum: 32767
@@ -2755,6 +3194,7 @@ components:
       - endedAt
       - flaggedCount
       - id
+      - lastCheckInAt
       - name
       - officerId
       - officerName
@@ -2774,6 +3214,15 @@ components:
       - completed
       - missed
       type: string
+    PatrolTimeRequest:
+      type: object
+      properties:
+        at:
+          type: string
+          format: date-time
+          description: The device's time of the action.
+      required:
+      - at
     PatrolUpdateEvent:
       type: object
       properties:
@@ -3027,6 +3476,27 @@ components:
       - supervisor
       - admin
       type: string
+    RunCheckpoint:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          maxLength: 120
+        codeHash:
+          type: string
+          readOnly: true
+        checkIn:
+          oneOf:
+          - $ref: '#/components/schemas/CheckIn'
+          - type: 'null'
+      required:
+      - checkIn
+      - codeHash
+      - id
+      - label
     ServerEvent:
       oneOf:
       - $ref: '#/components/schemas/AlertNewEvent'

@@ -9,6 +9,7 @@ import { incidentDraftSlice } from './slices/incidentDraft';
 import { liveAlertsSlice } from './slices/liveAlerts';
 import { notificationsSlice } from './slices/notifications';
 import { outboxSlice } from './slices/outbox';
+import { patrolRunsSlice } from './slices/patrolRuns';
 import { preferencesSlice } from './slices/preferences';
 import { raisedAlertsSlice } from './slices/raisedAlerts';
 import { responseCacheSlice } from './slices/responseCache';
@@ -24,6 +25,7 @@ const combinedReducer = combineSlices(
   liveAlertsSlice,
   notificationsSlice,
   outboxSlice,
+  patrolRunsSlice,
   preferencesSlice,
   raisedAlertsSlice,
   responseCacheSlice,
@@ -40,6 +42,7 @@ export const PERSISTED_SLICES: (keyof RootState)[] = [
   'incidentDraft',
   'liveAlerts',
   'notifications',
+  'patrolRuns',
   'preferences',
   'raisedAlerts',
   'responseCache',

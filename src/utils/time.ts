@@ -15,6 +15,10 @@ export function getElapsedMs(start: Instant, end: Instant): number {
   return Math.max(0, new Date(end).getTime() - new Date(start).getTime());
 }
 
+export function isSameDay(instant: Instant, otherInstant: Instant): boolean {
+  return toDateTime(instant).hasSame(toDateTime(otherInstant), 'day');
+}
+
 /** "09:41" */
 export function formatClockTime(instant: Instant): string {
   return toDateTime(instant).toFormat('HH:mm');

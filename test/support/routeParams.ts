@@ -6,6 +6,7 @@ export const ROUTE_PARAMS: Omit<ScreenParams, DestinationName> = {
   IncidentDetail: { incidentId: 'incident-1' },
   MusterDetail: { musterId: 'muster-1' },
   OwnAlert: { alertId: 'alert-1' },
+  PatrolLog: { view: 'missed' },
   PatrolRun: { runId: 'run-1' },
   StatusNote: { noteId: 'note-1' },
   VisitorDetail: { visitorId: 'visitor-1' },

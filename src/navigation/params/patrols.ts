@@ -1,4 +1,7 @@
+import type { PatrolFilter } from '@/data/services/patrols';
+
 export type PatrolParams = {
-  Patrols: undefined;
+  PatrolLog: PatrolFilter;
   PatrolRun: { runId: string };
+  Patrols: undefined;
 };

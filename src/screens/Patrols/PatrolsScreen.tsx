@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/templates/Screen';
+import { PatrolSection } from '@/components/organisms/patrols/PatrolSection';
+import { useUser } from '@/hooks/account/useUser';
+
+import { OwnPatrolList } from './OwnPatrolList';
+import { PatrolLog } from './PatrolLog';
 
 export function PatrolsScreen(): ReactElement {
-  return <Screen title="Patrols">{null}</Screen>;
+  return useUser().role === 'supervisor' ? (
+    <PatrolLog initialFilter={{ view: 'active' }}>
+      <PatrolSection />
+    </PatrolLog>
+  ) : (
+    <OwnPatrolList />
+  );
 }

@@ -4,6 +4,7 @@ import { activityHandlers, createActivityRecords } from './activity';
 import { alertHandlers, createAlertRecords } from './alerts';
 import { contactHandlers, createContactRecords } from './contacts';
 import { createMediaRecords, mediaHandlers } from './media';
+import { createPatrolRecords, patrolHandlers } from './patrols';
 import { createShiftRecords, shiftHandlers } from './shifts';
 import { createSiteRecords, siteHandlers } from './sites';
 
@@ -13,6 +14,7 @@ export const HANDLERS: Handlers = {
   ...alertHandlers,
   ...contactHandlers,
   ...mediaHandlers,
+  ...patrolHandlers,
   ...shiftHandlers,
   ...siteHandlers,
 };
@@ -24,6 +26,7 @@ export function createRecords() {
     ...createAlertRecords(),
     ...createContactRecords(),
     ...createMediaRecords(),
+    ...createPatrolRecords(),
     ...createShiftRecords(),
     ...createSiteRecords(),
   };

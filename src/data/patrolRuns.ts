@@ -1,0 +1,108 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import type { StoredOutboxItem } from '@/outbox/types';
+import { normaliseQrValue } from '@/utils/qrValue';
+
+import {
+  PATROL_ITEM_KINDS,
+  type CheckInRequest,
+  type PatrolRun,
+  type PatrolRunSummary,
+  type PatrolTimeRequest,
+  type RunCheckpoint,
+} from './services/patrols';
+
+export interface LocalCheckpoint extends RunCheckpoint {
+  queuedCheckIn: CheckInRequest | undefined;
+}
+
+/** A run as its officer sees it: the server's copy, plus the unsent actions. */
+export interface LocalRun extends PatrolRun {
+  checkpoints: LocalCheckpoint[];
+  refusedCount: number;
+  /** The copy to which the unsent actions were applied. */
+  serverRun: PatrolRun;
+  unsentCount: number;
+}
+
+type RunItem = Pick<
+  StoredOutboxItem,
+  'failureReason' | 'groupId' | 'kind' | 'request'
+>;
+
+/** The phone holds only a prefix of each code's salted hash, never the code. */
+export function matchesCode(checkpoint: RunCheckpoint, code: string): boolean {
+  const saltedCode = `${checkpoint.id}:${normaliseQrValue(code)}`;
+  const hash = bytesToHex(sha256(utf8ToBytes(saltedCode)));
+  return hash.startsWith(checkpoint.codeHash);
+}
+
+export function isCheckedIn(checkpoint: LocalCheckpoint): boolean {
+  return checkpoint.checkIn !== null || checkpoint.queuedCheckIn !== undefined;
+}
+
+export function getRemainingCheckpoints(run: LocalRun): LocalCheckpoint[] {
+  return run.checkpoints.filter((checkpoint) => !isCheckedIn(checkpoint));
+}
+
+/** From 0 to 1. */
+export function getProgress(run: PatrolRunSummary): number {
+  return run.checkedInCount / run.checkpointCount;
+}
+
+export function getNewerRun<Run extends PatrolRunSummary>(
+  run: Run,
+  otherRun: Run | undefined,
+): Run {
+  return otherRun && otherRun.version > run.version ? otherRun : run;
+}
+
+/** Applies the run's outbox `items` and its start window, as the server will. */
+export function buildLocalRun(
+  serverRun: PatrolRun,
+  items: RunItem[],
+  now: number,
+): LocalRun {
+  const runItems = items.filter(({ groupId }) => groupId === serverRun.id);
+  const unsentItems = runItems.filter((item) => item.failureReason === null);
+  const getBodies = <Body>(kind: string): Body[] =>
+    unsentItems
+      .filter((item) => item.kind === kind)
+      .map((item) => item.request.data as Body);
+  const [start] = getBodies<PatrolTimeRequest>(PATROL_ITEM_KINDS.start);
+  const [finish] = getBodies<PatrolTimeRequest>(PATROL_ITEM_KINDS.finish);
+  const checkIns = getBodies<CheckInRequest>(PATROL_ITEM_KINDS.checkIn);
+  const checkpoints = serverRun.checkpoints.map((checkpoint) => ({
+    ...checkpoint,
+    queuedCheckIn: checkIns.find(({ code }) => matchesCode(checkpoint, code)),
+  }));
+  const run: LocalRun = {
+    ...serverRun,
+    checkedInCount: checkpoints.filter(isCheckedIn).length,
+    checkpoints,
+    endedAt: serverRun.endedAt ?? finish?.at ?? null,
+    refusedCount: runItems.length - unsentItems.length,
+    serverRun,
+    startedAt: serverRun.startedAt ?? start?.at ?? null,
+    unsentCount: unsentItems.length,
+  };
+
+  if (finish) {
+    return { ...run, allowedActions: [], status: 'completed' };
+  }
+  if (start && serverRun.startedAt === null) {
+    return {
+      ...run,
+      allowedActions: ['check_in', 'finish'],
+      status: 'in_progress',
+    };
+  }
+  if (run.status === 'scheduled' && now > Date.parse(run.windowEndsAt)) {
+    return { ...run, allowedActions: [], status: 'missed' };
+  }
+  if (run.status === 'scheduled' && now < Date.parse(run.opensAt)) {
+    return { ...run, allowedActions: [] };
+  }
+  return run;
+}

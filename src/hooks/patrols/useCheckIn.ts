@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import { useToast } from '@/components/overlays/useToast';
+import {
+  isCheckedIn,
+  matchesCode,
+  type LocalCheckpoint,
+  type LocalRun,
+} from '@/data/patrolRuns';
+import type { CheckInRequest } from '@/data/services/patrols';
+import { useDevice, useRuntime } from '@/hooks/app/useRuntime';
+import { waitAtMost } from '@/utils/async';
+import { normaliseQrValue } from '@/utils/qrValue';
+
+import { useRunQueue } from './useRunQueue';
+
+/** After this, the check-in is recorded without a location. */
+export const FIX_TIMEOUT_MS = 10_000;
+
+interface CheckInControl {
+  handleCode: (code: string, details: { isTyped: boolean }) => void;
+  isCodeUnknown: boolean;
+  /** The checkpoints that have been scanned and are waiting for a fix. */
+  locatingIds: string[];
+}
+
+export function useCheckIn(run: LocalRun): CheckInControl {
+  const { haptics } = useDevice();
+  const { location } = useRuntime();
+  const { enqueueCheckIn } = useRunQueue(run);
+  const displayToast = useToast();
+  const [isCodeUnknown, setIsCodeUnknown] = useState(false);
+  const [locatingIds, setLocatingIds] = useState<string[]>([]);
+
+  async function getLocation(): Promise<CheckInRequest['location']> {
+    let result: CheckInRequest['location'] = null;
+    const fixRequest = location.getFreshFix().then((fix) => {
+      if (fix) {
+        const { accuracyM, isMocked, lat, lng } = fix;
+        result = { accuracyM, isMocked, lat, lng };
+      }
+    });
+    await waitAtMost(fixRequest, FIX_TIMEOUT_MS);
+    return result;
+  }
+
+  async function recordCheckIn(
+    { id, label }: LocalCheckpoint,
+    scan: Omit<CheckInRequest, 'location'>,
+  ): Promise<void> {
+    setLocatingIds((ids) => [...ids, id]);
+    const data = { ...scan, location: await getLocation() };
+    if (await enqueueCheckIn(label, data)) {
+      haptics.trigger('success');
+      displayToast({ message: `Checked in at ${label}` });
+    }
+    setLocatingIds((ids) => ids.filter((otherId) => otherId !== id));
+  }
+
+  function handleCode(code: string, { isTyped }: { isTyped: boolean }): void {
+    const checkpoint = run.checkpoints.find((item) => matchesCode(item, code));
+    setIsCodeUnknown(!checkpoint);
+    if (!checkpoint) {
+      haptics.trigger('error');
+    } else if (isCheckedIn(checkpoint)) {
+      displayToast({
+        message: `Already checked in at ${checkpoint.label}`,
+        tone: 'accent',
+      });
+    } else if (!locatingIds.includes(checkpoint.id)) {
+      void recordCheckIn(checkpoint, {
+        at: new Date().toISOString(),
+        code: normaliseQrValue(code),
+        isTyped,
+      });
+    }
+  }
+
+  return { handleCode, isCodeUnknown, locatingIds };
+}
