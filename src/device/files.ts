@@ -11,7 +11,7 @@ export class DownloadError extends Error {
  * name and never its URI, because iOS moves the directory on every update.
  */
 export interface Files {
-  /** Deletes every stored, downloaded and temporary file but `keptFileNames`. */
+  /** Deletes every stored, cached and temporary file, except `keptFileNames`. */
   deleteAllFiles(keptFileNames?: string[]): Promise<void>;
   /** Succeeds when the file is already gone. */
   deleteFile(fileName: string): Promise<void>;

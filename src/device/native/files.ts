@@ -10,15 +10,18 @@ import {
   stat,
   TemporaryDirectoryPath,
   unlink,
+  type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
 import { base64 } from '@scure/base';
 import { v4 as createUuid } from 'uuid';
 
 import { DownloadError, type Files } from '../files';
+import type { MediaSource } from '../media';
 import { toFilePath, toFileUri } from './filePaths';
 
 // LocalData.swift and the Android manifest exclude this directory from backups.
 const MEDIA_DIRECTORY = `${DocumentDirectoryPath}/media`;
+const CONNECTION_TIMEOUT_MS = 15_000;
 
 function getMediaPath(fileName: string): string {
   return `${MEDIA_DIRECTORY}/${fileName}`;
@@ -34,6 +37,27 @@ async function deletePath(path: string): Promise<void> {
   }
 }
 
+async function listFileNames(): Promise<string[]> {
+  return (await exists(MEDIA_DIRECTORY)) ? readdir(MEDIA_DIRECTORY) : [];
+}
+
+function downloadToPath(
+  { headers, uri }: MediaSource,
+  path: string,
+): Promise<DownloadResultT> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      cacheable: false,
+      connectionTimeout: CONNECTION_TIMEOUT_MS,
+      fromUrl: uri,
+      headers,
+      // When iOS could resume an interrupted download, the promise stays pending.
+      resumable: () => reject(new Error(`Download of ${uri} was interrupted.`)),
+      toFile: path,
+    }).promise.then(resolve, reject);
+  });
+}
+
 /** Skips the entries that the system protects. */
 async function emptyDirectory(directory: string): Promise<void> {
   const names = await readdir(directory);
@@ -42,11 +66,12 @@ async function emptyDirectory(directory: string): Promise<void> {
 
 export const files: Files = {
   async deleteAllFiles(keptFileNames = []) {
-    for (const fileName of await this.listFileNames()) {
+    for (const fileName of await listFileNames()) {
       if (!keptFileNames.includes(fileName)) {
         await deletePath(getMediaPath(fileName));
       }
     }
+    // These also hold the image loaders' disk caches.
     await emptyDirectory(CachesDirectoryPath);
     await emptyDirectory(TemporaryDirectoryPath);
   },
@@ -55,17 +80,16 @@ export const files: Files = {
 
   deleteTemporaryFile: (uri) => deletePath(toFilePath(uri)),
 
-  async downloadFile({ headers, uri }, fileName) {
+  async downloadFile(source, fileName) {
     // The share sheet shows `fileName`, so the directory makes the path unique.
     const directory = `${CachesDirectoryPath}/${createUuid()}`;
-    const toFile = `${directory}/${fileName.replace(/[^\p{L}\p{N}. ]+/gu, '-')}`;
+    const path = `${directory}/${fileName.replace(/[/\\?#%:]/g, '-')}`;
     await mkdir(directory);
-    const { statusCode } = await downloadFile({ fromUrl: uri, headers, toFile })
-      .promise;
+    const { statusCode } = await downloadToPath(source, path);
     if (statusCode !== 200) {
       throw new DownloadError(statusCode);
     }
-    return toFileUri(toFile);
+    return toFileUri(path);
   },
 
   getSize: (fileName) => getFileSize(getMediaPath(fileName)),
@@ -80,8 +104,7 @@ export const files: Files = {
     return fileName;
   },
 
-  listFileNames: async () =>
-    (await exists(MEDIA_DIRECTORY)) ? readdir(MEDIA_DIRECTORY) : [],
+  listFileNames,
 
   async readChunk(fileName, offset, length) {
     const path = getMediaPath(fileName);

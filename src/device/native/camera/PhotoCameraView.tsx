@@ -8,20 +8,15 @@ import {
 import type { CapturedPhoto, PhotoCameraViewProps } from '../../camera';
 import { toFileUri } from '../filePaths';
 import { getFileSize } from '../files';
+import { saveScaledJpeg } from '../saveScaledJpeg';
 import { BackCamera } from './BackCamera';
 
 const MAX_EDGE_PX = 1920;
-const JPEG_QUALITY = 80;
 
 async function capturePhoto(output: CameraPhotoOutput): Promise<CapturedPhoto> {
   const photo = await output.capturePhoto({ flashMode: 'off' }, {});
   const image = await photo.toImageAsync().finally(() => photo.dispose());
-  const scale = Math.min(1, MAX_EDGE_PX / Math.max(image.width, image.height));
-  const width = Math.round(image.width * scale);
-  const height = Math.round(image.height * scale);
-  // Resizing also rotates the pixels, so text frames need no EXIF correction.
-  const uprightImage = await image.resizeAsync(width, height);
-  const path = await uprightImage.saveToTemporaryFileAsync('jpg', JPEG_QUALITY);
+  const { height, path, width } = await saveScaledJpeg(image, MAX_EDGE_PX);
   return {
     durationMs: null,
     height,

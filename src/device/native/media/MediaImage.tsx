@@ -18,8 +18,8 @@ export function MediaImage({
         onError={() => onError?.()}
         onLoad={() => onLoad?.()}
         resizeMode={fit}
-        // `reload` bypasses the disk cache. Android sends headers only from an array.
-        source={[{ ...source, cache: 'reload' }]}
+        // Android sends `headers` only from a source in an array.
+        source={[source]}
         style={StyleSheet.absoluteFill}
       />
     </View>

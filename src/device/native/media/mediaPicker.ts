@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createThumbnail } from 'react-native-create-thumbnail';
 import {
   launchCamera,
@@ -5,12 +6,15 @@ import {
   type Asset,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import { Images } from 'react-native-nitro-image';
 
 import type { CapturedMedia, MediaPicker, PickRequest } from '../../media';
 import { toFilePath, toFileUri } from '../filePaths';
 import { getFileSize } from '../files';
+import { saveScaledJpeg } from '../saveScaledJpeg';
 
 const MAX_PHOTO_EDGE_PX = 2560;
+const MAX_THUMBNAIL_EDGE_PX = 512;
 
 const COMMON_OPTIONS = {
   // Makes iOS convert HEIC to JPEG and HEVC to H.264.
@@ -27,6 +31,8 @@ function launchPicker(request: PickRequest): Promise<ImagePickerResponse> {
         ...COMMON_OPTIONS,
         durationLimit: Math.floor((request.maxDurationMs ?? 0) / 1000),
         mediaType,
+        // A minute at `high` can exceed 100 MB. Android's only other level is for MMS.
+        videoQuality: Platform.OS === 'ios' ? 'medium' : 'high',
       })
     : launchImageLibrary({
         ...COMMON_OPTIONS,
@@ -49,8 +55,13 @@ async function toCapturedMedia(asset: Asset): Promise<CapturedMedia> {
 
 export const mediaPicker: MediaPicker = {
   async createVideoThumbnail(videoUri) {
-    const { path } = await createThumbnail({ format: 'jpeg', url: videoUri });
-    return toFileUri(toFilePath(path));
+    // The library needs a path on iOS and a URI on Android.
+    const url = Platform.OS === 'ios' ? toFilePath(videoUri) : videoUri;
+    const frame = await createThumbnail({ format: 'jpeg', url });
+    // On iOS it ignores `maxWidth` for local files, and on Android it omits the extension.
+    const image = await Images.loadFromFileAsync(toFilePath(frame.path));
+    const { path } = await saveScaledJpeg(image, MAX_THUMBNAIL_EDGE_PX);
+    return toFileUri(path);
   },
 
   async pickMedia(request) {

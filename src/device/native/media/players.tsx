@@ -4,7 +4,8 @@ import Video, { type VideoRef } from 'react-native-video';
 
 import type { AudioPlayerProps, VideoPlayerProps } from '../../media';
 
-// The library streams with no disk cache unless one is configured.
+// Both stream without a disk cache. AppDelegate.swift sets the iOS audio category,
+// because the library would take it from a running recorder on every route change.
 
 export function VideoPlayer({
   onError,
@@ -14,7 +15,7 @@ export function VideoPlayer({
   return (
     <Video
       controls
-      ignoreSilentSwitch="ignore"
+      disableAudioSessionManagement
       onError={() => onError()}
       onLoad={() => onLoad?.()}
       resizeMode="contain"
@@ -40,7 +41,7 @@ export function AudioPlayer({
 
   return (
     <Video
-      ignoreSilentSwitch="ignore"
+      disableAudioSessionManagement
       onEnd={() => {
         playerRef.current?.pause();
         playerRef.current?.seek(0);

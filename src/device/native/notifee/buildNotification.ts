@@ -16,6 +16,7 @@ export const ACKNOWLEDGEABLE_CATEGORY_ID = 'acknowledgeable';
 const ANDROID_SIREN: NotificationAndroid = {
   category: AndroidCategory.ALARM,
   channelId: CHANNEL_IDS.siren,
+  // With a `mainComponent`, Notifee would report this launch as the user's press.
   fullScreenAction: { id: 'default' },
   lightUpScreen: true,
   visibility: AndroidVisibility.PUBLIC,
