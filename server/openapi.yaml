@@ -490,6 +490,79 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /dashboard:
+    get:
+      operationId: dashboard_retrieve
+      parameters:
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - dashboard
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /dashboard/shifts:
+    get:
+      operationId: dashboard_shifts_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isDisconnected
+        schema:
+          type: boolean
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - dashboard
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOpenShiftList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /deliveries/confirm:
     post:
       operationId: deliveries_confirm_create
@@ -1459,6 +1532,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /shifts/{id}/end:
+    post:
+      operationId: shifts_end_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shifts
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /shifts/current:
     get:
       operationId: shifts_current_retrieve
@@ -2234,6 +2330,51 @@ components:
           - type: 'null'
       required:
       - shift
+    Dashboard:
+      type: object
+      properties:
+        openAlertCount:
+          type: integer
+        openIncidentCount:
+          type: integer
+        activeRunCount:
+          type: integer
+        onShiftCount:
+          type: integer
+        disconnectedCount:
+          type: integer
+        activeRuns:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatrolRunSummary'
+        missedRunCount:
+          type: integer
+        missedRuns:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatrolRunSummary'
+        flaggedCheckInCount:
+          type: integer
+        flaggedCheckIns:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlaggedCheckIn'
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/OfficerPosition'
+      required:
+      - activeRunCount
+      - activeRuns
+      - disconnectedCount
+      - flaggedCheckInCount
+      - flaggedCheckIns
+      - missedRunCount
+      - missedRuns
+      - onShiftCount
+      - openAlertCount
+      - openIncidentCount
+      - positions
     DeliveryKeyRequest:
       type: object
       properties:
@@ -2395,6 +2536,75 @@ components:
       - no_location
       - mocked_location
       type: string
+    FlaggedCheckIn:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+        accuracyM:
+          type:
+          - number
+          - 'null'
+          format: double
+        distanceM:
+          type:
+          - number
+          - 'null'
+          format: double
+        flagged:
+          type: boolean
+        flagReason:
+          oneOf:
+          - $ref: '#/components/schemas/FlagReason'
+          - $ref: '#/components/schemas/Null'
+        isTyped:
+          type: boolean
+        runId:
+          type: string
+          format: uuid
+        runName:
+          type: string
+        siteId:
+          type: string
+          format: uuid
+        officerName:
+          type: string
+        checkpointLabel:
+          type: string
+      required:
+      - accuracyM
+      - at
+      - checkpointLabel
+      - distanceM
+      - flagReason
+      - flagged
+      - id
+      - isTyped
+      - lat
+      - lng
+      - officerName
+      - receivedAt
+      - runId
+      - runName
+      - siteId
     Incident:
       type: object
       properties:
@@ -2720,12 +2930,19 @@ components:
         userId:
           type: string
           format: uuid
+        name:
+          type: string
+        siteId:
+          type: string
+          format: uuid
         position:
           oneOf:
           - $ref: '#/components/schemas/Position'
           - type: 'null'
       required:
+      - name
       - position
+      - siteId
       - type
       - userId
     Me:
@@ -2893,6 +3110,80 @@ components:
       type: string
     'Null':
       type: 'null'
+    OfficerPosition:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+        at:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - accuracyM
+      - at
+      - lat
+      - lng
+      - name
+      - userId
+    OpenShift:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        phone:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        siteName:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+        isConnected:
+          type: boolean
+          readOnly: true
+        position:
+          oneOf:
+          - $ref: '#/components/schemas/Position'
+          - type: 'null'
+      required:
+      - id
+      - isConnected
+      - name
+      - phone
+      - position
+      - role
+      - siteName
+      - startedAt
+      - userId
     Organisation:
       type: object
       properties:
@@ -2957,6 +3248,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Incident'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedOpenShiftList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenShift'
         nextCursor:
           type:
           - string
@@ -3515,6 +3820,7 @@ components:
       - $ref: '#/components/schemas/AccountUpdateEvent'
       - $ref: '#/components/schemas/NoticeEvent'
       - $ref: '#/components/schemas/LocationUpdateEvent'
+      - $ref: '#/components/schemas/ShiftUpdateEvent'
       discriminator:
         propertyName: type
         mapping:
@@ -3534,6 +3840,7 @@ components:
           account:update: '#/components/schemas/AccountUpdateEvent'
           notice: '#/components/schemas/NoticeEvent'
           location:update: '#/components/schemas/LocationUpdateEvent'
+          shift:update: '#/components/schemas/ShiftUpdateEvent'
     Shift:
       type: object
       properties:
@@ -3560,6 +3867,14 @@ components:
       - shareLocation
       - siteId
       - startedAt
+    ShiftUpdateEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: shift:update
+      required:
+      - type
     SignInMethod:
       enum:
       - sso

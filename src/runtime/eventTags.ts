@@ -7,6 +7,7 @@ export const EVENT_TAGS: Partial<Record<string, CacheTag[]>> = {
   'incident:update': ['Incident'],
   'muster:update': ['Muster'],
   'patrol:update': ['Patrol'],
+  'shift:update': ['Dashboard'],
   'visitor:update': ['Visitor'],
 };
 

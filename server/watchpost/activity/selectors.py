@@ -25,11 +25,13 @@ def list_entries(user: User) -> list[ActivityEntry]:
 
 
 def list_shift_entries(user: User, since: datetime) -> Iterator[ActivityEntry]:
-    shifts = user.shifts.filter(Q(ended_at=None) | Q(ended_at__gte=since)).select_related("site")
+    shifts = user.shifts.filter(Q(ended_at=None) | Q(ended_at__gte=since))
+    shifts = shifts.select_related("site", "ended_by")
     for shift in shifts.order_by("-started_at")[:MAX_ENTRY_COUNT]:
+        end_title = f"Shift ended by {shift.ended_by.name}" if shift.ended_by else "Shift ended"
         for kind, title, at in (
             (ActivityKind.SHIFT_START, "Shift started", shift.started_at),
-            (ActivityKind.SHIFT_END, "Shift ended", shift.ended_at),
+            (ActivityKind.SHIFT_END, end_title, shift.ended_at),
         ):
             if at is not None and at >= since:
                 yield ActivityEntry(

@@ -6,12 +6,9 @@ from django.utils import timezone
 from watchpost.accounts.models import User
 from watchpost.accounts.selectors import lock_user
 from watchpost.core.errors import ConflictError
-from watchpost.core.roles import SUPERVISOR_ROLES
-from watchpost.realtime.audiences import Audience
-from watchpost.realtime.publishing import publish_event
+from watchpost.shifts.events import publish_position
 from watchpost.shifts.models import LivePosition, LocationPing, Shift
 from watchpost.shifts.selectors import find_open_shift
-from watchpost.shifts.serializers import LocationUpdateEventSerializer
 
 
 @transaction.atomic
@@ -30,15 +27,10 @@ def record_ping(*, user: User, lat: float, lng: float, accuracy_m: float, at: da
         return
     position = LivePosition(shift=shift, **values)
     position.save()
-    _publish_position(shift, position)
+    publish_position(shift, position)
 
 
 def remove_live_position(shift: Shift) -> None:
     deleted_count, _ = LivePosition.objects.filter(shift=shift).delete()
     if deleted_count:
-        _publish_position(shift, None)
-
-
-def _publish_position(shift: Shift, position: LivePosition | None) -> None:
-    event = LocationUpdateEventSerializer({"user_id": shift.user_id, "position": position})
-    publish_event(event.data, Audience.for_roles(shift.organisation_id, SUPERVISOR_ROLES))
+        publish_position(shift, None)

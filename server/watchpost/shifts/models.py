@@ -21,6 +21,10 @@ class Shift(OrganisationModel):
     site = models.ForeignKey(Site, on_delete=models.PROTECT, related_name="shifts")
     started_at = models.DateTimeField(default=timezone.now)
     ended_at = models.DateTimeField(null=True)
+    # The supervisor who ended a forgotten shift.
+    ended_by = models.ForeignKey(
+        User, null=True, on_delete=models.PROTECT, related_name="+", db_index=False
+    )
     share_location = models.BooleanField(default=False)
 
     objects: ClassVar = ShiftQuerySet.as_manager()

@@ -3,4 +3,4 @@ from watchpost.shifts.models import Shift
 
 
 def find_open_shift(user: User) -> Shift | None:
-    return Shift.objects.open().filter(user=user).first()
+    return user.shifts.filter(ended_at=None).first()

@@ -8,7 +8,6 @@ from watchpost.core.fields import (
     LongitudeField,
     OrganisationRelatedField,
 )
-from watchpost.realtime.events import EventSerializer, EventTypeField
 from watchpost.shifts.models import Shift
 from watchpost.sites.models import Site
 
@@ -38,9 +37,3 @@ class PositionSerializer(serializers.Serializer[Any]):
     lng = LongitudeField()
     accuracy_m = AccuracyField()
     at = serializers.DateTimeField()
-
-
-class LocationUpdateEventSerializer(EventSerializer):
-    type = EventTypeField("location:update")
-    user_id = serializers.UUIDField()
-    position = PositionSerializer(allow_null=True)

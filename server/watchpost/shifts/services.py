@@ -10,6 +10,7 @@ from watchpost.accounts.models import User
 from watchpost.accounts.selectors import lock_user
 from watchpost.core.errors import ConflictError
 from watchpost.core.roles import RESPONDER_ROLES
+from watchpost.shifts.events import publish_shift_update
 from watchpost.shifts.hooks import shift_started
 from watchpost.shifts.locations import remove_live_position
 from watchpost.shifts.models import Shift
@@ -28,6 +29,7 @@ def start_shift(*, user: User, site: Site) -> Shift:
     user.save(update_fields=["current_site"])
     account_changed.run(user)
     shift_started.run(shift)
+    publish_shift_update(shift)
     return shift
 
 
@@ -43,19 +45,30 @@ def set_location_sharing(*, user: User, share_location: bool) -> Shift | None:
     shift.save(update_fields=["share_location"])
     remove_live_position(shift)
     account_changed.run(user)
+    publish_shift_update(shift)
     return shift
 
 
 @transaction.atomic
-def end_shift(*, user: User) -> None:
+def end_shift(*, user: User, ended_by: User | None = None) -> None:
     lock_user(user)
     shift = find_open_shift(user)
     if shift is None:
         return
     shift.ended_at = timezone.now()
-    shift.save(update_fields=["ended_at"])
+    shift.ended_by = ended_by
+    shift.save(update_fields=["ended_at", "ended_by"])
     remove_live_position(shift)
     account_changed.run(user)
+    publish_shift_update(shift)
+
+
+@transaction.atomic
+def end_forgotten_shift(*, shift: Shift, supervisor: User) -> None:
+    """End `shift` on its user's behalf. A shift that they have started since stays open."""
+    lock_user(shift.user)
+    if find_open_shift(shift.user) == shift:
+        end_shift(user=shift.user, ended_by=supervisor)
 
 
 def check_site_change(user: User, site_id: UUID) -> None:

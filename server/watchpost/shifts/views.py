@@ -1,21 +1,25 @@
+from uuid import UUID
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from watchpost.core.roles import ALL_ROLES, RESPONDER_ROLES
+from watchpost.core.roles import ALL_ROLES, RESPONDER_ROLES, SUPERVISOR_ROLES
 from watchpost.core.views import OrganisationViewSet
 from watchpost.shifts import locations, selectors, serializers, services
 from watchpost.shifts.models import Shift
 
 
 class ShiftViewSet(OrganisationViewSet):
+    queryset = Shift.objects.all()
     serializer_class = serializers.CurrentShiftSerializer
     allowed_roles = {
         "retrieve": ALL_ROLES,
         "start_shift": RESPONDER_ROLES,
         "update": RESPONDER_ROLES,
         "end_shift": RESPONDER_ROLES,
+        "end_forgotten_shift": SUPERVISOR_ROLES,
     }
 
     def retrieve(self, request: Request) -> Response:
@@ -35,6 +39,11 @@ class ShiftViewSet(OrganisationViewSet):
     def end_shift(self, request: Request) -> Response:
         services.end_shift(user=self.user)
         return self._build_response(None)
+
+    @extend_schema(request=None, responses={204: None})
+    def end_forgotten_shift(self, request: Request, pk: UUID) -> Response:
+        services.end_forgotten_shift(shift=self.get_object(), supervisor=self.user)
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
     def _build_response(self, shift: Shift | None) -> Response:
         return Response(self.get_serializer({"shift": shift}).data)

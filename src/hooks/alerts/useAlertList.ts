@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import type { ListState } from '@/components/templates/ListScreen';
 import { useGetAlertsInfiniteQuery, type Alert } from '@/data/services/alerts';
@@ -15,8 +15,6 @@ export type AlertListItem = { key: string } & (
 
 export interface AlertList {
   items: AlertListItem[];
-  setSiteId(siteId: string | undefined): void;
-  siteId: string | undefined;
   state: ListState;
 }
 
@@ -49,9 +47,8 @@ function buildItems(
 }
 
 /** Open alerts come from the live state, and closed ones from the paged list. */
-export function useAlertList(): AlertList {
+export function useAlertList(siteId: string | undefined): AlertList {
   const { connection } = useRuntime();
-  const [siteId, setSiteId] = useState<string>();
   const activeAlerts = useAppSelector(selectActiveAlerts);
   const { items: closedAlerts, state } = usePagedQuery(
     useGetAlertsInfiniteQuery({ siteId, state: 'closed' }),
@@ -68,8 +65,6 @@ export function useAlertList(): AlertList {
   );
   return {
     items,
-    setSiteId,
-    siteId,
     state: {
       ...state,
       onRefresh() {

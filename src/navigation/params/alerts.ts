@@ -1,7 +1,7 @@
 export type AlertParams = {
   Activity: undefined;
   AlertDetail: { alertId: string };
-  Alerts: undefined;
+  Alerts: { siteId?: string } | undefined;
   OwnAlert: { alertId: string };
   StatusNote: { noteId: string };
 };

@@ -1,3 +1,4 @@
 export type DashboardParams = {
   Dashboard: undefined;
+  OnShift: { siteId?: string; view?: 'all' | 'disconnected' } | undefined;
 };

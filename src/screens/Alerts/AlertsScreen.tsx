@@ -12,9 +12,13 @@ import { SiteFilter } from '@/components/organisms/SiteFilter';
 import { ListScreen } from '@/components/templates/ListScreen';
 import { useAlertList, type AlertListItem } from '@/hooks/alerts/useAlertList';
 import { useNow } from '@/hooks/app/useNow';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import type { ScreenProps } from '@/navigation/types';
 
-export function AlertsScreen(): ReactElement {
-  const { items, setSiteId, siteId, state } = useAlertList();
+export function AlertsScreen({ route }: ScreenProps<'Alerts'>): ReactElement {
+  const navigation = useAppNavigation();
+  const siteId = route.params?.siteId;
+  const { items, state } = useAlertList(siteId);
   const now = useNow();
 
   function renderItem({ item }: { item: AlertListItem }): ReactElement {
@@ -54,7 +58,10 @@ export function AlertsScreen(): ReactElement {
       listHeader={
         <>
           <UnsentPanicBanner />
-          <SiteFilter onChange={setSiteId} siteId={siteId} />
+          <SiteFilter
+            onChange={(id) => navigation.setParams({ siteId: id })}
+            siteId={siteId}
+          />
         </>
       }
       renderItem={renderItem}

@@ -3,6 +3,7 @@ import { accountHandlers, createAccountRecords } from './accounts';
 import { activityHandlers, createActivityRecords } from './activity';
 import { alertHandlers, createAlertRecords } from './alerts';
 import { contactHandlers, createContactRecords } from './contacts';
+import { createDashboardRecords, dashboardHandlers } from './dashboard';
 import { createMediaRecords, mediaHandlers } from './media';
 import { createPatrolRecords, patrolHandlers } from './patrols';
 import { createShiftRecords, shiftHandlers } from './shifts';
@@ -13,6 +14,7 @@ export const HANDLERS: Handlers = {
   ...activityHandlers,
   ...alertHandlers,
   ...contactHandlers,
+  ...dashboardHandlers,
   ...mediaHandlers,
   ...patrolHandlers,
   ...shiftHandlers,
@@ -25,6 +27,7 @@ export function createRecords() {
     ...createActivityRecords(),
     ...createAlertRecords(),
     ...createContactRecords(),
+    ...createDashboardRecords(),
     ...createMediaRecords(),
     ...createPatrolRecords(),
     ...createShiftRecords(),
