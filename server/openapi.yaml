@@ -1640,6 +1640,335 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /visitors:
+    get:
+      operationId: visitors_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: view
+        schema:
+          enum:
+          - pending
+          - approved
+          - on_site
+          - history
+          - all
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - visitors
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVisitorList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: visitors_create
+      description: Request a visit. Repeating an id returns the stored visitor with
+        a 200.
+      tags:
+      - visitors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequestVisitRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visitors/{id}:
+    get:
+      operationId: visitors_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visitors
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visitors/{id}/approve:
+    post:
+      operationId: visitors_approve_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visitors
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visitors/{id}/check-in:
+    post:
+      operationId: visitors_check_in_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visitors
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visitors/{id}/check-out:
+    post:
+      operationId: visitors_check_out_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visitors
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visitors/{id}/reject:
+    post:
+      operationId: visitors_reject_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visitors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectVisitorRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visitors/counts:
+    get:
+      operationId: visitors_counts_retrieve
+      parameters:
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visitors
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorCounts'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visitors/mine:
+    get:
+      operationId: visitors_mine_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - visitors
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVisitorList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /visitors/walk-ins:
+    post:
+      operationId: visitors_walk_ins_create
+      description: Create, approve and check in a visitor. Repeating an id returns
+        it with a 200.
+      tags:
+      - visitors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterWalkInRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitorDetail'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
     AccountUpdateEvent:
@@ -3310,6 +3639,20 @@ components:
             $ref: '#/components/schemas/Site'
       required:
       - results
+    PaginatedVisitorList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visitor'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PatrolAction:
       enum:
       - start
@@ -3695,6 +4038,79 @@ components:
           maxLength: 1000
       required:
       - refreshToken
+    RegisterWalkInRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        phone:
+          type: string
+          maxLength: 32
+        host:
+          type: string
+          minLength: 1
+          maxLength: 120
+        purpose:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - host
+      - id
+      - name
+      - purpose
+      - siteId
+    RejectVisitorRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
+    RequestVisitRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        phone:
+          type: string
+          maxLength: 32
+        host:
+          type: string
+          minLength: 1
+          maxLength: 120
+        purpose:
+          type: string
+          minLength: 1
+          maxLength: 200
+        expectedAt:
+          type: string
+          format: date-time
+      required:
+      - expectedAt
+      - host
+      - id
+      - name
+      - purpose
+      - siteId
     ResolveAlertRequest:
       type: object
       properties:
@@ -3821,6 +4237,7 @@ components:
       - $ref: '#/components/schemas/NoticeEvent'
       - $ref: '#/components/schemas/LocationUpdateEvent'
       - $ref: '#/components/schemas/ShiftUpdateEvent'
+      - $ref: '#/components/schemas/VisitorUpdateEvent'
       discriminator:
         propertyName: type
         mapping:
@@ -3841,6 +4258,7 @@ components:
           notice: '#/components/schemas/NoticeEvent'
           location:update: '#/components/schemas/LocationUpdateEvent'
           shift:update: '#/components/schemas/ShiftUpdateEvent'
+          visitor:update: '#/components/schemas/VisitorUpdateEvent'
     Shift:
       type: object
       properties:
@@ -4034,6 +4452,203 @@ components:
       - uploaded
       - failed
       type: string
+    Visitor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+        host:
+          type: string
+        purpose:
+          type: string
+        expectedAt:
+          type: string
+          format: date-time
+        isWalkIn:
+          type: boolean
+        isNoShow:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/VisitorStatus'
+        rejectReason:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        actedBy:
+          type: string
+          format: uuid
+        actedByName:
+          type: string
+        actedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitorAction'
+          readOnly: true
+      required:
+      - actedAt
+      - actedBy
+      - actedByName
+      - allowedActions
+      - expectedAt
+      - host
+      - id
+      - isNoShow
+      - isWalkIn
+      - name
+      - phone
+      - purpose
+      - rejectReason
+      - siteId
+      - siteName
+      - status
+    VisitorAction:
+      enum:
+      - approve
+      - reject
+      - check_in
+      - check_out
+      type: string
+    VisitorCounts:
+      type: object
+      properties:
+        pendingCount:
+          type: integer
+        approvedCount:
+          type: integer
+        onSiteCount:
+          type: integer
+        firstPendingAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        firstApprovedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - approvedCount
+      - firstApprovedAt
+      - firstPendingAt
+      - onSiteCount
+      - pendingCount
+    VisitorDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+        host:
+          type: string
+        purpose:
+          type: string
+        expectedAt:
+          type: string
+          format: date-time
+        isWalkIn:
+          type: boolean
+        isNoShow:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/VisitorStatus'
+        rejectReason:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        actedBy:
+          type: string
+          format: uuid
+        actedByName:
+          type: string
+        actedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitorAction'
+          readOnly: true
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitorTimelineEntry'
+      required:
+      - actedAt
+      - actedBy
+      - actedByName
+      - allowedActions
+      - expectedAt
+      - host
+      - id
+      - isNoShow
+      - isWalkIn
+      - name
+      - phone
+      - purpose
+      - rejectReason
+      - siteId
+      - siteName
+      - status
+      - timeline
+    VisitorStatus:
+      enum:
+      - pending
+      - approved
+      - rejected
+      - checked_in
+      - checked_out
+      type: string
+    VisitorTimelineEntry:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/VisitorStatus'
+        actorName:
+          type: string
+        at:
+          type: string
+          format: date-time
+      required:
+      - actorName
+      - at
+      - status
+    VisitorUpdateEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: visitor:update
+        visitorId:
+          type: string
+          format: uuid
+      required:
+      - type
+      - visitorId
     Witness:
       type: object
       properties:

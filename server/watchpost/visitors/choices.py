@@ -2,7 +2,8 @@ from django.db import models
 
 
 class VisitorStatus(models.TextChoices):
-    PENDING = "pending"
+    # Each label is the past participle that messages use: "Amaka Obi checked in Bola Ade".
+    PENDING = "pending", "requested"
     APPROVED = "approved", "approved"
     REJECTED = "rejected", "rejected"
     CHECKED_IN = "checked_in", "checked in"

@@ -1,14 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Count, Min, Q, QuerySet
+from django.db.models import Count, Min, Prefetch, Q, QuerySet
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from watchpost.accounts.models import User
 from watchpost.core.roles import RESPONDER_ROLES
 from watchpost.core.search import filter_by_words
 from watchpost.visitors.choices import VisitorStatus, VisitorView
-from watchpost.visitors.models import AWAITED_STATUSES, NO_SHOW_DELAY, Visitor
+from watchpost.visitors.models import AWAITED_STATUSES, NO_SHOW_DELAY, Visitor, VisitorTimelineEntry
 
 
 def get_checked_in_visitors(site_id: UUID) -> QuerySet[Visitor]:
@@ -21,6 +22,11 @@ def get_visible_visitors(user: User) -> QuerySet[Visitor]:
     if user.role not in RESPONDER_ROLES:
         visitors = visitors.filter(requester=user)
     return visitors.select_related("site", "acted_by").defer("search_vector")
+
+
+def get_visitor_detail(user: User, visitor_id: UUID) -> Visitor:
+    timeline = Prefetch("timeline", VisitorTimelineEntry.objects.select_related("actor"))
+    return get_object_or_404(get_visible_visitors(user).prefetch_related(timeline), id=visitor_id)
 
 
 def list_own_requests(user: User, *, search: str = "") -> QuerySet[Visitor]:
