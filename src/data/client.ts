@@ -47,7 +47,13 @@ export function createApiClient({
   credentials,
   onRefreshRefused,
 }: ApiClientOptions): ApiClient {
-  const defaults = { adapter, baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS };
+  const defaults = {
+    adapter,
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // The API uses no cookies, and looking one up delays every request.
+    withXSRFToken: false,
+  };
   const anonymous = axios.create(defaults);
   const authorized = axios.create(defaults);
   let pendingRefresh: Promise<void> | null = null;

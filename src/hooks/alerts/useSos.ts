@@ -42,14 +42,16 @@ export function useSos(): Sos {
     mode,
     raiseAlert(type) {
       const alertId = alerts.raiseAlert(type);
-      setMode('idle');
-      if (type === 'panic') {
-        device.haptics.trigger('success');
-        // Rendering the next screen must not delay the request.
-        void alerts
-          .waitUntilDispatched()
-          .then(() => navigation.navigate('OwnAlert', { alertId }));
+      if (type === 'duress') {
+        setMode('idle');
+        return;
       }
+      device.haptics.trigger('success');
+      // Rendering is synchronous, and must not delay the request.
+      void alerts.waitUntilDispatched().then(() => {
+        setMode('idle');
+        navigation.navigate('OwnAlert', { alertId });
+      });
     },
   };
 }

@@ -1,6 +1,7 @@
 import {
   createSelector,
   createSlice,
+  prepareAutoBatched,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
@@ -16,7 +17,11 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    setQueuedItems: (_, { payload }: PayloadAction<QueuedItem[]>) => payload,
+    // Batched, so that no render runs between an alert's write and its request.
+    setQueuedItems: {
+      prepare: prepareAutoBatched<QueuedItem[]>(),
+      reducer: (_, { payload }: PayloadAction<QueuedItem[]>) => payload,
+    },
   },
   selectors: { selectQueuedItems: (state) => state },
 });

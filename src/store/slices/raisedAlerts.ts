@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  prepareAutoBatched,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { AlertType } from '@/data/services/alerts';
 
@@ -26,9 +30,13 @@ export const raisedAlertsSlice = createSlice({
   name: 'raisedAlerts',
   initialState,
   reducers: {
-    addRaisedAlert: (state, { payload }: PayloadAction<RaisedAlert>) => {
-      const otherAlerts = state.alerts.filter(({ id }) => id !== payload.id);
-      state.alerts = [payload, ...otherAlerts].slice(0, MAX_ALERT_COUNT);
+    // Batched, so that no render runs between an alert's write and its request.
+    addRaisedAlert: {
+      prepare: prepareAutoBatched<RaisedAlert>(),
+      reducer: (state, { payload }: PayloadAction<RaisedAlert>) => {
+        const otherAlerts = state.alerts.filter(({ id }) => id !== payload.id);
+        state.alerts = [payload, ...otherAlerts].slice(0, MAX_ALERT_COUNT);
+      },
     },
     markAlertSent: (state, { payload: alertId }: PayloadAction<string>) => {
       const alert = state.alerts.find(({ id }) => id === alertId);
