@@ -230,7 +230,7 @@ export function createAlertRaising(
     async waitUntilDispatched() {
       await latestEnqueue;
       // axios reaches the network in microtasks, which all run before a timer.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await new Promise<void>((resolve) => setTimeout(resolve, 0));
     },
   };
   return alertRaising;
