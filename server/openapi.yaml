@@ -1280,6 +1280,329 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /musters:
+    get:
+      operationId: musters_list
+      description: 'Closed musters: all of them for a supervisor, else those with
+        the caller on the roll.'
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - musters
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMusterList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: musters_create
+      description: Start a muster. If the site has an open one, return it with a 200.
+      tags:
+      - musters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartMusterRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Muster'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Muster'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /musters/{id}:
+    get:
+      operationId: musters_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - musters
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Muster'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /musters/{id}/check-in:
+    post:
+      operationId: musters_check_in_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - musters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MusterCheckInRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Muster'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /musters/{id}/close:
+    post:
+      operationId: musters_close_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - musters
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Muster'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /musters/{id}/roll:
+    get:
+      operationId: musters_roll_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          enum:
+          - missing
+          - present
+          type: string
+          default: missing
+          minLength: 1
+      tags:
+      - musters
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRollEntryList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /musters/{id}/roll/{entry_id}/mark-missing:
+    post:
+      operationId: musters_roll_mark_missing_create
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - musters
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /musters/{id}/roll/{entry_id}/mark-present:
+    post:
+      operationId: musters_roll_mark_present_create
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - musters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkPresentRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /musters/check-in:
+    post:
+      operationId: musters_check_in_at_site
+      description: Check in to the muster that was open at a site at the given time.
+      tags:
+      - musters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteCheckInRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Muster'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /musters/open:
+    get:
+      operationId: musters_open_retrieve
+      tags:
+      - musters
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenMusters'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /organisations:
     get:
       operationId: organisations_list
@@ -3274,6 +3597,15 @@ components:
       - siteId
       - type
       - userId
+    MarkPresentRequest:
+      type: object
+      properties:
+        at:
+          type: string
+          format: date-time
+          description: The device's time of the action.
+      required:
+      - at
     Me:
       type: object
       properties:
@@ -3392,6 +3724,131 @@ components:
       - incident
       - gate
       type: string
+    Muster:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        codeHash:
+          type: string
+          readOnly: true
+        startedBy:
+          type: string
+          format: uuid
+        startedByName:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+        closedByName:
+          type:
+          - string
+          - 'null'
+        closedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        presentCount:
+          type: integer
+        missingCount:
+          type: integer
+        isOnRoll:
+          type: boolean
+          readOnly: true
+        checkedInAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        checkInMethod:
+          oneOf:
+          - $ref: '#/components/schemas/MusterCheckInMethod'
+          - $ref: '#/components/schemas/Null'
+        allowedActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/MusterAction'
+          readOnly: true
+      required:
+      - allowedActions
+      - checkInMethod
+      - checkedInAt
+      - closedAt
+      - closedByName
+      - codeHash
+      - id
+      - isOnRoll
+      - missingCount
+      - presentCount
+      - siteId
+      - siteName
+      - startedAt
+      - startedBy
+      - startedByName
+      - version
+    MusterAction:
+      enum:
+      - check_in
+      - mark_present
+      - close
+      type: string
+    MusterCheckInMethod:
+      enum:
+      - button
+      - code
+      - supervisor
+      type: string
+    MusterCheckInRequest:
+      type: object
+      properties:
+        at:
+          type: string
+          format: date-time
+          description: The device's time of the action.
+        code:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - at
+    MusterProgressEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: muster:progress
+        musterId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        presentCount:
+          type: integer
+        missingCount:
+          type: integer
+      required:
+      - missingCount
+      - musterId
+      - presentCount
+      - type
+      - version
+    MusterUpdateEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: muster:update
+      required:
+      - type
     NoteState:
       enum:
       - sent
@@ -3472,6 +3929,15 @@ components:
       - lng
       - name
       - userId
+    OpenMusters:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Muster'
+      required:
+      - results
     OpenShift:
       type: object
       properties:
@@ -3584,6 +4050,20 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedMusterList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Muster'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PaginatedOpenShiftList:
       type: object
       properties:
@@ -3623,6 +4103,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PatrolRunSummary'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
+    PaginatedRollEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RollEntry'
         nextCursor:
           type:
           - string
@@ -4197,6 +4691,75 @@ components:
       - supervisor
       - admin
       type: string
+    RollEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        name:
+          type: string
+        role:
+          oneOf:
+          - $ref: '#/components/schemas/Role'
+          - $ref: '#/components/schemas/Null'
+        host:
+          type: string
+        phone:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        hasDuressAlert:
+          type: boolean
+          readOnly: true
+        isExpected:
+          type: boolean
+        checkedInAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        receivedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        method:
+          oneOf:
+          - $ref: '#/components/schemas/MusterCheckInMethod'
+          - $ref: '#/components/schemas/Null'
+        markedByName:
+          type:
+          - string
+          - 'null'
+        checkedOutAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: When a visitor was checked out of the site, which may explain
+            why they are missing.
+          readOnly: true
+      required:
+      - checkedInAt
+      - checkedOutAt
+      - hasDuressAlert
+      - host
+      - id
+      - isExpected
+      - markedByName
+      - method
+      - name
+      - phone
+      - receivedAt
+      - role
+      - userId
     RunCheckpoint:
       type: object
       properties:
@@ -4228,6 +4791,8 @@ components:
       - $ref: '#/components/schemas/AlertUpdateEvent'
       - $ref: '#/components/schemas/EmergencyUpdateEvent'
       - $ref: '#/components/schemas/IncidentUpdateEvent'
+      - $ref: '#/components/schemas/MusterProgressEvent'
+      - $ref: '#/components/schemas/MusterUpdateEvent'
       - $ref: '#/components/schemas/PatrolProgressEvent'
       - $ref: '#/components/schemas/PatrolUpdateEvent'
       - $ref: '#/components/schemas/ReadyEvent'
@@ -4249,6 +4814,8 @@ components:
           alert:update: '#/components/schemas/AlertUpdateEvent'
           emergency:update: '#/components/schemas/EmergencyUpdateEvent'
           incident:update: '#/components/schemas/IncidentUpdateEvent'
+          muster:progress: '#/components/schemas/MusterProgressEvent'
+          muster:update: '#/components/schemas/MusterUpdateEvent'
           patrol:progress: '#/components/schemas/PatrolProgressEvent'
           patrol:update: '#/components/schemas/PatrolUpdateEvent'
           ready: '#/components/schemas/ReadyEvent'
@@ -4352,6 +4919,27 @@ components:
       - name
       - state
       - timeZone
+    SiteCheckInRequest:
+      type: object
+      properties:
+        at:
+          type: string
+          format: date-time
+          description: The device's time of the action.
+        siteId:
+          type: string
+          format: uuid
+      required:
+      - at
+      - siteId
+    StartMusterRequest:
+      type: object
+      properties:
+        siteId:
+          type: string
+          format: uuid
+      required:
+      - siteId
     StartShiftRequest:
       type: object
       properties:

@@ -1,8 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-
 import type { StoredOutboxItem } from '@/outbox/types';
-import { normaliseQrValue } from '@/utils/qrValue';
+import { matchesCodeHash } from '@/utils/qrValue';
 
 import {
   PATROL_ITEM_KINDS,
@@ -31,11 +28,8 @@ type RunItem = Pick<
   'failureReason' | 'groupId' | 'kind' | 'request'
 >;
 
-/** The phone holds only a prefix of each code's salted hash, never the code. */
 export function matchesCode(checkpoint: RunCheckpoint, code: string): boolean {
-  const saltedCode = `${checkpoint.id}:${normaliseQrValue(code)}`;
-  const hash = bytesToHex(sha256(utf8ToBytes(saltedCode)));
-  return hash.startsWith(checkpoint.codeHash);
+  return matchesCodeHash(code, checkpoint.id, checkpoint.codeHash);
 }
 
 export function isCheckedIn(checkpoint: LocalCheckpoint): boolean {

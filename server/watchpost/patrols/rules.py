@@ -4,12 +4,10 @@ from datetime import UTC, date, datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from watchpost.core.codes import calculate_digest
 from watchpost.patrols.choices import FlagReason, PatrolAction, PatrolStatus
-from watchpost.patrols.models import PatrolRun, RunCheckpoint
+from watchpost.patrols.models import PatrolRun
 
 MAX_DISTANCE_M = 50
-CODE_HASH_LENGTH = 8
 
 
 def calculate_start(local_date: date, start_time: time, zone_info: ZoneInfo) -> datetime:
@@ -18,15 +16,6 @@ def calculate_start(local_date: date, start_time: time, zone_info: ZoneInfo) -> 
     A time that occurs twice resolves to the first, and a skipped time moves forward by the gap.
     """
     return datetime.combine(local_date, start_time, zone_info).astimezone(UTC)
-
-
-def calculate_code_hash(checkpoint: RunCheckpoint) -> str:
-    """Return the value by which a phone recognises the checkpoint's code without holding it.
-
-    It keeps 32 bits of a 49-bit code, so an exhaustive search cannot identify the code. The salt
-    is constant, because hashes with different salts could be combined.
-    """
-    return calculate_digest(f"{checkpoint.checkpoint_id}:{checkpoint.qr_value}")[:CODE_HASH_LENGTH]
 
 
 def get_flag_reason(*, distance_m: float | None, is_mocked: bool) -> FlagReason | None:

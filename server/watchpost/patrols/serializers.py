@@ -1,6 +1,7 @@
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from watchpost.core.codes import calculate_code_hash
 from watchpost.patrols import rules
 from watchpost.patrols.choices import FlagReason, PatrolAction
 from watchpost.patrols.models import CheckIn, PatrolRun, RunCheckpoint
@@ -87,7 +88,7 @@ class RunCheckpointSerializer(serializers.ModelSerializer[RunCheckpoint]):
         fields = ["id", "label", "code_hash", "check_in"]
 
     def get_code_hash(self, checkpoint: RunCheckpoint) -> str:
-        return rules.calculate_code_hash(checkpoint)
+        return calculate_code_hash(checkpoint.qr_value, salt=checkpoint.checkpoint_id)
 
 
 class PatrolRunSerializer(PatrolRunSummarySerializer):
