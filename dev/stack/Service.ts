@@ -34,6 +34,10 @@ export class Service {
     private readonly listener: ServiceListener,
   ) {}
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   /** Sends SIGKILL, like a crash, and waits for the exit. */
   async kill(): Promise<void> {
     const { child } = this;

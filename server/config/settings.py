@@ -110,6 +110,8 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_PREFIX}:"}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
 CELERY_TASK_IGNORE_RESULT = True
+# A separate worker consumes this queue, so that joining a video never delays an alert's deadline.
+CELERY_TASK_ROUTES = {"watchpost.uploads.tasks.*": {"queue": "media"}}
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # Apps add their entries with watchpost.core.scheduling.register_periodic_task.
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
@@ -178,7 +180,7 @@ if MEDIA_S3_BUCKET := env.str("MEDIA_S3_BUCKET", default=""):
     # boto3 reads its credentials, region and endpoint from the standard AWS_* variables.
     STORAGES = {
         "default": {
-            "BACKEND": "storages.backends.s3.S3Storage",
+            "BACKEND": "watchpost.uploads.s3.MediaS3Storage",
             "OPTIONS": {"bucket_name": MEDIA_S3_BUCKET},
         }
     }

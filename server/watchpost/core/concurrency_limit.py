@@ -16,6 +16,8 @@ class ConcurrencyLimitMiddleware:
         self.application = application
         self.urgent_slots = asyncio.Semaphore(slot_count)
         self.ordinary_slots = asyncio.Semaphore(slot_count)
+        # Media requests wait on storage, so they may fill only half of the ordinary slots.
+        self.media_slots = asyncio.Semaphore(max(1, slot_count // 2))
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
         slots = self.urgent_slots if _is_urgent(scope) else self.ordinary_slots
@@ -26,6 +28,8 @@ class ConcurrencyLimitMiddleware:
             async def receive_and_acquire() -> Message:
                 message = await receive()
                 if message["type"] == "http.request" and not message.get("more_body"):
+                    if scope["path"].startswith("/media"):
+                        await slot.enter_async_context(self.media_slots)
                     await slot.enter_async_context(slots)
                 return message
 

@@ -1,5 +1,6 @@
 """Reads a file's type and duration from its bytes, and makes its thumbnail."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
@@ -83,6 +84,10 @@ def _inspect_photo(file: IO[bytes]) -> FileProperties:
 def _encode_thumbnail(image: Image.Image) -> bytes:
     """Return an upright JPEG with no EXIF data."""
     image.thumbnail(THUMBNAIL_SIZE)
+    image.load()
+    # Damaged EXIF data raises errors of many types, and leaves the pixels usable.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
     output = BytesIO()
-    ImageOps.exif_transpose(image).convert("RGB").save(output, "JPEG", quality=80)
+    image.convert("RGB").save(output, "JPEG", quality=80)
     return output.getvalue()

@@ -23,7 +23,8 @@ def open_range(name: str, start: int, byte_count: int) -> AbstractContextManager
 def replace_file(name: str, content: IO[bytes]) -> None:
     """Store content under exactly this name, over the remains of an interrupted attempt."""
     default_storage.delete(name)
-    default_storage.save(name, File(content))
+    # A File without a name is falsy, and botocore would send no body.
+    default_storage.save(name, File(content, name))
 
 
 def delete_directory(directory: str) -> None:

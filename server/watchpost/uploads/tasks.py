@@ -2,15 +2,12 @@ from celery import shared_task
 
 from watchpost.uploads import processing, services
 
-# A separate worker consumes this queue, so that no join delays an alert's deadline.
-MEDIA_QUEUE = "media"
 
-
-@shared_task(queue=MEDIA_QUEUE)
+@shared_task
 def process_received_uploads() -> None:
     processing.process_received_uploads()
 
 
-@shared_task(queue=MEDIA_QUEUE)
+@shared_task
 def purge_abandoned_uploads() -> None:
     services.purge_abandoned_uploads()

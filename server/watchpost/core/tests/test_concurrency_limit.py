@@ -60,3 +60,13 @@ async def test_aborted_request_releases_its_slot(server):
     await server.start_request("GET", "/me")
 
     assert server.started_paths == ["/sites", "/me"]
+
+
+async def test_media_requests_leave_slots_for_other_requests(server):
+    server.middleware = ConcurrencyLimitMiddleware(server.run_view, slot_count=2)
+    await server.start_request("PATCH", "/media/1/upload")
+    await server.start_request("PATCH", "/media/2/upload")
+
+    await server.start_request("GET", "/alerts/live")
+
+    assert server.started_paths == ["/media/1/upload", "/alerts/live"]
