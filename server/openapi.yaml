@@ -3740,9 +3740,6 @@ components:
         codeHash:
           type: string
           readOnly: true
-        startedBy:
-          type: string
-          format: uuid
         startedByName:
           type: string
         startedAt:
@@ -3792,7 +3789,6 @@ components:
       - siteId
       - siteName
       - startedAt
-      - startedBy
       - startedByName
       - version
     MusterAction:

@@ -2,6 +2,7 @@ import { api, CACHE_TAGS } from '@/data/api';
 import { accountsApi } from '@/data/services/accounts';
 import { getAlertTags } from '@/data/services/alerts';
 import { contactsApi } from '@/data/services/contacts';
+import { mustersApi } from '@/data/services/musters';
 import { shiftsApi } from '@/data/services/shifts';
 import { sitesApi } from '@/data/services/sites';
 import type { ServerEvent } from '@/sockets/events';
@@ -82,6 +83,7 @@ export function createConnection(context: RuntimeContext): Connection {
   function subscribeToAccountData(): void {
     void store.dispatch(accountsApi.endpoints.getMe.initiate());
     void store.dispatch(contactsApi.endpoints.getContacts.initiate());
+    void store.dispatch(mustersApi.endpoints.getOpenMusters.initiate());
     void store.dispatch(shiftsApi.endpoints.getCurrentShift.initiate());
     void store.dispatch(sitesApi.endpoints.getSites.initiate());
   }

@@ -7,6 +7,7 @@ import { connectionSlice } from './slices/connection';
 import { emergencySlice } from './slices/emergency';
 import { incidentDraftSlice } from './slices/incidentDraft';
 import { liveAlertsSlice } from './slices/liveAlerts';
+import { mustersSlice } from './slices/musters';
 import { notificationsSlice } from './slices/notifications';
 import { outboxSlice } from './slices/outbox';
 import { patrolRunsSlice } from './slices/patrolRuns';
@@ -23,6 +24,7 @@ const combinedReducer = combineSlices(
   emergencySlice,
   incidentDraftSlice,
   liveAlertsSlice,
+  mustersSlice,
   notificationsSlice,
   outboxSlice,
   patrolRunsSlice,
@@ -41,6 +43,7 @@ export const PERSISTED_SLICES: (keyof RootState)[] = [
   'emergency',
   'incidentDraft',
   'liveAlerts',
+  'musters',
   'notifications',
   'patrolRuns',
   'preferences',

@@ -18,7 +18,6 @@ class MusterSerializer(serializers.Serializer[Muster]):
     site_id = serializers.UUIDField()
     site_name = serializers.CharField(source="site.name")
     code_hash = serializers.SerializerMethodField()
-    started_by = serializers.UUIDField(source="started_by_id")
     started_by_name = serializers.CharField(source="started_by.name")
     started_at = serializers.DateTimeField()
     closed_by_name = serializers.CharField(source="closed_by.name", allow_null=True)

@@ -5,6 +5,7 @@ import { alertHandlers, createAlertRecords } from './alerts';
 import { contactHandlers, createContactRecords } from './contacts';
 import { createDashboardRecords, dashboardHandlers } from './dashboard';
 import { createMediaRecords, mediaHandlers } from './media';
+import { createMusterRecords, musterHandlers } from './musters';
 import { createPatrolRecords, patrolHandlers } from './patrols';
 import { createShiftRecords, shiftHandlers } from './shifts';
 import { createSiteRecords, siteHandlers } from './sites';
@@ -16,6 +17,7 @@ export const HANDLERS: Handlers = {
   ...contactHandlers,
   ...dashboardHandlers,
   ...mediaHandlers,
+  ...musterHandlers,
   ...patrolHandlers,
   ...shiftHandlers,
   ...siteHandlers,
@@ -29,6 +31,7 @@ export function createRecords() {
     ...createContactRecords(),
     ...createDashboardRecords(),
     ...createMediaRecords(),
+    ...createMusterRecords(),
     ...createPatrolRecords(),
     ...createShiftRecords(),
     ...createSiteRecords(),

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { StartMusterRow } from '@/components/organisms/musters/StartMusterRow';
 import type { AlertDetail } from '@/data/services/alerts';
+import { useUser } from '@/hooks/account/useUser';
 import { useDialler } from '@/hooks/app/useDialler';
 
 /** The secondary actions of Alert Detail. */
@@ -12,6 +14,7 @@ export function AlertFollowUps({
 }: {
   alert: AlertDetail;
 }): ReactElement | null {
+  const { role } = useUser();
   const dialNumber = useDialler();
   const { raiserName, raiserPhone } = alert;
   const rows = [
@@ -24,6 +27,12 @@ export function AlertFollowUps({
         title={`Call ${raiserName}`}
       />
     ),
+    role === 'supervisor' &&
+      alert.isActive &&
+      alert.instruction &&
+      alert.siteId && (
+        <StartMusterRow alert={alert} key="muster" siteId={alert.siteId} />
+      ),
   ].filter(Boolean);
   return rows.length > 0 ? <RowGroup>{rows}</RowGroup> : null;
 }
