@@ -11,3 +11,5 @@ export const contactsApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetContactsQuery } = contactsApi;

@@ -1,0 +1,130 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { Button } from '@/components/atoms/Button';
+import { Banner } from '@/components/molecules/Banner';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import { DateTimeField } from '@/components/organisms/DateTimeField';
+import { SelectField } from '@/components/organisms/SelectField';
+import { Screen } from '@/components/templates/Screen';
+import { useNow } from '@/hooks/app/useNow';
+import { useAppSelector } from '@/hooks/app/useStore';
+import { MAX_LENGTHS, useVisitorForm } from '@/hooks/visitors/useVisitorForm';
+import type { ScreenProps } from '@/navigation/types';
+import { selectSites } from '@/store/selectors';
+import { selectConnectionStatus } from '@/store/slices/connection';
+
+export function NewVisitorScreen({
+  route,
+}: ScreenProps<'NewVisitor'>): ReactElement {
+  const { isWalkIn = false, siteId } = route.params ?? {};
+  const { form, submitForm } = useVisitorForm(isWalkIn, siteId);
+  const { control, formState, setFocus } = form;
+  const sites = useAppSelector(selectSites);
+  const isOffline = useAppSelector(selectConnectionStatus) === 'offline';
+  const now = useNow();
+  const failureMessage = formState.errors.root?.message;
+
+  /** Sits above the button, where it stays visible however far the form has scrolled. */
+  function renderNotice(): ReactElement | undefined {
+    if (isOffline) {
+      return (
+        <Banner
+          icon={WifiOff}
+          message="You're offline. You need a connection to send this."
+        />
+      );
+    }
+    return failureMessage === undefined ? undefined : (
+      <Banner icon={CircleAlert} message={failureMessage} tone="danger" />
+    );
+  }
+
+  return (
+    <Screen
+      actions={
+        <Button
+          isDisabled={isOffline}
+          isLoading={formState.isSubmitting}
+          label={isWalkIn ? 'Approve and check in' : 'Send request'}
+          onPress={submitForm}
+        />
+      }
+      leadAction={renderNotice()}
+      title={isWalkIn ? 'Register a walk-in' : 'Request a visit'}
+    >
+      <FormTextField
+        autoCapitalize="words"
+        autoCorrect={false}
+        control={control}
+        label="Visitor's name"
+        maxLength={MAX_LENGTHS.name}
+        name="name"
+        onSubmitEditing={() => setFocus('host')}
+        returnKeyType="next"
+        submitBehavior="submit"
+      />
+      <FormTextField
+        autoCapitalize="words"
+        autoCorrect={false}
+        control={control}
+        label="Host"
+        maxLength={MAX_LENGTHS.host}
+        name="host"
+        onSubmitEditing={() => setFocus('purpose')}
+        placeholder="Who they're visiting"
+        returnKeyType="next"
+        submitBehavior="submit"
+      />
+      <FormTextField
+        control={control}
+        label="Purpose"
+        maxLength={MAX_LENGTHS.purpose}
+        name="purpose"
+        placeholder="Meeting, delivery, repair"
+      />
+      {!isWalkIn && (
+        <Controller
+          control={control}
+          name="expectedAt"
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              error={fieldState.error?.message}
+              label="Expected"
+              minimum={new Date(now)}
+              mode="datetime"
+              onChange={field.onChange}
+              value={field.value}
+            />
+          )}
+        />
+      )}
+      <Controller
+        control={control}
+        name="siteId"
+        render={({ field, fieldState }) => (
+          <SelectField
+            emptyHint="Your admin hasn't added any sites yet."
+            error={fieldState.error?.message}
+            label="Site"
+            onChange={field.onChange}
+            options={sites.map(({ id, name }) => ({ label: name, value: id }))}
+            placeholder="Choose a site"
+            value={field.value}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        hint="Used to reach them in an emergency."
+        isOptional
+        keyboardType="phone-pad"
+        label="Visitor's phone"
+        maxLength={MAX_LENGTHS.phone}
+        name="phone"
+      />
+    </Screen>
+  );
+}
