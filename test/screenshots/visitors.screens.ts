@@ -95,6 +95,6 @@ test('emergency contacts', async ({ capture, openPhone }) => {
   await capture(phone, '19-contacts-no-dialler');
   const depotPhone = await openPhone('depotOfficer');
   await depotPhone.setAirplaneMode(true);
-  await selectMenuItem(depotPhone, 'Emergency contacts');
+  await selectMenuItem(depotPhone, 'Contacts');
   await capture(depotPhone, '20-contacts-offline-no-local');
 });

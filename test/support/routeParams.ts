@@ -10,4 +10,5 @@ export const ROUTE_PARAMS: Omit<ScreenParams, DestinationName> = {
   PatrolRun: { runId: 'run-1' },
   StatusNote: { noteId: 'note-1' },
   VisitorDetail: { visitorId: 'visitor-1' },
+  VisitorHistory: { siteId: 'site-1' },
 };

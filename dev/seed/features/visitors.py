@@ -69,4 +69,6 @@ def seed_feature(sample: Sample) -> None:
             acted_at=steps[-1][1],
         )
         for status, at in steps:
-            visitor.timeline.create(status=status, actor=host if status == PENDING else officer, at=at)
+            visitor.timeline.create(
+                status=status, actor=host if status == PENDING else officer, at=at
+            )

@@ -71,10 +71,12 @@ export const visitorsApi = api.injectEndpoints({
       invalidatesTags: ['Activity', 'Visitor'],
       query: (data) => ({ data, method: 'POST', url: '/visitors/walk-ins' }),
     }),
-    requestVisit: build.mutation<VisitorDetail, Schemas['RequestVisitRequest']>({
-      invalidatesTags: ['Activity', 'Visitor'],
-      query: (data) => ({ data, method: 'POST', url: '/visitors' }),
-    }),
+    requestVisit: build.mutation<VisitorDetail, Schemas['RequestVisitRequest']>(
+      {
+        invalidatesTags: ['Activity', 'Visitor'],
+        query: (data) => ({ data, method: 'POST', url: '/visitors' }),
+      },
+    ),
   }),
 });
 

@@ -70,7 +70,11 @@ export function useVisitorActions(): VisitorActions {
   ): Promise<void> {
     recordAction(visitor, action);
     try {
-      await applyVisitorAction({ action, data, visitorId: visitor.id }).unwrap();
+      await applyVisitorAction({
+        action,
+        data,
+        visitorId: visitor.id,
+      }).unwrap();
       closeRejection(visitor);
       displayToast({ message: `${visitor.name} ${ACTION_RESULTS[action]}` });
     } catch (error) {

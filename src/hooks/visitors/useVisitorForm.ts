@@ -72,7 +72,10 @@ export function useVisitorForm(
         message: isWalkIn ? `${visitor.name} checked in` : 'Visit requested',
       });
       navigation.dispatch(
-        StackActions.replace('VisitorDetail', { summary: visitor, visitorId: id }),
+        StackActions.replace('VisitorDetail', {
+          summary: visitor,
+          visitorId: id,
+        }),
       );
     } catch (error) {
       setServerErrors(form, error);

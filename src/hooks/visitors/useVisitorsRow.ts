@@ -48,7 +48,9 @@ export function useVisitorsRow(): TodayRow | null {
   const now = useNow();
   const { currentSiteId, role } = useUser();
   const siteId = hasShifts(role) ? currentSiteId : null;
-  const { data } = useCachedQuery(useGetVisitorCountsQuery(siteId ?? skipToken));
+  const { data } = useCachedQuery(
+    useGetVisitorCountsQuery(siteId ?? skipToken),
+  );
   const content = siteId && data ? getRowContent(data, now) : null;
   if (!content) {
     return null;

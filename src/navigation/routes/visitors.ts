@@ -9,7 +9,10 @@ import type { Routes } from '../types';
 
 export const visitorRoutes: Routes<VisitorParams> = {
   NewVisitor: { component: NewVisitorScreen },
-  OwnVisitors: { component: OwnVisitorsScreen, roles: ['officer', 'supervisor'] },
+  OwnVisitors: {
+    component: OwnVisitorsScreen,
+    roles: ['officer', 'supervisor'],
+  },
   VisitorDetail: { component: VisitorDetailScreen },
   VisitorHistory: {
     component: VisitorHistoryScreen,

@@ -84,7 +84,10 @@ export function SiteVisitors({
               <ChipRow
                 label="Site"
                 onChange={setSiteId}
-                options={sites.map(({ id, name }) => ({ label: name, value: id }))}
+                options={sites.map(({ id, name }) => ({
+                  label: name,
+                  value: id,
+                }))}
                 value={siteId}
               />
             )}

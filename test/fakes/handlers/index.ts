@@ -9,6 +9,7 @@ import { createMusterRecords, musterHandlers } from './musters';
 import { createPatrolRecords, patrolHandlers } from './patrols';
 import { createShiftRecords, shiftHandlers } from './shifts';
 import { createSiteRecords, siteHandlers } from './sites';
+import { createVisitorRecords, visitorHandlers } from './visitors';
 
 export const HANDLERS: Handlers = {
   ...accountHandlers,
@@ -21,6 +22,7 @@ export const HANDLERS: Handlers = {
   ...patrolHandlers,
   ...shiftHandlers,
   ...siteHandlers,
+  ...visitorHandlers,
 };
 
 export function createRecords() {
@@ -35,6 +37,7 @@ export function createRecords() {
     ...createPatrolRecords(),
     ...createShiftRecords(),
     ...createSiteRecords(),
+    ...createVisitorRecords(),
   };
 }
 

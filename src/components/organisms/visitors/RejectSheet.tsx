@@ -44,13 +44,20 @@ export function RejectSheet({
   return (
     <BottomSheet
       actions={
-        <Button
-          isDisabled={actions.isOffline}
-          isLoading={actions.isSubmitting(visitor, 'reject')}
-          label="Reject visit"
-          onPress={submitReason}
-          tone="danger"
-        />
+        <>
+          <Button
+            label="Cancel"
+            onPress={actions.cancelRejection}
+            variant="outline"
+          />
+          <Button
+            isDisabled={actions.isOffline}
+            isLoading={actions.isSubmitting(visitor, 'reject')}
+            label="Reject visit"
+            onPress={submitReason}
+            tone="danger"
+          />
+        </>
       }
       isOpen
       onClose={actions.cancelRejection}

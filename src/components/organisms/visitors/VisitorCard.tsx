@@ -55,7 +55,9 @@ export function VisitorCard({
           leading={<Avatar name={visitor.name} size={44} />}
           subtitle={subtitle}
           title={visitor.name}
-          trailing={<Icon color="textSecondary" icon={ChevronRight} size={18} />}
+          trailing={
+            <Icon color="textSecondary" icon={ChevronRight} size={18} />
+          }
         />
         <View style={styles.row}>
           <Badge {...badge} />

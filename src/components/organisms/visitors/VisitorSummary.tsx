@@ -18,7 +18,11 @@ import { formatClockTime, formatDate } from '@/utils/time';
 
 import { STATUS_BADGES } from './appearance';
 
-export function VisitorSummary({ visitor }: { visitor: Visitor }): ReactElement {
+export function VisitorSummary({
+  visitor,
+}: {
+  visitor: Visitor;
+}): ReactElement {
   const dialNumber = useDialler();
   const now = useNow();
   const { expectedAt, phone, status } = visitor;
