@@ -185,6 +185,9 @@ if MEDIA_S3_BUCKET := env.str("MEDIA_S3_BUCKET", default=""):
         }
     }
 
+# Font files for the characters of a QR sheet that Montserrat lacks.
+QR_SHEET_FALLBACK_FONTS = env.list("QR_SHEET_FALLBACK_FONTS", default=[])
+
 # Locale and logging
 
 LANGUAGE_CODE = "en-gb"

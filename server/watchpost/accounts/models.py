@@ -68,7 +68,10 @@ class User(AbstractBaseUser, ArchivableModel):
                 name="user_archived_is_inactive",
             ),
         ]
-        indexes = [models.Index(fields=["organisation", "role"], name="user_by_role")]
+        indexes = [
+            models.Index(fields=["organisation", "role"], name="user_by_role"),
+            models.Index("organisation", Lower("name"), "id", name="user_by_name"),
+        ]
 
     @property
     def has_password(self) -> bool:

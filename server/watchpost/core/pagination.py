@@ -2,6 +2,7 @@ from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
 from django.core.exceptions import ValidationError as DjangoValidationError
+from django.db import DataError
 from rest_framework import pagination
 from rest_framework.exceptions import NotFound, ValidationError
 from rest_framework.request import Request
@@ -26,7 +27,7 @@ class CursorPagination(pagination.CursorPagination):
     ) -> list[Any] | None:
         try:
             return super().paginate_queryset(queryset, request, view)
-        except (NotFound, DjangoValidationError, ValueError, OverflowError) as error:
+        except (NotFound, DjangoValidationError, DataError, ValueError, OverflowError) as error:
             raise ValidationError({"cursor": ["This list has changed. Refresh it."]}) from error
 
     def get_paginated_response(self, data: Any) -> Response:

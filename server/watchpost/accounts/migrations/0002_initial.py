@@ -74,6 +74,10 @@ class Migration(migrations.Migration):
             model_name='user',
             index=models.Index(fields=['organisation', 'role'], name='user_by_role'),
         ),
+        migrations.AddIndex(
+            model_name='user',
+            index=models.Index(models.F('organisation'), django.db.models.functions.text.Lower('name'), models.F('id'), name='user_by_name'),
+        ),
         migrations.AddConstraint(
             model_name='user',
             constraint=models.UniqueConstraint(models.F('organisation'), django.db.models.functions.text.Lower('email'), condition=models.Q(('archived_at__isnull', True)), name='user_unique_email', violation_error_message='Someone in this organisation already has this email.'),
