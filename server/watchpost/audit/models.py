@@ -16,6 +16,7 @@ class AuditAction(models.TextChoices):
     ARCHIVED = "archived"
     DELETED = "deleted"
     IMPORTED = "imported"
+    CODE_REPLACED = "code_replaced"
 
 
 class AuditEntry(OrganisationModel):
@@ -35,4 +36,13 @@ class AuditEntry(OrganisationModel):
     details = models.JSONField(default=dict, encoder=DjangoJSONEncoder)
 
     class Meta:
-        indexes = [models.Index(fields=["organisation", "-at"], name="audit_entry_by_time")]
+        indexes = [
+            models.Index(fields=["organisation", "-at"], name="audit_entry_by_time"),
+            models.Index(fields=["subject_id", "-at"], name="audit_entry_by_subject"),
+            # Sign-ins outnumber changes by orders of magnitude.
+            models.Index(
+                fields=["organisation", "-at"],
+                condition=~models.Q(action=AuditAction.SIGNED_IN),
+                name="audit_change_by_time",
+            ),
+        ]

@@ -6,7 +6,7 @@ from watchpost.audit.models import AuditAction, AuditEntry
 from watchpost.core.models import UuidModel
 
 
-def record_entry(
+def build_entry(
     *,
     organisation_id: UUID,
     actor: User | None,
@@ -15,11 +15,8 @@ def record_entry(
     subject_name: str,
     details: Mapping[str, object] | None = None,
 ) -> AuditEntry:
-    """Record what `actor` did to `subject`. Call it in the transaction that makes the change.
-
-    `actor` is None for a management command. `details` must hold no secret.
-    """
-    return AuditEntry.objects.create(
+    """Return an unsaved entry. `actor` is None for a management command."""
+    return AuditEntry(
         organisation_id=organisation_id,
         actor=actor,
         actor_name=actor.name if actor else "",
@@ -31,9 +28,30 @@ def record_entry(
     )
 
 
+def record_entry(
+    *,
+    actor: User,
+    action: AuditAction,
+    subject: UuidModel,
+    subject_name: str,
+    details: Mapping[str, object] | None = None,
+) -> None:
+    """Record what `actor` did to `subject`. Call it in the transaction that makes the change.
+
+    `details` must hold no secret.
+    """
+    build_entry(
+        organisation_id=actor.organisation_id,
+        actor=actor,
+        action=action,
+        subject=subject,
+        subject_name=subject_name,
+        details=details,
+    ).save()
+
+
 def record_sign_in(user: User, method: SignInMethod) -> None:
     record_entry(
-        organisation_id=user.organisation_id,
         actor=user,
         action=AuditAction.SIGNED_IN,
         subject=user,
@@ -44,7 +62,6 @@ def record_sign_in(user: User, method: SignInMethod) -> None:
 
 def record_password_change(user: User) -> None:
     record_entry(
-        organisation_id=user.organisation_id,
         actor=user,
         action=AuditAction.PASSWORD_CHANGED,
         subject=user,

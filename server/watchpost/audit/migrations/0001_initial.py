@@ -24,7 +24,7 @@ class Migration(migrations.Migration):
                 ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
                 ('at', models.DateTimeField(default=django.utils.timezone.now)),
                 ('actor_name', models.CharField(blank=True, max_length=120)),
-                ('action', models.CharField(choices=[('signed_in', 'Signed In'), ('signed_out_by_admin', 'Signed Out By Admin'), ('password_changed', 'Password Changed'), ('password_reset', 'Password Reset'), ('created', 'Created'), ('updated', 'Updated'), ('archived', 'Archived'), ('deleted', 'Deleted'), ('imported', 'Imported')], max_length=32)),
+                ('action', models.CharField(choices=[('signed_in', 'Signed In'), ('signed_out_by_admin', 'Signed Out By Admin'), ('password_changed', 'Password Changed'), ('password_reset', 'Password Reset'), ('created', 'Created'), ('updated', 'Updated'), ('archived', 'Archived'), ('deleted', 'Deleted'), ('imported', 'Imported'), ('code_replaced', 'Code Replaced')], max_length=32)),
                 ('subject_type', models.CharField(max_length=64)),
                 ('subject_id', models.UUIDField()),
                 ('subject_name', models.TextField()),
@@ -33,7 +33,7 @@ class Migration(migrations.Migration):
                 ('organisation', models.ForeignKey(on_delete=django.db.models.deletion.PROTECT, related_name='+', to='accounts.organisation')),
             ],
             options={
-                'indexes': [models.Index(fields=['organisation', '-at'], name='audit_entry_by_time')],
+                'indexes': [models.Index(fields=['organisation', '-at'], name='audit_entry_by_time'), models.Index(fields=['subject_id', '-at'], name='audit_entry_by_subject'), models.Index(condition=models.Q(('action', 'signed_in'), _negated=True), fields=['organisation', '-at'], name='audit_change_by_time')],
             },
         ),
     ]
