@@ -225,5 +225,7 @@ LOGGING = {
         "celery.app.trace": {"level": "WARNING"},
         "celery.beat": {"level": "WARNING"},
         "celery.worker.strategy": {"level": "WARNING"},
+        # It logs about 50 lines per QR sheet.
+        "fontTools": {"level": "WARNING"},
     },
 }

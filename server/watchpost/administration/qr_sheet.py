@@ -106,7 +106,9 @@ def render_qr_sheet(site: Site, checkpoints: Iterable[Checkpoint]) -> bytes:
     cards = [Card("Assembly point", site.assembly_qr_value, "Scan in Watchpost during a muster.")]
     for number, checkpoint in enumerate(checkpoints, start=1):
         if sheet.can_print(checkpoint.label):
-            cards.append(Card(checkpoint.label, checkpoint.qr_value, "Scan in Watchpost on patrol."))
+            cards.append(
+                Card(checkpoint.label, checkpoint.qr_value, "Scan in Watchpost on patrol.")
+            )
         else:
             cards.append(Card(f"Checkpoint {number}", checkpoint.qr_value, UNPRINTABLE_NOTE))
     site_name = site.name if sheet.can_print(site.name) else "Watchpost"

@@ -60,7 +60,9 @@ def check_unique(record: Model, siblings: QuerySet[Any], field_name: str, messag
 
 def check_record_count(record: Model, siblings: QuerySet[Any], plural_noun: str) -> None:
     if record._state.adding and siblings.count() >= MAX_RECORD_COUNT:
-        raise ConflictError(f"You can have up to {MAX_RECORD_COUNT} {plural_noun}. Delete one first.")
+        raise ConflictError(
+            f"You can have up to {MAX_RECORD_COUNT} {plural_noun}. Delete one first."
+        )
 
 
 def resolve_state(record: Site | EmergencyContact, state: str) -> str:

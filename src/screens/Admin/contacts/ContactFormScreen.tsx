@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+
+import { Field } from '@/components/molecules/Field';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import type { Option } from '@/components/molecules/option';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { bindField } from '@/components/organisms/admin/bindField';
+import { ResourceFormScreen } from '@/components/organisms/admin/ResourceFormScreen';
+import { StateField } from '@/components/organisms/admin/StateField';
+import { SelectField } from '@/components/organisms/SelectField';
+import { SERVICE_LABELS } from '@/data/labels/contacts';
+import type { Schemas } from '@/data/types';
+import { CONTACT_FORM } from '@/hooks/admin/forms/contact';
+import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '@/hooks/admin/forms/fields';
+import { useResourceForm } from '@/hooks/admin/useResourceForm';
+import type { ScreenProps } from '@/navigation/types';
+
+const SCOPE_OPTIONS: Option<Schemas['ContactScope']>[] = [
+  { label: 'National', value: 'national' },
+  { label: 'One state', value: 'state' },
+];
+
+const SERVICE_OPTIONS = (
+  Object.keys(SERVICE_LABELS) as Schemas['ContactService'][]
+).map((value) => ({ label: SERVICE_LABELS[value], value }));
+
+export function ContactFormScreen({
+  route,
+}: ScreenProps<'AdminContact'>): ReactElement {
+  const { editor, form } = useResourceForm(CONTACT_FORM, route.params.id, {
+    label: '',
+    number: '',
+    scope: 'national',
+    service: 'all',
+    state: '',
+  });
+  const { control } = form;
+  const scope = useWatch({ control, name: 'scope' });
+  return (
+    <ResourceFormScreen editor={editor}>
+      <FormTextField
+        autoCapitalize="words"
+        control={control}
+        label="Name"
+        maxLength={MAX_NAME_LENGTH}
+        name="label"
+      />
+      <FormTextField
+        control={control}
+        hint="A short code such as 112, or a full number."
+        inputMode="tel"
+        label="Number"
+        maxLength={MAX_PHONE_LENGTH}
+        name="number"
+      />
+      <Controller
+        control={control}
+        name="service"
+        render={(field) => (
+          <SelectField
+            label="Service"
+            options={SERVICE_OPTIONS}
+            {...bindField(field)}
+          />
+        )}
+      />
+      <Field label="Area">
+        <Controller
+          control={control}
+          name="scope"
+          render={(field) => (
+            <SegmentedControl
+              label="Area"
+              options={SCOPE_OPTIONS}
+              {...bindField(field)}
+            />
+          )}
+        />
+      </Field>
+      {scope === 'state' && (
+        <Controller
+          control={control}
+          name="state"
+          render={(field) => <StateField {...bindField(field)} />}
+        />
+      )}
+    </ResourceFormScreen>
+  );
+}
