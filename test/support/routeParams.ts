@@ -2,7 +2,13 @@ import type { DestinationName, ScreenParams } from '@/navigation/types';
 
 /** Parameters for every route that requires some. The record need not exist. */
 export const ROUTE_PARAMS: Omit<ScreenParams, DestinationName> = {
+  AdminCheckpoint: { id: 'checkpoint-1' },
+  AdminContact: {},
+  AdminSchedule: { id: 'schedule-1' },
+  AdminSite: { id: 'site-1' },
+  AdminUser: { id: 'user-2' },
   AlertDetail: { alertId: 'alert-1' },
+  AuditLog: {},
   IncidentDetail: { incidentId: 'incident-1' },
   MusterDetail: { musterId: 'muster-1' },
   OwnAlert: { alertId: 'alert-1' },

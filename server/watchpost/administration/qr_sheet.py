@@ -22,7 +22,7 @@ ROW_COUNT = 3
 CARD_WIDTH = 93
 CARD_HEIGHT = 91
 CARD_PADDING = 5
-CODE_SIZE = 44
+CODE_SIZE = 40
 TITLE_HEIGHT = 13
 MILLIMETRES_PER_POINT = 25.4 / 72
 
@@ -49,7 +49,6 @@ class QrSheet(FPDF):
             self.add_font(fallback_names[-1], fname=path)
         self.set_font("main")
         self.set_fallback_fonts(fallback_names)
-        self.set_text_shaping(True)
 
     def can_print(self, text: str) -> bool:
         fonts = [cast(TTFFont, font) for font in self.fonts.values()]
@@ -64,7 +63,7 @@ class QrSheet(FPDF):
             self.rect(left, top, CARD_WIDTH, CARD_HEIGHT)
         self._draw_text(site_name, left, top + 4, height=6, max_size=9, grey_level=80)
         self._draw_text(card.title, left, top + 10, height=TITLE_HEIGHT, max_size=15)
-        self._draw_code(card.qr_value, left + (CARD_WIDTH - CODE_SIZE) / 2, top + 27)
+        self._draw_code(card.qr_value, left + (CARD_WIDTH - CODE_SIZE) / 2, top + 29)
         typed_value = f"{card.qr_value[:5]}-{card.qr_value[5:]}"
         self._draw_text(typed_value, left, top + 76, height=7, max_size=15)
         self._draw_text(card.instruction, left, top + 83, height=5, max_size=8, grey_level=80)
@@ -74,6 +73,14 @@ class QrSheet(FPDF):
     ) -> None:
         """Centre `text` in its band of the card, at the largest size that fits."""
         width = CARD_WIDTH - 2 * CARD_PADDING
+        self.set_text_color(grey_level)
+        self.set_font_size(max_size)
+        # Shaping and line breaking are slow, and most texts need neither.
+        self.set_text_shaping(not text.isascii())
+        if self.get_string_width(text) <= width:
+            self.set_xy(left + CARD_PADDING, top)
+            self.cell(width, height, text, align="C")
+            return
         for size in range(max_size, 3, -1):
             self.set_font_size(size)
             line_height = size * MILLIMETRES_PER_POINT * 1.2
@@ -82,7 +89,6 @@ class QrSheet(FPDF):
             )
             if text_height <= height:
                 break
-        self.set_text_color(grey_level)
         self.set_xy(left + CARD_PADDING, top + (height - text_height) / 2)
         self.multi_cell(width, line_height, text, align="C")
 

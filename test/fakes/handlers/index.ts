@@ -1,6 +1,7 @@
 import type { Handlers } from '../routes';
 import { accountHandlers, createAccountRecords } from './accounts';
 import { activityHandlers, createActivityRecords } from './activity';
+import { adminHandlers, createAdminRecords } from './admin';
 import { alertHandlers, createAlertRecords } from './alerts';
 import { contactHandlers, createContactRecords } from './contacts';
 import { createDashboardRecords, dashboardHandlers } from './dashboard';
@@ -14,6 +15,7 @@ import { createVisitorRecords, visitorHandlers } from './visitors';
 export const HANDLERS: Handlers = {
   ...accountHandlers,
   ...activityHandlers,
+  ...adminHandlers,
   ...alertHandlers,
   ...contactHandlers,
   ...dashboardHandlers,
@@ -29,6 +31,7 @@ export function createRecords() {
   return {
     ...createAccountRecords(),
     ...createActivityRecords(),
+    ...createAdminRecords(),
     ...createAlertRecords(),
     ...createContactRecords(),
     ...createDashboardRecords(),

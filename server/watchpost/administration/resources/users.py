@@ -12,6 +12,7 @@ from watchpost.audit.models import AuditAction
 from watchpost.audit.services import record_entry
 from watchpost.core.errors import ConflictError
 from watchpost.core.roles import Role
+from watchpost.incidents.models import IS_ACTIVE, Incident
 from watchpost.patrols.models import PatrolSchedule
 from watchpost.shifts.selectors import find_open_shift
 
@@ -110,6 +111,11 @@ def preview_user_deletion(actor: User, user: User) -> common.DeletionPreview:
             PatrolSchedule.objects.unarchived().filter(assignee=user).count(),
             "1 patrol schedule will need another officer.",
             "{} patrol schedules will need another officer.",
+        ),
+        (
+            Incident.objects.filter(IS_ACTIVE, assignee=user).count(),
+            "A supervisor will need to reassign 1 incident.",
+            "A supervisor will need to reassign {} incidents.",
         ),
     )
     return common.DeletionPreview(effects)

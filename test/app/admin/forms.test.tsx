@@ -1,0 +1,276 @@
+import { screen } from '@testing-library/react-native';
+
+import type { AdminParams } from '@/navigation/params/admin';
+
+import { createAdminUser } from '../../factories/admin';
+import { SITE_ID, SITE_NAME } from '../../factories/sites';
+import { enterText, pressControl, renderApp } from '../../support/renderApp';
+
+async function openScreen<Name extends keyof AdminParams>(
+  name: Name,
+  params?: AdminParams[Name],
+) {
+  const app = await renderApp({ role: 'admin' });
+  await app.navigate(name, params);
+  return app;
+}
+
+const openUser = () => openScreen('AdminUser', { id: 'user-2' });
+
+describe('every form', () => {
+  test('adds the saved record to its list', async () => {
+    await openScreen('AdminContacts');
+    await pressControl('Add contact');
+    await enterText('Name', 'Police');
+    await enterText('Number', '0112');
+
+    await pressControl('Save contact');
+
+    expect(screen.getByLabelText(/^Police, 0112/)).toBeOnTheScreen();
+  });
+
+  test('sends only the fields that changed', async () => {
+    const { api } = await openUser();
+    await enterText('Phone', '0801 234 5678');
+
+    await pressControl('Save user');
+
+    expect(api.getBodies('PATCH /admin/users/{id}')).toEqual([
+      { phone: '0801 234 5678' },
+    ]);
+  });
+
+  test("keeps typed text and takes another admin's change on a refetch", async () => {
+    const app = await openUser();
+    await enterText('Phone', '112');
+    app.api.records.adminResources.users = [createAdminUser({ name: 'Tee' })];
+
+    await app.setOffline(true);
+    await app.setOffline(false);
+
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('112');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tee');
+  });
+
+  test("shows the server's error under its field", async () => {
+    const { api } = await openUser();
+    api.refuseNext('PATCH /admin/users/{id}', 400, {
+      fieldErrors: { isActive: ['This is the only active admin.'] },
+    });
+    await pressControl('Active', 'switch');
+
+    await pressControl('Save user');
+
+    expect(screen.getByText('This is the only active admin.')).toBeVisible();
+  });
+
+  test('keeps typed text when a save fails offline', async () => {
+    const app = await openUser();
+    await enterText('Name', 'Tunde B. Bello');
+    await app.setOffline(true);
+
+    await pressControl('Save user');
+
+    expect(screen.getByText(/Can't reach Watchpost/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tunde B. Bello');
+  });
+
+  test('asks before discarding a change', async () => {
+    await openUser();
+    await enterText('Name', 'Someone');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('says when its record is gone', async () => {
+    await openScreen('AdminUser', { id: 'deleted-user' });
+
+    expect(screen.getByText("This user isn't available")).toBeOnTheScreen();
+  });
+});
+
+describe('deleting', () => {
+  test('says what it affects before sending anything', async () => {
+    const { api } = await openUser();
+    api.records.deletionPreview.effects = ['Their shift ends.'];
+
+    await pressControl('Delete user');
+
+    expect(screen.getByText(/Their shift ends/)).toBeOnTheScreen();
+    expect(api.getRequests('DELETE /admin/users/{id}')).toEqual([]);
+  });
+
+  test('removes the record from its list', async () => {
+    await openScreen('AdminUsers');
+    await pressControl(/^Tunde Bello/);
+    await pressControl('Delete user');
+
+    await pressControl('Delete');
+
+    expect(screen.getByText('No users yet')).toBeOnTheScreen();
+  });
+
+  test('is not offered when the server would refuse', async () => {
+    const { api } = await openUser();
+    api.records.deletionPreview.refusal = 'This is the only active admin.';
+
+    await pressControl('Delete user');
+
+    expect(screen.getByText('This is the only active admin.')).toBeVisible();
+    expect(screen.queryByLabelText('Delete')).toBeNull();
+  });
+});
+
+describe('a position', () => {
+  async function openNewCheckpoint() {
+    const app = await openScreen('AdminCheckpoint', {});
+    await enterText('Name', 'Jetty');
+    return app;
+  }
+
+  test("comes from the phone's location", async () => {
+    const { api } = await openNewCheckpoint();
+
+    await pressControl('Use my location');
+    await pressControl('Save checkpoint');
+
+    expect(api.getBodies('POST /admin/checkpoints')).toEqual([
+      { label: 'Jetty', lat: 6.4433, lng: 3.3745, siteId: SITE_ID },
+    ]);
+  });
+
+  test('warns of a poor fix', async () => {
+    const { device } = await openNewCheckpoint();
+    device.location.setPosition({ accuracyM: 140 });
+
+    await pressControl('Use my location');
+
+    expect(screen.getByText(/Only accurate to 140 m/)).toBeOnTheScreen();
+  });
+
+  test('explains a refused permission', async () => {
+    const { device } = await openNewCheckpoint();
+    device.location.permission = 'blocked';
+
+    await pressControl('Use my location');
+
+    expect(screen.getByText('Location is turned off')).toBeOnTheScreen();
+  });
+
+  test('can be pasted as a pair', async () => {
+    await openNewCheckpoint();
+
+    await enterText('Latitude', '-1.2921, 36.8219');
+
+    expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('36.8219');
+  });
+
+  test('is never taken as 0 when empty', async () => {
+    await openNewCheckpoint();
+
+    await pressControl('Save checkpoint');
+
+    expect(screen.getByText(/from -90 to 90/)).toBeOnTheScreen();
+  });
+});
+
+describe('a user', () => {
+  test('is sent without a password after switching back to single sign-on', async () => {
+    const { api } = await openScreen('AdminUser', {});
+    await enterText('Name', 'Ada Obi');
+    await enterText('Email', 'ada@example.com');
+    await pressControl('Password', 'radio');
+    await enterText('Initial password', 'first password 1');
+    await pressControl('Single sign-on', 'radio');
+
+    await pressControl('Save user');
+
+    expect(api.getBodies('POST /admin/users')[0]).not.toHaveProperty(
+      'initialPassword',
+    );
+  });
+
+  test('gets a reset password', async () => {
+    const { api } = await openUser();
+    await pressControl(/^Reset password/);
+    await enterText('Initial password', 'first password 1');
+
+    await pressControl('Save password');
+
+    expect(api.getBodies('POST /admin/users/{id}/reset-password')).toEqual([
+      { password: 'first password 1' },
+    ]);
+  });
+
+  test('is signed out after a confirmation', async () => {
+    const { api } = await openUser();
+    await pressControl(/^Sign out everywhere/);
+
+    await pressControl('Sign out');
+
+    expect(api.getRequests('POST /admin/users/{id}/sign-out')).toHaveLength(1);
+  });
+});
+
+describe('a schedule', () => {
+  const openSchedule = () => openScreen('AdminSchedule', { id: 'schedule-1' });
+
+  test('can be reordered', async () => {
+    const { api } = await openSchedule();
+
+    await pressControl('Move Fuel store up');
+    await pressControl('Save schedule');
+
+    expect(api.getBodies('PATCH /admin/schedules/{id}')).toEqual([
+      { checkpointIds: ['checkpoint-2', 'checkpoint-1'] },
+    ]);
+  });
+
+  test('keeps its weekdays in order', async () => {
+    const { api } = await openSchedule();
+
+    await pressControl('Sunday', 'checkbox');
+    await pressControl('Tuesday', 'checkbox');
+    await pressControl('Save schedule');
+
+    expect(api.getBodies('PATCH /admin/schedules/{id}')).toEqual([
+      { weekdays: [1, 3, 4, 5, 7] },
+    ]);
+  });
+});
+
+describe('a QR code', () => {
+  const openCheckpoint = () =>
+    openScreen('AdminCheckpoint', { id: 'checkpoint-1' });
+
+  test('shows its replacement', async () => {
+    await openCheckpoint();
+    await pressControl('Replace code');
+
+    await pressControl('Replace');
+
+    expect(screen.getByText('NEWCO-DE234')).toBeOnTheScreen();
+  });
+
+  test('is shared as a PDF, also after the access token expires', async () => {
+    const { device } = await openCheckpoint();
+    device.files.nextDownloadStatus = 401;
+
+    await pressControl('Print QR codes');
+
+    expect(device.sharing.history).toMatchObject([
+      { mimeType: 'application/pdf', title: `${SITE_NAME} QR codes` },
+    ]);
+  });
+
+  test('reports a failed download', async () => {
+    const { device } = await openCheckpoint();
+    device.files.nextDownloadStatus = 500;
+
+    await pressControl('Print QR codes');
+
+    expect(screen.getByText(/Couldn't get the QR sheet/)).toBeOnTheScreen();
+  });
+});
