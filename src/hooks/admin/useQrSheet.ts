@@ -21,7 +21,10 @@ export function useQrSheet(): QrSheet {
   async function downloadSheet(siteId: string): Promise<string> {
     const path = getQrSheetPath(siteId);
     try {
-      return await device.files.downloadFile(uploads.getSource(path), FILE_NAME);
+      return await device.files.downloadFile(
+        uploads.getSource(path),
+        FILE_NAME,
+      );
     } catch (error) {
       // A download bypasses the HTTP client, which refreshes an expired token.
       if (error instanceof DownloadError && error.status === 401) {
@@ -42,7 +45,8 @@ export function useQrSheet(): QrSheet {
       });
     } catch {
       displayToast({
-        message: "Couldn't get the QR sheet. Check your connection and try again.",
+        message:
+          "Couldn't get the QR sheet. Check your connection and try again.",
         tone: 'danger',
       });
     }

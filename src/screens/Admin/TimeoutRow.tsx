@@ -30,7 +30,11 @@ export function TimeoutRow({ seconds }: { seconds: number }): ReactElement {
 
   async function saveTimeout(): Promise<void> {
     const value = Number(text);
-    if (!Number.isInteger(value) || value < MIN_SECONDS || value > MAX_SECONDS) {
+    if (
+      !Number.isInteger(value) ||
+      value < MIN_SECONDS ||
+      value > MAX_SECONDS
+    ) {
       setErrorMessage(`Enter ${RANGE_TEXT}.`);
       return;
     }

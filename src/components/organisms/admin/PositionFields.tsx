@@ -7,7 +7,7 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { Button } from '@/components/atoms/Button';
@@ -20,15 +20,12 @@ import {
   type PositionValues,
 } from '@/hooks/admin/forms/fields';
 import { useCurrentFix } from '@/hooks/admin/useCurrentFix';
+import { useDevice } from '@/hooks/app/useRuntime';
 import { formatDistance } from '@/utils/geography';
 
 /** Half the distance at which a patrol's scan is flagged. */
 const MAX_GOOD_ACCURACY_M = 25;
 const MAX_COORDINATE_LENGTH = 48;
-
-// The numeric keypad has no minus sign on iOS.
-const KEYBOARD_TYPE =
-  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function PositionFields<
   Values extends FieldValues & PositionValues,
@@ -36,6 +33,11 @@ export function PositionFields<
 >({ control }: { control: Control<Values, unknown, Output> }): ReactElement {
   const lat = useController({ control, name: 'lat' as FieldPath<Values> });
   const lng = useController({ control, name: 'lng' as FieldPath<Values> });
+  // The numeric keypad has no minus sign on iOS.
+  const keyboardType =
+    useDevice().config.platform === 'ios'
+      ? 'numbers-and-punctuation'
+      : 'numeric';
   const { isLocating, requestFix } = useCurrentFix();
   const [accuracyM, setAccuracyM] = useState<number | null>(null);
 
@@ -59,7 +61,7 @@ export function PositionFields<
         <TextField
           autoCorrect={false}
           error={fieldState.error?.message}
-          keyboardType={KEYBOARD_TYPE}
+          keyboardType={keyboardType}
           label={label}
           maxLength={MAX_COORDINATE_LENGTH}
           onChangeText={(text) => {

@@ -22,7 +22,9 @@ export function SupervisorWarning({
       message="A supervisor's own alert needs another supervisor to receive it."
       onPress={() => navigation.navigate('AdminUsers')}
       title={
-        supervisorCount === 0 ? 'Add two supervisors' : 'Add a second supervisor'
+        supervisorCount === 0
+          ? 'Add two supervisors'
+          : 'Add a second supervisor'
       }
     />
   );

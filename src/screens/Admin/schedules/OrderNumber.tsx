@@ -9,7 +9,11 @@ export function OrderNumber({ index }: { index: number }): ReactElement {
   const { colors, tones } = useTheme();
   return index < 0 ? (
     <View
-      style={[styles.circle, styles.ring, { borderColor: colors.controlBorder }]}
+      style={[
+        styles.circle,
+        styles.ring,
+        { borderColor: colors.controlBorder },
+      ]}
     />
   ) : (
     <View style={[styles.circle, { backgroundColor: tones.accent.fill }]}>
