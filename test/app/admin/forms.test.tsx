@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import type { AdminParams } from '@/navigation/params/admin';
+import type { RouteName } from '@/navigation/routes';
+import type { ScreenParams } from '@/navigation/types';
 
 import { createAdminUser } from '../../factories/admin';
 import { SITE_ID, SITE_NAME } from '../../factories/sites';
 import { enterText, pressControl, renderApp } from '../../support/renderApp';
 
-async function openScreen<Name extends keyof AdminParams>(
+async function openScreen<Name extends RouteName>(
   name: Name,
-  params?: AdminParams[Name],
+  params?: ScreenParams[Name],
 ) {
   const app = await renderApp({ role: 'admin' });
   await app.navigate(name, params);
@@ -61,7 +62,7 @@ describe('every form', () => {
 
     await pressControl('Save user');
 
-    expect(screen.getByText('This is the only active admin.')).toBeVisible();
+    expect(screen.getByText('This is the only active admin.')).toBeOnTheScreen();
   });
 
   test('keeps typed text when a save fails offline', async () => {
@@ -118,7 +119,7 @@ describe('deleting', () => {
 
     await pressControl('Delete user');
 
-    expect(screen.getByText('This is the only active admin.')).toBeVisible();
+    expect(screen.getByText('This is the only active admin.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Delete')).toBeNull();
   });
 });

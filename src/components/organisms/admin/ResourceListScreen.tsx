@@ -57,7 +57,7 @@ export function ResourceListScreen<Name extends ResourceName>({
   function getEmptyState(): EmptyStateProps {
     if (isFiltered) {
       return {
-        hint: `Try another search or filter, or add the ${noun}.`,
+        hint: 'Try another search or filter.',
         icon: SearchX,
         title: `No ${noun}s found`,
         tone: 'neutral',

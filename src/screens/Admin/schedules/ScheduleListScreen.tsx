@@ -26,7 +26,7 @@ function describeSchedule(schedule: AdminRecord<'schedules'>): ResourceRow {
     leading: problem && <IconCircle icon={TriangleAlert} tone="warning" />,
     subtitle: [
       joinDetails(startTime, formatWeekdays(weekdays)),
-      joinDetails(problem ?? assigneeName, siteName),
+      problem ?? joinDetails(assigneeName, siteName),
     ].join('\n'),
     title: name,
   };
