@@ -14,6 +14,7 @@ from watchpost.audit.models import AuditEntry
 from watchpost.contacts.models import EmergencyContact
 from watchpost.core.fields import LatitudeField, LongitudeField, OrganisationRelatedField
 from watchpost.core.roles import Role
+from watchpost.core.text_fields import LineField, PhoneNumberField
 from watchpost.patrols import models as patrols
 from watchpost.sites.models import Site
 
@@ -24,8 +25,8 @@ class SiteIdField(OrganisationRelatedField):
 
 
 class AdminSiteSerializer(serializers.ModelSerializer[Site]):
-    name = fields.LineField(max_length=fields.MAX_NAME_LENGTH)
-    state = fields.LineField(max_length=fields.MAX_STATE_LENGTH)
+    name = LineField(max_length=fields.MAX_NAME_LENGTH)
+    state = LineField(max_length=fields.MAX_STATE_LENGTH)
     time_zone = fields.TimeZoneField(max_length=64)
     lat = LatitudeField()
     lng = LongitudeField()
@@ -37,9 +38,9 @@ class AdminSiteSerializer(serializers.ModelSerializer[Site]):
 
 
 class AdminUserSerializer(serializers.ModelSerializer[User]):
-    name = fields.LineField(max_length=fields.MAX_NAME_LENGTH)
+    name = LineField(max_length=fields.MAX_NAME_LENGTH)
     email = serializers.EmailField(max_length=fields.MAX_EMAIL_LENGTH)
-    phone = fields.PhoneNumberField(required=False, allow_blank=True)
+    phone = PhoneNumberField(required=False, allow_blank=True)
     site_id = SiteIdField(source="assigned_site", required=False, allow_null=True)
     site_name = serializers.CharField(source="assigned_site.name", read_only=True, allow_null=True)
     initial_password = NewPasswordField(
@@ -80,7 +81,7 @@ class ResetPasswordSerializer(serializers.Serializer[Any]):
 class AdminCheckpointSerializer(serializers.ModelSerializer[patrols.Checkpoint]):
     site_id = SiteIdField(source="site")
     site_name = serializers.CharField(source="site.name", read_only=True)
-    label = fields.LineField(max_length=patrols.MAX_NAME_LENGTH)  # type: ignore[assignment]
+    label = LineField(max_length=patrols.MAX_NAME_LENGTH)  # type: ignore[assignment]
     lat = LatitudeField()
     lng = LongitudeField()
 
@@ -95,7 +96,7 @@ class SiteCheckpointsSerializer(serializers.Serializer[Any]):
 
 
 class AdminScheduleSerializer(serializers.ModelSerializer[patrols.PatrolSchedule]):
-    name = fields.LineField(max_length=patrols.MAX_NAME_LENGTH)
+    name = LineField(max_length=patrols.MAX_NAME_LENGTH)
     site_id = SiteIdField(source="site")
     site_name = serializers.CharField(source="site.name", read_only=True)
     assignee_id = OrganisationRelatedField(source="assignee", queryset=User.objects.unarchived())
@@ -143,9 +144,9 @@ class AdminScheduleSerializer(serializers.ModelSerializer[patrols.PatrolSchedule
 
 
 class AdminContactSerializer(serializers.ModelSerializer[EmergencyContact]):
-    label = fields.LineField(max_length=fields.MAX_NAME_LENGTH)  # type: ignore[assignment]
-    number = fields.PhoneNumberField()
-    state = fields.LineField(
+    label = LineField(max_length=fields.MAX_NAME_LENGTH)  # type: ignore[assignment]
+    number = PhoneNumberField()
+    state = LineField(
         max_length=fields.MAX_STATE_LENGTH, required=False, allow_blank=True, allow_null=True
     )
 

@@ -62,7 +62,9 @@ describe('every form', () => {
 
     await pressControl('Save user');
 
-    expect(screen.getByText('This is the only active admin.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('This is the only active admin.'),
+    ).toBeOnTheScreen();
   });
 
   test('keeps typed text when a save fails offline', async () => {
@@ -119,7 +121,9 @@ describe('deleting', () => {
 
     await pressControl('Delete user');
 
-    expect(screen.getByText('This is the only active admin.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('This is the only active admin.'),
+    ).toBeOnTheScreen();
     expect(screen.queryByLabelText('Delete')).toBeNull();
   });
 });

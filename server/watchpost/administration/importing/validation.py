@@ -10,6 +10,7 @@ from rest_framework import serializers
 from watchpost.administration import fields
 from watchpost.administration.importing.reading import ImportFileError, Row
 from watchpost.core.roles import Role
+from watchpost.core.text_fields import LineField, PhoneNumberField
 from watchpost.sites.models import Site
 
 ROLES_BY_NAME = {**{role.value: role for role in Role}, "security officer": Role.OFFICER}
@@ -31,9 +32,9 @@ class UserRow:
 
 class RowValidator:
     def __init__(self, sites: Iterable[Site]) -> None:
-        self._name_field = fields.LineField(max_length=fields.MAX_NAME_LENGTH)
+        self._name_field = LineField(max_length=fields.MAX_NAME_LENGTH)
         self._email_field = serializers.EmailField(max_length=fields.MAX_EMAIL_LENGTH)
-        self._phone_field = fields.PhoneNumberField(allow_blank=True)
+        self._phone_field = PhoneNumberField(allow_blank=True)
         self._sites_by_name = {site.name.casefold(): site for site in sites}
         self._row_numbers_by_email: dict[str, int] = {}
 

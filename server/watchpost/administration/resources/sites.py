@@ -7,6 +7,7 @@ from watchpost.alerts.choices import AlertType
 from watchpost.audit.models import AuditAction
 from watchpost.audit.services import record_entry
 from watchpost.core.codes import generate_qr_value
+from watchpost.musters.models import Muster
 from watchpost.patrols.models import Checkpoint, PatrolSchedule
 from watchpost.patrols.scheduling import synchronise_schedules
 from watchpost.shifts.services import end_shift
@@ -41,6 +42,10 @@ def preview_site_deletion(actor: User, site: Site) -> common.DeletionPreview:
     if alerts.exists():
         return common.DeletionPreview(
             refusal="An alert is still open at this site. A supervisor must resolve it first."
+        )
+    if Muster.objects.filter(site=site, closed_at=None).exists():
+        return common.DeletionPreview(
+            refusal="A muster is under way at this site. A supervisor must close it first."
         )
     return common.DeletionPreview(
         common.describe_counts(

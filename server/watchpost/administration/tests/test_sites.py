@@ -7,6 +7,7 @@ from testing.factories import ShiftFactory, SiteFactory, UserFactory
 from watchpost.administration.tests.helpers import SITE_BODY, get_invalid_fields, get_result_ids
 from watchpost.alerts.models import Alert
 from watchpost.alerts.services import raise_alert
+from watchpost.musters.models import Muster
 from watchpost.patrols.models import Checkpoint, PatrolRun
 from watchpost.patrols.tests.factories import PatrolRunFactory, PatrolScheduleFactory
 from watchpost.sites.models import Site
@@ -111,6 +112,12 @@ def test_a_past_alert_outlives_its_site_and_raiser(api, site, staff, supervisor)
 
 def test_a_site_with_an_active_alert_cannot_be_deleted(api, site, staff):
     raise_alert(user=staff, id=uuid.uuid4(), type="panic")
+
+    assert api.delete(f"/admin/sites/{site.id}").status_code == 409
+
+
+def test_a_site_with_an_open_muster_cannot_be_deleted(api, site, supervisor):
+    Muster.objects.create(organisation=site.organisation, site=site, started_by=supervisor)
 
     assert api.delete(f"/admin/sites/{site.id}").status_code == 409
 

@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { bindField } from '@/components/organisms/admin/bindField';
 import { ResourceFormScreen } from '@/components/organisms/admin/ResourceFormScreen';
 import { StateField } from '@/components/organisms/admin/StateField';
+import { SERVICE_APPEARANCES } from '@/components/organisms/contacts/appearance';
 import { SelectField } from '@/components/organisms/SelectField';
 import { SERVICE_LABELS } from '@/data/labels/contacts';
 import type { Schemas } from '@/data/types';
@@ -23,7 +24,11 @@ const SCOPE_OPTIONS: Option<Schemas['ContactScope']>[] = [
 
 const SERVICE_OPTIONS = (
   Object.keys(SERVICE_LABELS) as Schemas['ContactService'][]
-).map((value) => ({ label: SERVICE_LABELS[value], value }));
+).map((value) => ({
+  icon: SERVICE_APPEARANCES[value].icon,
+  label: SERVICE_LABELS[value],
+  value,
+}));
 
 export function ContactFormScreen({
   route,

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { IconCircle } from '@/components/atoms/IconCircle';
 import { ResourceListScreen } from '@/components/organisms/admin/ResourceListScreen';
+import { SERVICE_APPEARANCES } from '@/components/organisms/contacts/appearance';
 import { SERVICE_LABELS } from '@/data/labels/contacts';
 import { joinDetails } from '@/utils/text';
 
@@ -8,6 +10,7 @@ export function ContactListScreen(): ReactElement {
   return (
     <ResourceListScreen
       describeRecord={({ label, number, service, state }) => ({
+        leading: <IconCircle {...SERVICE_APPEARANCES[service]} />,
         subtitle: joinDetails(
           number,
           SERVICE_LABELS[service],
