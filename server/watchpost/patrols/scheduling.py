@@ -1,7 +1,7 @@
 """Derives runs from schedules. Every function here is idempotent."""
 
 from collections.abc import Iterator
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
@@ -28,8 +28,8 @@ def synchronise_runs(*, schedule_id: UUID) -> None:
     """
     schedule = lock_schedule(schedule_id)
     now = timezone.now()
-    checkpoints = _get_checkpoints(schedule)
-    expected_runs = list(_build_runs(schedule, len(checkpoints), now))
+    checkpoints = get_checkpoints(schedule)
+    expected_runs = list(_build_expected_runs(schedule, len(checkpoints), now))
     existing_runs = list(
         schedule.runs.visible()
         .filter(local_date__gte=now.date() - timedelta(days=2))
@@ -58,7 +58,7 @@ def synchronise_runs(*, schedule_id: UUID) -> None:
     ]
 
     supersede_runs(outdated_runs)
-    _create_runs(new_runs, checkpoints)
+    create_runs(new_runs, checkpoints)
     if officer_ids := {run.officer_id for run in outdated_runs + new_runs}:
         events.publish_update(schedule.organisation_id, officer_ids)
 
@@ -75,7 +75,7 @@ def synchronise_assignee(user: User) -> None:
 
 def lock_schedule(schedule_id: UUID) -> PatrolSchedule:
     """Lock the schedule's row, which orders the creation, replacement and start of its runs."""
-    schedules = PatrolSchedule.objects.select_for_update(of=["self"], no_key=True)
+    schedules = PatrolSchedule.objects.select_for_update(no_key=True)
     schedules.filter(id=schedule_id).values_list("id").get()
     # A join in the locking query would miss the row if its assignee changed during the wait.
     schedule: PatrolSchedule = PatrolSchedule.objects.select_related("site", "assignee").get(
@@ -93,13 +93,13 @@ def supersede_runs(runs: list[PatrolRun]) -> None:
             cancel_deliveries(topic=NoticeTopic.PATROL, subject_id=run.id)
 
 
-def _get_checkpoints(schedule: PatrolSchedule) -> list[Checkpoint]:
+def get_checkpoints(schedule: PatrolSchedule) -> list[Checkpoint]:
     checkpoints = Checkpoint.objects.unarchived().filter(site_id=schedule.site_id)
     checkpoints_by_id = checkpoints.in_bulk(schedule.checkpoint_ids)
     return [checkpoints_by_id[key] for key in schedule.checkpoint_ids if key in checkpoints_by_id]
 
 
-def _build_runs(
+def _build_expected_runs(
     schedule: PatrolSchedule, checkpoint_count: int, now: datetime
 ) -> Iterator[PatrolRun]:
     site, assignee = schedule.site, schedule.assignee
@@ -108,21 +108,24 @@ def _build_runs(
         return
     today = now.astimezone(site.zone_info).date()
     for day_offset in DAY_OFFSETS:
-        local_date = today + timedelta(days=day_offset)
-        scheduled_at = rules.calculate_start(local_date, schedule.start_time, site.zone_info)
-        window_ends_at = scheduled_at + timedelta(minutes=schedule.window_min)
-        if local_date.isoweekday() in schedule.weekdays and window_ends_at >= now:
-            yield PatrolRun(
-                organisation_id=schedule.organisation_id,
-                schedule=schedule,
-                site=site,
-                officer=assignee,
-                name=schedule.name,
-                local_date=local_date,
-                scheduled_at=scheduled_at,
-                window_ends_at=window_ends_at,
-                checkpoint_count=checkpoint_count,
-            )
+        run = build_run(schedule, today + timedelta(days=day_offset), checkpoint_count)
+        if run.local_date.isoweekday() in schedule.weekdays and run.window_ends_at >= now:
+            yield run
+
+
+def build_run(schedule: PatrolSchedule, local_date: date, checkpoint_count: int) -> PatrolRun:
+    scheduled_at = rules.calculate_start(local_date, schedule.start_time, schedule.site.zone_info)
+    return PatrolRun(
+        organisation_id=schedule.organisation_id,
+        schedule=schedule,
+        site=schedule.site,
+        officer=schedule.assignee,
+        name=schedule.name,
+        local_date=local_date,
+        scheduled_at=scheduled_at,
+        window_ends_at=scheduled_at + timedelta(minutes=schedule.window_min),
+        checkpoint_count=checkpoint_count,
+    )
 
 
 def _get_run_key(run: PatrolRun) -> tuple[object, ...]:
@@ -133,7 +136,7 @@ def _get_checkpoint_values(run: PatrolRun) -> list[tuple[UUID, str, str, float, 
     return [(c.checkpoint_id, c.label, c.qr_value, c.lat, c.lng) for c in run.checkpoints.all()]
 
 
-def _create_runs(runs: list[PatrolRun], checkpoints: list[Checkpoint]) -> None:
+def create_runs(runs: list[PatrolRun], checkpoints: list[Checkpoint]) -> None:
     PatrolRun.objects.bulk_create(runs)
     RunCheckpoint.objects.bulk_create(
         copy_checkpoint(run, checkpoint, index)

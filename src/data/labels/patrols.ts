@@ -1,6 +1,12 @@
 import { formatDistance } from '@/utils/geography';
 import { joinDetails } from '@/utils/text';
-import { formatClockTime, formatDate, isSameDay } from '@/utils/time';
+import {
+  formatClockTime,
+  formatDate,
+  formatDuration,
+  getElapsedMs,
+  isSameDay,
+} from '@/utils/time';
 
 import type { CheckIn, PatrolRunSummary } from '../services/patrols';
 
@@ -8,6 +14,8 @@ type CheckInEvidence = Pick<
   CheckIn,
   'accuracyM' | 'distanceM' | 'flagReason' | 'isTyped'
 >;
+
+const MIN_REPORTED_DELAY_MS = 5 * 60_000;
 
 export const FLAG_LABELS: Record<NonNullable<CheckIn['flagReason']>, string> = {
   mocked_location: 'Fake location',
@@ -34,6 +42,14 @@ export function describeFlag(checkIn: CheckInEvidence): string {
     checkIn.flagReason && FLAG_LABELS[checkIn.flagReason],
     describeEvidence(checkIn),
   );
+}
+
+/** Shows that a check-in's time rests on the phone's clock. */
+export function describeDelay({ at, receivedAt }: CheckIn): string | undefined {
+  const delayMs = getElapsedMs(at, receivedAt);
+  return delayMs < MIN_REPORTED_DELAY_MS
+    ? undefined
+    : `Sent ${formatDuration(delayMs)} later`;
 }
 
 export function describeProgress(run: PatrolRunSummary): string {

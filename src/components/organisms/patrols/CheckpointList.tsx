@@ -13,7 +13,11 @@ import { Card } from '@/components/atoms/Card';
 import { SectionLabel } from '@/components/atoms/SectionLabel';
 import { TintedCircle } from '@/components/atoms/TintedCircle';
 import { ListRow } from '@/components/molecules/ListRow';
-import { describeEvidence, FLAG_LABELS } from '@/data/labels/patrols';
+import {
+  describeDelay,
+  describeEvidence,
+  FLAG_LABELS,
+} from '@/data/labels/patrols';
 import {
   getRemainingCheckpoints,
   type LocalCheckpoint,
@@ -38,6 +42,7 @@ function getResultProps({
     const subtitle = joinDetails(
       formatClockTime(at),
       describeEvidence(checkIn),
+      describeDelay(checkIn),
     );
     return flagReason
       ? {
