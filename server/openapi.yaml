@@ -5962,6 +5962,9 @@ components:
           minimum: 0
         officerPhone:
           type: string
+          description: Empty on the viewer's own run, and while its officer must not
+            be called.
+          readOnly: true
         isSuperseded:
           type: boolean
         checkpoints:

@@ -1,6 +1,7 @@
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from watchpost.alerts.selectors import get_duress_raiser_ids
 from watchpost.core.codes import calculate_code_hash
 from watchpost.patrols import rules
 from watchpost.patrols.choices import FlagReason, PatrolAction
@@ -92,7 +93,7 @@ class RunCheckpointSerializer(serializers.ModelSerializer[RunCheckpoint]):
 
 
 class PatrolRunSerializer(PatrolRunSummarySerializer):
-    officer_phone = serializers.CharField(source="officer.phone")
+    officer_phone = serializers.SerializerMethodField()
     checkpoints = RunCheckpointSerializer(many=True)
     allowed_actions = serializers.SerializerMethodField()
 
@@ -105,6 +106,13 @@ class PatrolRunSerializer(PatrolRunSummarySerializer):
             "checkpoints",
             "allowed_actions",
         ]
+
+    def get_officer_phone(self, run: PatrolRun) -> str:
+        """Empty on the viewer's own run, and while its officer must not be called."""
+        viewer = self.context["request"].user
+        if run.officer_id == viewer.id or run.officer_id in get_duress_raiser_ids(viewer):
+            return ""
+        return run.officer.phone
 
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(PatrolAction.choices)))
     def get_allowed_actions(self, run: PatrolRun) -> list[PatrolAction]:

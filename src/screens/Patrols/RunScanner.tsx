@@ -49,7 +49,6 @@ export function RunScanner({ run, state }: RunScannerProps): ReactElement {
         icon: TriangleAlert,
         message: 'Your supervisor will see these as missed.',
         title: `Finish with ${formatCount(remainingLabels.length, 'checkpoint')} left?`,
-        tone: 'warning',
       }));
     if (isConfirmed) {
       await enqueueFinish();
@@ -93,7 +92,11 @@ export function RunScanner({ run, state }: RunScannerProps): ReactElement {
       {!isComplete && (
         <QrScannerPanel
           codeLabel="Checkpoint code"
-          hint="Point at the checkpoint's code"
+          hint={
+            locatingIds.length > 0
+              ? 'Stay here. Finding your location…'
+              : "Point at the checkpoint's code"
+          }
           isPaused={isFinishing}
           onCode={handleCode}
         />

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { PatrolRun } from '@/data/services/patrols';
 
 import { createUser } from '../../factories/accounts';
+import { createAlert } from '../../factories/alerts';
 import {
   createActivePatrolRun,
   createCheckIn,
@@ -117,6 +118,20 @@ test("a supervisor's view of a run gains each check-in", async () => {
   await app.emitEvent({ run, type: 'patrol:progress' });
 
   expect(screen.getByText('1 of 4')).toBeOnTheScreen();
+});
+
+test('offers no call to an officer under duress', async () => {
+  const run = createActivePatrolRun({ allowedActions: [] });
+  const alert = createAlert({ raisedBy: run.officerId, type: 'duress' });
+  const app = await renderApp({
+    records: { alerts: [alert], patrolRuns: [run] },
+    role: 'supervisor',
+  });
+
+  await app.navigate('PatrolRun', { runId: run.id });
+
+  expect(screen.getByText(/^Do not call/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Call/ })).toBeNull();
 });
 
 test('a supervisor can list missed runs', async () => {

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from testing.clients import create_client
 from testing.factories import UserFactory
+from watchpost.alerts.tests.helpers import raise_alert
 from watchpost.core.roles import Role
 from watchpost.patrols import selectors
 from watchpost.patrols.tests.factories import CheckInFactory, PatrolRunFactory
@@ -52,6 +53,19 @@ def test_other_organisation_reads_nothing(active_run, other_organisation_user):
     client = create_client(other_organisation_user)
     assert client.get(f"/patrol-runs/{active_run.id}").status_code == 404
     assert list_run_names(other_organisation_user, view="active", siteId=active_run.site_id) == []
+
+
+def test_phone_number_is_withheld_during_duress(run, officer, supervisor):
+    client = create_client(supervisor)
+    assert client.get(f"/patrol-runs/{run.id}").json()["officerPhone"] == officer.phone
+    raise_alert(officer, type="duress")
+    assert client.get(f"/patrol-runs/{run.id}").json()["officerPhone"] == ""
+
+
+def test_duress_changes_nothing_for_its_raiser(active_run, officer):
+    expected_runs = get_current_runs(officer)
+    raise_alert(officer, type="duress")
+    assert get_current_runs(officer) == expected_runs
 
 
 def test_supervisor_has_no_actions_on_anothers_run(active_run, supervisor):

@@ -12,10 +12,13 @@ import { ProgressBar } from '@/components/atoms/ProgressBar';
 import { Banner } from '@/components/molecules/Banner';
 import { ListRow } from '@/components/molecules/ListRow';
 import { StatRow, type Stat } from '@/components/molecules/StatRow';
+import { DuressWarning } from '@/components/organisms/alerts/DuressWarning';
 import { describeProgress, formatRunTime } from '@/data/labels/patrols';
 import { getProgress, type LocalRun } from '@/data/patrolRuns';
 import { useUser } from '@/hooks/account/useUser';
 import { useDialler } from '@/hooks/app/useDialler';
+import { useAppSelector } from '@/hooks/app/useStore';
+import { selectActiveAlerts } from '@/store/slices/liveAlerts';
 import { joinDetails } from '@/utils/text';
 import { formatClockTime, formatDuration, getElapsedMs } from '@/utils/time';
 
@@ -35,7 +38,10 @@ function getStats(run: LocalRun, startedAt: string): Stat[] {
           value: formatDuration(getElapsedMs(startedAt, run.endedAt)),
         }
       : { label: 'started', value: formatClockTime(startedAt) },
-    { label: 'flagged', value: String(run.flaggedCount) },
+    {
+      label: run.unsentCount > 0 ? 'flagged so far' : 'flagged',
+      value: String(run.flaggedCount),
+    },
   ];
 }
 
@@ -61,9 +67,37 @@ function StatusBanner({ now, run }: RunOverviewProps): ReactElement | null {
   return null;
 }
 
+function OfficerRow({ run }: { run: LocalRun }): ReactElement {
+  const dialNumber = useDialler();
+  // A duress alert can arrive after the run, with its phone number, was fetched.
+  const isUnderDuress = useAppSelector(selectActiveAlerts).some(
+    (alert) => alert.type === 'duress' && alert.raisedBy === run.officerId,
+  );
+  return (
+    <>
+      <ListRow
+        isFlush
+        leading={<Avatar name={run.officerName} />}
+        title={run.officerName}
+        trailing={
+          run.officerPhone !== '' &&
+          !isUnderDuress && (
+            <IconButton
+              color="accent"
+              icon={Phone}
+              label={`Call ${run.officerName}`}
+              onPress={() => dialNumber(run.officerPhone)}
+            />
+          )
+        }
+      />
+      {isUnderDuress && <DuressWarning />}
+    </>
+  );
+}
+
 export function RunOverview({ now, run }: RunOverviewProps): ReactElement {
   const user = useUser();
-  const dialNumber = useDialler();
   return (
     <>
       <Card>
@@ -85,23 +119,7 @@ export function RunOverview({ now, run }: RunOverviewProps): ReactElement {
           />
         )}
         <StatusBanner now={now} run={run} />
-        {run.officerId !== user.id && (
-          <ListRow
-            isFlush
-            leading={<Avatar name={run.officerName} />}
-            title={run.officerName}
-            trailing={
-              run.officerPhone !== '' && (
-                <IconButton
-                  color="accent"
-                  icon={Phone}
-                  label={`Call ${run.officerName}`}
-                  onPress={() => dialNumber(run.officerPhone)}
-                />
-              )
-            }
-          />
-        )}
+        {run.officerId !== user.id && <OfficerRow run={run} />}
       </Card>
       {run.startedAt && <StatRow stats={getStats(run, run.startedAt)} />}
     </>
