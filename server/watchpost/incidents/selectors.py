@@ -47,18 +47,18 @@ def list_incidents(
 
 def get_assignable_users(incident: Incident) -> QuerySet[User]:
     users = User.objects.for_organisation(incident.organisation_id)
-    assignable_users: QuerySet[User] = users.filter(is_active=True, role__in=RESPONDER_ROLES)
+    assignable_users: QuerySet[User] = users.filter(is_active=True)
     return assignable_users.exclude(id=incident.hidden_from_id)
 
 
 def search_assignable_users(incident: Incident, *, search: str = "") -> QuerySet[User]:
-    """Return the assignable users whose name contains `search`, those on shift first."""
+    """Return the assignable users whose name contains `search`: on shift, then responders."""
     open_shifts = Shift.objects.filter(user=OuterRef("id"), ended_at=None)
     users = get_assignable_users(incident).filter(name__icontains=search)
     return (
-        users.annotate(is_on_shift=Exists(open_shifts))
+        users.annotate(is_on_shift=Exists(open_shifts), is_responder=Q(role__in=RESPONDER_ROLES))
         .select_related("current_site")
-        .order_by("-is_on_shift", Lower("name"))
+        .order_by("-is_on_shift", "-is_responder", Lower("name"))
     )
 
 

@@ -111,9 +111,13 @@ class IncidentViewSet(OrganisationViewSet):
         return Response(IncidentDetailSerializer(detail).data, status_code)
 
 
+class AssigneePagination(SinglePagePagination):
+    max_result_count = 50
+
+
 class AssigneeViewSet(OrganisationViewSet):
     queryset = Incident.objects.all()
-    pagination_class = SinglePagePagination
+    pagination_class = AssigneePagination
     allowed_roles = {"list": SUPERVISOR_ROLES}
 
     @extend_schema(

@@ -28,6 +28,15 @@ export type IncidentChange =
         'close' | 'escalate' | 'investigate' | `witnesses/${string}/confirm`;
     };
 
+/** The server enforces the same limits. */
+export const INCIDENT_LIMITS = {
+  descriptionLength: 4000,
+  mediaCount: 10,
+  noteLength: 2000,
+  witnessCount: 20,
+  witnessTextLength: 120,
+};
+
 export const incidentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     changeIncident: build.mutation<
@@ -37,6 +46,18 @@ export const incidentsApi = api.injectEndpoints({
       // A refusal also invalidates, because it means that the phone's copy is outdated.
       invalidatesTags: (_, error) =>
         error?.status === null ? [] : ['Incident'],
+      async onQueryStarted({ incidentId }, { dispatch, queryFulfilled }) {
+        const result = await queryFulfilled.catch(() => null);
+        if (result) {
+          dispatch(
+            incidentsApi.util.updateQueryData(
+              'getIncident',
+              incidentId,
+              () => result.data,
+            ),
+          );
+        }
+      },
       query: ({ incidentId, path, ...body }): ApiRequest => ({
         ...body,
         method: 'POST',

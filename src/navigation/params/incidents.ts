@@ -1,8 +1,8 @@
 import type { IncidentFilter } from '@/data/services/incidents';
 
 export type IncidentParams = {
-  /** Replaces the list's tab and filters, each time that a screen navigates with it. */
-  Incidents: Pick<IncidentFilter, 'scope' | 'siteId' | 'status'> | undefined;
+  /** The list's tab and filters. */
+  Incidents: Omit<IncidentFilter, 'alertId' | 'search'> | undefined;
   NewIncident: { alertId: string } | undefined;
   IncidentDetail: { incidentId: string };
 };

@@ -1,7 +1,71 @@
+import FileSearch from 'lucide-react-native/icons/file-search';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/templates/Screen';
+import { Button } from '@/components/atoms/Button';
+import type { EmptyStateProps } from '@/components/molecules/EmptyState';
+import { DraftBanners } from '@/components/organisms/incidents/DraftBanners';
+import { IncidentCard } from '@/components/organisms/incidents/IncidentCard';
+import { IncidentFilters } from '@/components/organisms/incidents/IncidentFilters';
+import { ListScreen } from '@/components/templates/ListScreen';
+import type { IncidentScope } from '@/data/services/incidents';
+import { useNow } from '@/hooks/app/useNow';
+import { useIncidentFilter } from '@/hooks/incidents/useIncidentFilter';
+import { useIncidentList } from '@/hooks/incidents/useIncidentList';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import type { ScreenProps } from '@/navigation/types';
 
-export function IncidentsScreen(): ReactElement {
-  return <Screen title="Incidents">{null}</Screen>;
+const EMPTY_STATES: Record<IncidentScope, EmptyStateProps> = {
+  all: {
+    hint: 'Reports from every site appear here.',
+    icon: FileText,
+    title: 'No incidents',
+  },
+  assigned: {
+    hint: 'Incidents that a supervisor assigns to you appear here.',
+    icon: FileSearch,
+    title: 'Nothing to investigate',
+  },
+  mine: {
+    hint: 'Report a theft, an injury or damage, and follow it here.',
+    icon: FileText,
+    title: 'No reports yet',
+  },
+};
+
+export function IncidentsScreen({ route }: ScreenProps<'Incidents'>): ReactElement {
+  const navigation = useAppNavigation();
+  const filterControl = useIncidentFilter(route.params);
+  const { clearFilter, filter, isFiltered } = filterControl;
+  const { items, state } = useIncidentList(filter);
+  const now = useNow();
+  const noMatchState: EmptyStateProps = {
+    action: { label: 'Clear filters', onPress: clearFilter },
+    hint: 'Try other words or fewer filters.',
+    icon: SearchX,
+    title: 'No incidents match',
+    tone: 'neutral',
+  };
+
+  return (
+    <ListScreen
+      {...state}
+      actions={
+        <Button icon={Plus} label="Report an incident" onPress={() => navigation.navigate('NewIncident')} />
+      }
+      empty={isFiltered ? noMatchState : EMPTY_STATES[filter.scope]}
+      items={items}
+      keyExtractor={({ id }) => id}
+      listHeader={
+        <>
+          <DraftBanners />
+          <IncidentFilters {...filterControl} />
+        </>
+      }
+      renderItem={({ item }) => <IncidentCard incident={item} now={now} />}
+      title="Incidents"
+    />
+  );
 }

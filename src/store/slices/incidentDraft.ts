@@ -1,7 +1,53 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type {
+  IncidentCategory,
+  IncidentSeverity,
+  NewWitness,
+} from '@/data/services/incidents';
+import type { LocalMedia } from '@/outbox/uploads/types';
+
+/** The stored format of an unfinished report. A later release must still read it. */
+export interface IncidentDraft {
+  /** The alert that the report is filed from. */
+  alertId: string | null;
+  category: IncidentCategory | null;
+  description: string;
+  files: LocalMedia[];
+  /** The raiser of that alert, if it is a duress alert. */
+  hiddenFromName: string | null;
+  /** Becomes the incident's id, so submitting twice files one incident. */
+  id: string;
+  severity: IncidentSeverity | null;
+  siteId: string | null;
+  witnesses: NewWitness[];
+}
+
+const initialState: { drafts: IncidentDraft[] } = { drafts: [] };
+
+/** Holds one draft without an alert, and one for each alert. */
 export const incidentDraftSlice = createSlice({
   name: 'incidentDraft',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    removeIncidentDraft(state, { payload: draftId }: PayloadAction<string>) {
+      state.drafts = state.drafts.filter(({ id }) => id !== draftId);
+    },
+    saveIncidentDraft(state, { payload }: PayloadAction<IncidentDraft>) {
+      state.drafts = [
+        ...state.drafts.filter(({ alertId }) => alertId !== payload.alertId),
+        payload,
+      ];
+    },
+  },
+  selectors: {
+    selectIncidentDraft: ({ drafts }, alertId: string | null) =>
+      drafts.find((draft) => draft.alertId === alertId),
+    selectIncidentDrafts: ({ drafts }) => drafts,
+  },
 });
+
+export const { removeIncidentDraft, saveIncidentDraft } =
+  incidentDraftSlice.actions;
+export const { selectIncidentDraft, selectIncidentDrafts } =
+  incidentDraftSlice.selectors;

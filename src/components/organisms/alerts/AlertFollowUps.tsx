@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { useAlertIncidentRows } from '@/components/organisms/incidents/useAlertIncidentRows';
 import { StartMusterRow } from '@/components/organisms/musters/StartMusterRow';
 import type { AlertDetail } from '@/data/services/alerts';
 import { useUser } from '@/hooks/account/useUser';
@@ -16,6 +17,7 @@ export function AlertFollowUps({
 }): ReactElement | null {
   const { role } = useUser();
   const dialNumber = useDialler();
+  const incidentRows = useAlertIncidentRows(alert);
   const { raiserName, raiserPhone } = alert;
   const rows = [
     raiserPhone && (
@@ -33,6 +35,7 @@ export function AlertFollowUps({
       alert.siteId && (
         <StartMusterRow alert={alert} key="muster" siteId={alert.siteId} />
       ),
+    ...incidentRows,
   ].filter(Boolean);
   return rows.length > 0 ? <RowGroup>{rows}</RowGroup> : null;
 }

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, TOUCH_TARGET_SIZE } from '@/assets/theme';
+import { SearchField } from '@/components/molecules/SearchField';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { useAppSelector } from '@/hooks/app/useStore';
+import type { IncidentFilterControl } from '@/hooks/incidents/useIncidentFilter';
+import { selectSites } from '@/store/selectors';
+
+import { FILTER_CHIP_HEIGHT, FilterChip } from './FilterChip';
+import {
+  buildSiteOptions,
+  SCOPE_OPTIONS,
+  SEVERITY_OPTIONS,
+  STATUS_FILTER_OPTIONS,
+} from './options';
+
+export function IncidentFilters({
+  canListAll,
+  changeFilter,
+  filter,
+  searchText,
+  setSearchText,
+}: IncidentFilterControl): ReactElement {
+  const sites = useAppSelector(selectSites);
+  return (
+    <>
+      <SegmentedControl
+        label="Incident lists"
+        onChange={(scope) => changeFilter({ scope })}
+        options={SCOPE_OPTIONS.filter(({ value }) => canListAll || value !== 'all')}
+        role="tab"
+        value={filter.scope}
+      />
+      <SearchField
+        label="Search incidents"
+        onChangeText={setSearchText}
+        value={searchText}
+      />
+      <View style={styles.chips}>
+        <FilterChip
+          anyLabel="Any status"
+          label="Status"
+          onChange={(status) => changeFilter({ status })}
+          options={STATUS_FILTER_OPTIONS}
+          value={filter.status}
+        />
+        <FilterChip
+          anyLabel="Any severity"
+          label="Severity"
+          onChange={(severity) => changeFilter({ severity })}
+          options={SEVERITY_OPTIONS}
+          value={filter.severity}
+        />
+        <FilterChip
+          anyLabel="All sites"
+          label="Site"
+          onChange={(siteId) => changeFilter({ siteId })}
+          options={buildSiteOptions(sites)}
+          value={filter.siteId}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginVertical: (FILTER_CHIP_HEIGHT - TOUCH_TARGET_SIZE) / 2,
+  },
+});

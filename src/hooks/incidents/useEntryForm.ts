@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
+import type { z } from 'zod';
+
+import { setServerErrors } from '@/hooks/forms/setServerErrors';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+
+type TextValues = Record<string, string>;
+
+interface EntryFormOptions<Values extends TextValues> {
+  defaultValues: DefaultValues<Values>;
+  onSaved: () => void;
+  /** A rejection keeps the values, and shows in the form. */
+  saveEntry: (entry: Values & { id: string }) => unknown;
+  schema: z.ZodType<Values, Values>;
+}
+
+interface EntryForm<Values extends TextValues> {
+  form: UseFormReturn<Values, unknown, Values>;
+  submitForm: () => void;
+}
+
+/** A form that adds a note or a witness. Retrying the same values reuses their id, so they are stored once. */
+export function useEntryForm<Values extends TextValues>({
+  defaultValues,
+  onSaved,
+  saveEntry,
+  schema,
+}: EntryFormOptions<Values>): EntryForm<Values> {
+  const form = useForm<Values, unknown, Values>({
+    defaultValues,
+    resolver: zodResolver(schema),
+  });
+  const idsByValuesRef = useRef(new Map<string, string>());
+  useDiscardGuard(form.formState.isDirty);
+
+  async function submitValues(values: Values): Promise<void> {
+    const key = JSON.stringify(values);
+    const id = idsByValuesRef.current.get(key) ?? createUuid();
+    idsByValuesRef.current.set(key, id);
+    try {
+      await saveEntry({ ...values, id });
+      idsByValuesRef.current.clear();
+      form.reset();
+      onSaved();
+    } catch (error) {
+      setServerErrors(form, error);
+    }
+  }
+
+  return { form, submitForm: () => void form.handleSubmit(submitValues)() };
+}
