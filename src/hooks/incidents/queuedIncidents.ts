@@ -1,9 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type {
-  IncidentDetail,
-  IncidentReport,
-} from '@/data/services/incidents';
+import type { IncidentDetail, IncidentReport } from '@/data/services/incidents';
 import { selectSites } from '@/store/selectors';
 import {
   createQueuedItemsSelector,

@@ -99,7 +99,10 @@ export function useIncidentDraft(
     addFile: (file) => changeDraft({ files: [...getDraft().files, file] }),
     changeDraft,
     async discardDraft() {
-      const isConfirmed = await confirmDeletion('Discard this report?', 'Discard');
+      const isConfirmed = await confirmDeletion(
+        'Discard this report?',
+        'Discard',
+      );
       if (isConfirmed) {
         const { files, id } = getDraft();
         store.dispatch(removeIncidentDraft(id));

@@ -44,7 +44,9 @@ interface IncidentSubmission {
 }
 
 /** Moves a draft into the outbox and the upload queue, then opens its incident. */
-export function useIncidentSubmission(draft: IncidentDraft): IncidentSubmission {
+export function useIncidentSubmission(
+  draft: IncidentDraft,
+): IncidentSubmission {
   const { queue, store, uploads } = useRuntime();
   const navigation = useAppNavigation();
   const displayToast = useToast();
@@ -91,7 +93,8 @@ export function useIncidentSubmission(draft: IncidentDraft): IncidentSubmission 
     } catch {
       setIsSubmitting(false);
       displayToast({
-        message: "Couldn't save this on your phone. Free some space and try again.",
+        message:
+          "Couldn't save this on your phone. Free some space and try again.",
         tone: 'danger',
       });
     }

@@ -52,7 +52,8 @@ export function useMediaCapture({
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isImporting, setIsImporting] = useState(false);
   const recording = useAudioRecording({
-    onFailure: () => setErrorMessage("The recording couldn't be saved. Try again."),
+    onFailure: () =>
+      setErrorMessage("The recording couldn't be saved. Try again."),
     onRecorded: (captured) => importItems([captured]),
   });
   const freeCount = INCIDENT_LIMITS.mediaCount - itemCount;

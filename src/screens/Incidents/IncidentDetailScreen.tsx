@@ -59,16 +59,22 @@ function IncidentView({ incidentId }: { incidentId: string }): ReactElement {
       )}
       <IncidentSummary
         incident={incident}
-        onAssign={allowedActions.includes('assign') ? openAssigneeSheet : undefined}
+        onAssign={
+          allowedActions.includes('assign') ? openAssigneeSheet : undefined
+        }
       />
       <EvidenceSection incident={incident} />
       <WitnessSection
         canAdd={allowedActions.includes('add_witness')}
-        onAdd={(data) => changeIncident({ data, incidentId, path: 'witnesses' }).unwrap()}
+        onAdd={(data) =>
+          changeIncident({ data, incidentId, path: 'witnesses' }).unwrap()
+        }
       >
         {incident.witnesses.map((witness) => (
           <WitnessRow
-            isConfirming={actions.pendingPath === `witnesses/${witness.id}/confirm`}
+            isConfirming={
+              actions.pendingPath === `witnesses/${witness.id}/confirm`
+            }
             key={witness.id}
             onConfirm={
               allowedActions.includes('confirm_witness')
@@ -79,7 +85,10 @@ function IncidentView({ incidentId }: { incidentId: string }): ReactElement {
           />
         ))}
       </WitnessSection>
-      <NotesSection incident={incident} onAdd={() => setSheet({ name: 'note' })} />
+      <NotesSection
+        incident={incident}
+        onAdd={() => setSheet({ name: 'note' })}
+      />
       <SectionLabel label="Timeline" />
       <IncidentTimeline incident={incident} />
       <NoteSheet
@@ -99,7 +108,9 @@ function IncidentView({ incidentId }: { incidentId: string }): ReactElement {
   );
 }
 
-export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>): ReactElement {
+export function IncidentDetailScreen({
+  route,
+}: ScreenProps<'IncidentDetail'>): ReactElement {
   const { incidentId } = route.params;
   // A notification can change the id in place. Unsaved text must not move to another incident.
   return <IncidentView incidentId={incidentId} key={incidentId} />;

@@ -43,7 +43,10 @@ const CATEGORY_TILES = CATEGORY_OPTIONS.map((option) => ({
   icon: CATEGORY_ICONS[option.value],
 }));
 
-export function IncidentForm({ alert, alertId }: IncidentFormProps): ReactElement {
+export function IncidentForm({
+  alert,
+  alertId,
+}: IncidentFormProps): ReactElement {
   const navigation = useAppNavigation();
   const sites = useAppSelector(selectSites);
   const { addFile, changeDraft, discardDraft, draft, isSaved, removeFile } =
@@ -62,16 +65,27 @@ export function IncidentForm({ alert, alertId }: IncidentFormProps): ReactElemen
   return (
     <Screen
       actions={
-        <Button isLoading={isSubmitting} label="Send report" onPress={() => void submitDraft()} />
+        <Button
+          isLoading={isSubmitting}
+          label="Send report"
+          onPress={() => void submitDraft()}
+        />
       }
       headerRight={
         isSaved && (
-          <IconButton icon={Trash2} label="Discard draft" onPress={() => void discardAndLeave()} size={22} />
+          <IconButton
+            icon={Trash2}
+            label="Discard draft"
+            onPress={() => void discardAndLeave()}
+            size={22}
+          />
         )
       }
       title="New incident"
     >
-      {draft.hiddenFromName !== null && <HiddenFromBanner name={draft.hiddenFromName} />}
+      {draft.hiddenFromName !== null && (
+        <HiddenFromBanner name={draft.hiddenFromName} />
+      )}
       <Field error={errors.category?.[0]} label="Category">
         <TileGrid
           columnCount={3}
@@ -83,7 +97,11 @@ export function IncidentForm({ alert, alertId }: IncidentFormProps): ReactElemen
       </Field>
       <Field
         error={errors.severity?.[0]}
-        hint={draft.severity === 'critical' ? 'Every supervisor is notified of a critical incident.' : undefined}
+        hint={
+          draft.severity === 'critical'
+            ? 'Every supervisor is notified of a critical incident.'
+            : undefined
+        }
         label="Severity"
       >
         <SegmentedControl
@@ -116,7 +134,10 @@ export function IncidentForm({ alert, alertId }: IncidentFormProps): ReactElemen
         value={description}
       />
       <SectionLabel label={`Evidence · ${files.length} of ${mediaCount}`} />
-      <MediaGallery items={mediaItems} onRemove={(fileId) => void removeFile(fileId)} />
+      <MediaGallery
+        items={mediaItems}
+        onRemove={(fileId) => void removeFile(fileId)}
+      />
       <MediaSources itemCount={files.length} onAdd={addFile} />
       <WitnessSection
         canAdd
@@ -134,7 +155,9 @@ export function IncidentForm({ alert, alertId }: IncidentFormProps): ReactElemen
                 icon={X}
                 label={`Remove ${witness.name}`}
                 onPress={() =>
-                  changeDraft({ witnesses: witnesses.filter(({ id }) => id !== witness.id) })
+                  changeDraft({
+                    witnesses: witnesses.filter(({ id }) => id !== witness.id),
+                  })
                 }
                 size={20}
               />

@@ -35,7 +35,9 @@ const EMPTY_STATES: Record<IncidentScope, EmptyStateProps> = {
   },
 };
 
-export function IncidentsScreen({ route }: ScreenProps<'Incidents'>): ReactElement {
+export function IncidentsScreen({
+  route,
+}: ScreenProps<'Incidents'>): ReactElement {
   const navigation = useAppNavigation();
   const filterControl = useIncidentFilter(route.params);
   const { clearFilter, filter, isFiltered } = filterControl;
@@ -53,7 +55,11 @@ export function IncidentsScreen({ route }: ScreenProps<'Incidents'>): ReactEleme
     <ListScreen
       {...state}
       actions={
-        <Button icon={Plus} label="Report an incident" onPress={() => navigation.navigate('NewIncident')} />
+        <Button
+          icon={Plus}
+          label="Report an incident"
+          onPress={() => navigation.navigate('NewIncident')}
+        />
       }
       empty={isFiltered ? noMatchState : EMPTY_STATES[filter.scope]}
       items={items}

@@ -29,7 +29,9 @@ function DraftLoader({ alertId }: { alertId: string | null }): ReactElement {
   );
 }
 
-export function NewIncidentScreen({ route }: ScreenProps<'NewIncident'>): ReactElement {
+export function NewIncidentScreen({
+  route,
+}: ScreenProps<'NewIncident'>): ReactElement {
   const alertId = route.params?.alertId ?? null;
   return <DraftLoader alertId={alertId} key={alertId} />;
 }

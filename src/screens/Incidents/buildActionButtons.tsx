@@ -19,13 +19,22 @@ export function buildActionButtons(
       <Button
         icon={Search}
         isLoading={pendingPath === 'investigate'}
-        label={status === 'escalated' ? 'Return to investigating' : 'Start investigation'}
+        label={
+          status === 'escalated'
+            ? 'Return to investigating'
+            : 'Start investigation'
+        }
         onPress={() => void actions.startInvestigation()}
       />
     );
   } else if (allowedActions.includes('assign') && assigneeId === null) {
     nextStep = (
-      <Button icon={UserCheck} isLoading={pendingPath === 'assign'} label="Assign" onPress={onAssign} />
+      <Button
+        icon={UserCheck}
+        isLoading={pendingPath === 'assign'}
+        label="Assign"
+        onPress={onAssign}
+      />
     );
   }
   const otherButtons = [

@@ -13,10 +13,15 @@ interface AssigneeSheetProps {
 }
 
 /** Mount it to open it, so that the list is fetched each time. */
-export function AssigneeSheet({ incident, onAssign, onClose }: AssigneeSheetProps): ReactElement {
+export function AssigneeSheet({
+  incident,
+  onAssign,
+  onClose,
+}: AssigneeSheetProps): ReactElement {
   const { assignees, ...remoteSearch } = useAssigneeSearch(incident.id);
   // An escalated incident can be handed back to the same person.
-  const currentId = incident.status === 'escalated' ? null : incident.assigneeId;
+  const currentId =
+    incident.status === 'escalated' ? null : incident.assigneeId;
   return (
     <OptionSheet
       isOpen
@@ -28,7 +33,11 @@ export function AssigneeSheet({ incident, onAssign, onClose }: AssigneeSheetProp
       }}
       onClose={onClose}
       options={assignees.map(({ id, isOnShift, name, role, siteName }) => ({
-        description: joinDetails(ROLE_LABELS[role], siteName, isOnShift && 'On shift'),
+        description: joinDetails(
+          ROLE_LABELS[role],
+          siteName,
+          isOnShift && 'On shift',
+        ),
         label: name,
         value: id,
       }))}

@@ -13,7 +13,9 @@ export function DraftBanners(): ReactElement[] {
       actionLabel="Continue"
       icon={PencilLine}
       key={id}
-      message={alertId ? 'Unfinished report from an alert' : 'Unfinished report'}
+      message={
+        alertId ? 'Unfinished report from an alert' : 'Unfinished report'
+      }
       onPress={() =>
         navigation.navigate('NewIncident', alertId ? { alertId } : undefined)
       }

@@ -9,7 +9,11 @@ import { useMedia } from '@/hooks/media/useMedia';
 
 import { MediaSources } from './MediaSources';
 
-export function EvidenceSection({ incident }: { incident: IncidentDetail }): ReactElement | null {
+export function EvidenceSection({
+  incident,
+}: {
+  incident: IncidentDetail;
+}): ReactElement | null {
   const { uploads } = useRuntime();
   const { allowedActions, category, id, media } = incident;
   const items = useMedia(id, media);

@@ -22,17 +22,24 @@ interface IncidentCardProps {
   now: number;
 }
 
-export function IncidentCard({ incident, now }: IncidentCardProps): ReactElement {
+export function IncidentCard({
+  incident,
+  now,
+}: IncidentCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { category, excerpt, mediaCount, severity, status } = incident;
   const badge = getStatusBadge(status, incident.outboxItem);
-  const title = joinDetails(getIncidentTitle(category), SEVERITY_LABELS[severity]);
+  const title = joinDetails(
+    getIncidentTitle(category),
+    SEVERITY_LABELS[severity],
+  );
   const subtitle = joinDetails(
     incident.siteName,
     formatRelativeTime(incident.createdAt, now),
   );
   const isClosed = status === 'closed';
-  const isUrgent = status === 'escalated' || (severity === 'critical' && !isClosed);
+  const isUrgent =
+    status === 'escalated' || (severity === 'critical' && !isClosed);
   return (
     <Card
       label={[title, subtitle, badge.label, excerpt].join(', ')}

@@ -29,7 +29,9 @@ export function IncidentFilters({
       <SegmentedControl
         label="Incident lists"
         onChange={(scope) => changeFilter({ scope })}
-        options={SCOPE_OPTIONS.filter(({ value }) => canListAll || value !== 'all')}
+        options={SCOPE_OPTIONS.filter(
+          ({ value }) => canListAll || value !== 'all',
+        )}
         role="tab"
         value={filter.scope}
       />

@@ -22,7 +22,10 @@ interface IncidentSummaryProps {
   onAssign: (() => void) | undefined;
 }
 
-export function IncidentSummary({ incident, onAssign }: IncidentSummaryProps): ReactElement {
+export function IncidentSummary({
+  incident,
+  onAssign,
+}: IncidentSummaryProps): ReactElement {
   const navigation = useAppNavigation();
   const { alertId, assigneeName, category, createdAt, severity } = incident;
   const tone = SEVERITY_TONES[severity];
@@ -31,7 +34,9 @@ export function IncidentSummary({ incident, onAssign }: IncidentSummaryProps): R
       <Card>
         <ListRow
           isFlush
-          leading={<IconCircle icon={CATEGORY_ICONS[category]} size={48} tone={tone} />}
+          leading={
+            <IconCircle icon={CATEGORY_ICONS[category]} size={48} tone={tone} />
+          }
           subtitle={
             <>
               <AppText tone={tone} variant="metadata">
@@ -55,13 +60,20 @@ export function IncidentSummary({ incident, onAssign }: IncidentSummaryProps): R
           title={incident.reporterName}
         />
         {assigneeName === null ? (
-          <ListRow icon={UserRound} onPress={onAssign} title="Not assigned" tone="neutral" />
+          <ListRow
+            icon={UserRound}
+            onPress={onAssign}
+            title="Not assigned"
+            tone="neutral"
+          />
         ) : (
           <ListRow
             accessibilityLabel={`Reassign from ${assigneeName}`}
             leading={<Avatar name={assigneeName} />}
             onPress={onAssign}
-            subtitle={onAssign ? 'Investigator · Tap to reassign' : 'Investigator'}
+            subtitle={
+              onAssign ? 'Investigator · Tap to reassign' : 'Investigator'
+            }
             title={assigneeName}
           />
         )}

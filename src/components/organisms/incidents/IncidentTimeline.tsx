@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Timeline, type TimelineEntry } from '@/components/molecules/Timeline';
-import type {
-  IncidentDetail,
-  IncidentStatus,
-} from '@/data/services/incidents';
+import type { IncidentDetail, IncidentStatus } from '@/data/services/incidents';
 import { joinDetails } from '@/utils/text';
 import { formatExactTime } from '@/utils/time';
 
@@ -12,16 +9,23 @@ import { STATUS_APPEARANCES } from './appearance';
 
 type Entry = IncidentDetail['timeline'][number];
 
-const STEPS: Record<Entry['kind'], { status: IncidentStatus; title: string }> = {
-  assigned: { status: 'assigned', title: 'Assigned' },
-  closed: { status: 'closed', title: 'Closed' },
-  escalated: { status: 'escalated', title: 'Escalated' },
-  investigating: { status: 'investigating', title: 'Investigation started' },
-  reassigned: { status: 'assigned', title: 'Reassigned' },
-  reported: { status: 'open', title: 'Reported' },
-};
+const STEPS: Record<Entry['kind'], { status: IncidentStatus; title: string }> =
+  {
+    assigned: { status: 'assigned', title: 'Assigned' },
+    closed: { status: 'closed', title: 'Closed' },
+    escalated: { status: 'escalated', title: 'Escalated' },
+    investigating: { status: 'investigating', title: 'Investigation started' },
+    reassigned: { status: 'assigned', title: 'Reassigned' },
+    reported: { status: 'open', title: 'Reported' },
+  };
 
-function buildEntry({ actorName, assigneeName, at, id, kind }: Entry): TimelineEntry {
+function buildEntry({
+  actorName,
+  assigneeName,
+  at,
+  id,
+  kind,
+}: Entry): TimelineEntry {
   const { status, title } = STEPS[kind];
   return {
     ...STATUS_APPEARANCES[status],
@@ -31,6 +35,10 @@ function buildEntry({ actorName, assigneeName, at, id, kind }: Entry): TimelineE
   };
 }
 
-export function IncidentTimeline({ incident }: { incident: IncidentDetail }): ReactElement {
+export function IncidentTimeline({
+  incident,
+}: {
+  incident: IncidentDetail;
+}): ReactElement {
   return <Timeline entries={incident.timeline.map(buildEntry)} />;
 }

@@ -22,21 +22,43 @@ import { RecorderSheet } from './RecorderSheet';
 import { TileGrid, type Tile } from './TileGrid';
 
 const SOURCE_TILES: Tile<CaptureSource>[] = [
-  { accessibilityLabel: 'Take a photo', icon: Camera, label: 'Photo', value: 'photo' },
-  { accessibilityLabel: 'Record a video', icon: Video, label: 'Video', value: 'video' },
-  { accessibilityLabel: 'Record audio', icon: Mic, label: 'Audio', value: 'audio' },
-  { accessibilityLabel: 'Choose from library', icon: Images, label: 'Library', value: 'library' },
+  {
+    accessibilityLabel: 'Take a photo',
+    icon: Camera,
+    label: 'Photo',
+    value: 'photo',
+  },
+  {
+    accessibilityLabel: 'Record a video',
+    icon: Video,
+    label: 'Video',
+    value: 'video',
+  },
+  {
+    accessibilityLabel: 'Record audio',
+    icon: Mic,
+    label: 'Audio',
+    value: 'audio',
+  },
+  {
+    accessibilityLabel: 'Choose from library',
+    icon: Images,
+    label: 'Library',
+    value: 'library',
+  },
 ];
 
 const DENIED_STATES = {
   camera: {
     icon: CameraOff,
-    reason: 'Watchpost needs the camera to take photos and videos of an incident.',
+    reason:
+      'Watchpost needs the camera to take photos and videos of an incident.',
     title: 'Camera access is off',
   },
   microphone: {
     icon: MicOff,
-    reason: 'Watchpost needs the microphone to record what you or a witness say.',
+    reason:
+      'Watchpost needs the microphone to record what you or a witness say.',
     title: 'Microphone access is off',
   },
 };
@@ -52,7 +74,11 @@ export function MediaSources(options: MediaCaptureOptions): ReactElement {
         <Banner icon={Hourglass} message="Adding…" tone="accent" />
       )}
       {capture.errorMessage !== undefined && (
-        <Banner icon={CircleAlert} message={capture.errorMessage} tone="danger" />
+        <Banner
+          icon={CircleAlert}
+          message={capture.errorMessage}
+          tone="danger"
+        />
       )}
       <TileGrid
         columnCount={4}
@@ -73,7 +99,10 @@ export function MediaSources(options: MediaCaptureOptions): ReactElement {
             {...DENIED_STATES[deniedPermission]}
             alternative={
               deniedPermission === 'camera'
-                ? { label: 'Use the library instead', onPress: () => void captureMedia('library') }
+                ? {
+                    label: 'Use the library instead',
+                    onPress: () => void captureMedia('library'),
+                  }
                 : { label: 'Type it instead', onPress: dismissPermission }
             }
             onOpenSettings={() => {

@@ -25,7 +25,12 @@ const noteSchema = z.object({
 });
 
 /** Stays mounted while closed, so that the text survives a stray tap. */
-export function NoteSheet({ closeRefusal, incidentId, isOpen, onClose }: NoteSheetProps): ReactElement {
+export function NoteSheet({
+  closeRefusal,
+  incidentId,
+  isOpen,
+  onClose,
+}: NoteSheetProps): ReactElement {
   const [changeIncident] = useChangeIncidentMutation();
   const { form, submitForm } = useEntryForm({
     defaultValues: { text: '' },
@@ -39,7 +44,11 @@ export function NoteSheet({ closeRefusal, incidentId, isOpen, onClose }: NoteShe
   return (
     <BottomSheet
       actions={
-        <Button isLoading={formState.isSubmitting} label="Save note" onPress={submitForm} />
+        <Button
+          isLoading={formState.isSubmitting}
+          label="Save note"
+          onPress={submitForm}
+        />
       }
       isOpen={isOpen}
       onClose={onClose}

@@ -16,7 +16,10 @@ interface NotesSectionProps {
   onAdd: () => void;
 }
 
-export function NotesSection({ incident: { allowedActions, notes }, onAdd }: NotesSectionProps): ReactElement | null {
+export function NotesSection({
+  incident: { allowedActions, notes },
+  onAdd,
+}: NotesSectionProps): ReactElement | null {
   const canAdd = allowedActions.includes('add_note');
   if (notes.length === 0 && !canAdd) {
     return null;
@@ -37,7 +40,12 @@ export function NotesSection({ incident: { allowedActions, notes }, onAdd }: Not
           </View>
         ))}
         {canAdd && (
-          <ListRow icon={MessageSquarePlus} onPress={onAdd} title="Add a note" trailing={null} />
+          <ListRow
+            icon={MessageSquarePlus}
+            onPress={onAdd}
+            title="Add a note"
+            trailing={null}
+          />
         )}
       </RowGroup>
     </>

@@ -6,7 +6,11 @@ import { Banner } from '@/components/molecules/Banner';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import type { QueuedItem } from '@/store/slices/outbox';
 
-export function QueuedReportBanner({ item }: { item: QueuedItem }): ReactElement {
+export function QueuedReportBanner({
+  item,
+}: {
+  item: QueuedItem;
+}): ReactElement {
   const navigation = useAppNavigation();
   return item.failureReason === null ? (
     <Banner

@@ -32,9 +32,12 @@ function LevelMeter({ levels }: { levels: number[] }): ReactElement {
     >
       {Array.from({ length: LEVEL_HISTORY_LENGTH }, (_, index) => {
         const level = levels[index - emptyCount];
-        const backgroundColor = level === undefined ? colors.border : colors.accent;
+        const backgroundColor =
+          level === undefined ? colors.border : colors.accent;
         const height = Math.max(BAR_WIDTH, (level ?? 0) * METER_HEIGHT);
-        return <View key={index} style={[styles.bar, { backgroundColor, height }]} />;
+        return (
+          <View key={index} style={[styles.bar, { backgroundColor, height }]} />
+        );
       })}
     </View>
   );
@@ -55,7 +58,10 @@ export function RecorderSheet({
             onPress={() => void discardRecording()}
             variant="outline"
           />
-          <Button label="Stop and save" onPress={() => void finishRecording()} />
+          <Button
+            label="Stop and save"
+            onPress={() => void finishRecording()}
+          />
         </>
       }
       isOpen={meter !== null}

@@ -49,7 +49,10 @@ export function TileGrid<Value extends string>({
         return (
           <View
             key={tile.value}
-            style={[styles.cell, { minWidth: `${Math.floor(100 / columnCount)}%` }]}
+            style={[
+              styles.cell,
+              { minWidth: `${Math.floor(100 / columnCount)}%` },
+            ]}
           >
             <Touchable
               aria-checked={isChoice ? isSelected : undefined}
@@ -61,11 +64,21 @@ export function TileGrid<Value extends string>({
                 styles.tile,
                 isSelected
                   ? { backgroundColor: fill, borderColor: fill }
-                  : { backgroundColor: colors.surface, borderColor: colors.border },
+                  : {
+                      backgroundColor: colors.surface,
+                      borderColor: colors.border,
+                    },
               ]}
             >
-              <Icon color={isSelected ? 'onFill' : iconColor} icon={tile.icon} size={22} />
-              <AppText color={isSelected ? 'onFill' : textColor} variant="label">
+              <Icon
+                color={isSelected ? 'onFill' : iconColor}
+                icon={tile.icon}
+                size={22}
+              />
+              <AppText
+                color={isSelected ? 'onFill' : textColor}
+                variant="label"
+              >
                 {tile.label}
               </AppText>
             </Touchable>

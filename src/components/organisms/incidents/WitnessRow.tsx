@@ -17,7 +17,11 @@ interface WitnessRowProps {
   witness: Witness;
 }
 
-export function WitnessRow({ isConfirming, onConfirm, witness }: WitnessRowProps): ReactElement {
+export function WitnessRow({
+  isConfirming,
+  onConfirm,
+  witness,
+}: WitnessRowProps): ReactElement {
   const { confirmed, confirmedByName, contact, name } = witness;
 
   function renderState(): ReactElement {

@@ -15,7 +15,11 @@ interface WitnessSectionProps {
   onAdd: (witness: NewWitness) => unknown;
 }
 
-export function WitnessSection({ canAdd, children: rows, onAdd }: WitnessSectionProps): ReactElement | null {
+export function WitnessSection({
+  canAdd,
+  children: rows,
+  onAdd,
+}: WitnessSectionProps): ReactElement | null {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { witnessCount: maxCount } = INCIDENT_LIMITS;
   if (rows.length === 0 && !canAdd) {
@@ -28,12 +32,25 @@ export function WitnessSection({ canAdd, children: rows, onAdd }: WitnessSection
         {rows}
         {canAdd &&
           (rows.length < maxCount ? (
-            <ListRow icon={UserPlus} onPress={() => setIsSheetOpen(true)} title="Add a witness" trailing={null} />
+            <ListRow
+              icon={UserPlus}
+              onPress={() => setIsSheetOpen(true)}
+              title="Add a witness"
+              trailing={null}
+            />
           ) : (
-            <ListRow icon={UserPlus} title={`An incident can have up to ${maxCount} witnesses`} tone="neutral" />
+            <ListRow
+              icon={UserPlus}
+              title={`An incident can have up to ${maxCount} witnesses`}
+              tone="neutral"
+            />
           ))}
       </RowGroup>
-      <WitnessSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} onSave={onAdd} />
+      <WitnessSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onSave={onAdd}
+      />
     </>
   );
 }

@@ -21,7 +21,11 @@ const witnessSchema = z.object({
 });
 
 /** Stays mounted while closed, so that the text survives a stray tap. */
-export function WitnessSheet({ isOpen, onClose, onSave }: WitnessSheetProps): ReactElement {
+export function WitnessSheet({
+  isOpen,
+  onClose,
+  onSave,
+}: WitnessSheetProps): ReactElement {
   const { form, submitForm } = useEntryForm({
     defaultValues: { contact: '', name: '' },
     onSaved: onClose,
@@ -33,7 +37,11 @@ export function WitnessSheet({ isOpen, onClose, onSave }: WitnessSheetProps): Re
   return (
     <BottomSheet
       actions={
-        <Button isLoading={formState.isSubmitting} label="Save witness" onPress={submitForm} />
+        <Button
+          isLoading={formState.isSubmitting}
+          label="Save witness"
+          onPress={submitForm}
+        />
       }
       isOpen={isOpen}
       onClose={onClose}

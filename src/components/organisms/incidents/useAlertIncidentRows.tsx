@@ -12,7 +12,10 @@ import { joinDetails } from '@/utils/text';
 import { CATEGORY_ICONS, getStatusBadge } from './appearance';
 
 /** For a supervisor and a resolved alert: its incidents, and the row that files one. */
-export function useAlertIncidentRows({ id: alertId, status }: Alert): ReactElement[] {
+export function useAlertIncidentRows({
+  id: alertId,
+  status,
+}: Alert): ReactElement[] {
   const navigation = useAppNavigation();
   const canFile = useUser().role === 'supervisor' && status === 'resolved';
   const filter = useMemo(() => ({ alertId, scope: 'all' as const }), [alertId]);
