@@ -1,11 +1,12 @@
 from django.contrib.postgres.indexes import GinIndex
-from django.contrib.postgres.search import SearchVector, SearchVectorField
+from django.contrib.postgres.search import SearchVectorField
 from django.db import models
 from django.utils import timezone
 
 from watchpost.accounts.models import User
 from watchpost.alerts.models import Alert
 from watchpost.core.models import OrganisationModel, UuidModel
+from watchpost.core.search import build_search_vector
 from watchpost.incidents.choices import (
     IncidentCategory,
     IncidentSeverity,
@@ -21,8 +22,6 @@ MAX_MEDIA_COUNT = 10
 MAX_WITNESS_COUNT = 20
 MAX_NOTE_COUNT = 200
 
-# No stemming, so that a search matches names and partly typed words in any language.
-SEARCH_CONFIG = "simple"
 IS_ACTIVE = ~models.Q(status=IncidentStatus.CLOSED)
 
 
@@ -48,20 +47,8 @@ class Incident(OrganisationModel):
     received_at = models.DateTimeField(default=timezone.now)
     closed_at = models.DateTimeField(null=True)
 
-    # Without punctuation, PostgreSQL's parser reads "KJA-480" as two words, as `search.py` does.
     search_vector = models.GeneratedField(
-        expression=SearchVector(
-            "category",
-            models.Func(
-                "description",
-                models.Value("[[:punct:]]"),
-                models.Value(" "),
-                models.Value("g"),
-                function="regexp_replace",
-                output_field=models.TextField(),
-            ),
-            config=SEARCH_CONFIG,
-        ),
+        expression=build_search_vector("category", "description"),
         output_field=SearchVectorField(),
         db_persist=True,
     )

@@ -5,6 +5,7 @@ from typing import Any
 from rest_framework import serializers
 
 from watchpost.core.fields import OrganisationRelatedField
+from watchpost.core.search import MAX_SEARCH_LENGTH
 from watchpost.incidents.choices import (
     IncidentCategory,
     IncidentScope,
@@ -17,7 +18,6 @@ from watchpost.incidents.models import (
     MAX_WITNESS_COUNT,
     MAX_WITNESS_TEXT_LENGTH,
 )
-from watchpost.incidents.search import MAX_SEARCH_LENGTH
 from watchpost.sites.models import Site
 
 

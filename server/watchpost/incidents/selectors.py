@@ -8,9 +8,9 @@ from rest_framework.exceptions import PermissionDenied
 
 from watchpost.accounts.models import User
 from watchpost.core.roles import RESPONDER_ROLES, Role
+from watchpost.core.search import filter_by_words
 from watchpost.incidents.choices import IncidentScope, IncidentStatusFilter
 from watchpost.incidents.models import IS_ACTIVE, Incident
-from watchpost.incidents.search import search_incidents
 from watchpost.shifts.models import Shift
 
 
@@ -41,7 +41,7 @@ def list_incidents(
     elif status:
         incidents = incidents.filter(status=status)
     if search:
-        incidents = search_incidents(incidents, search)
+        incidents = filter_by_words(incidents, search)
     return incidents.select_related("site", "reporter", "assignee").order_by("-received_at")
 
 

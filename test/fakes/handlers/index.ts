@@ -5,6 +5,7 @@ import { adminHandlers, createAdminRecords } from './admin';
 import { alertHandlers, createAlertRecords } from './alerts';
 import { contactHandlers, createContactRecords } from './contacts';
 import { createDashboardRecords, dashboardHandlers } from './dashboard';
+import { createIncidentRecords, incidentHandlers } from './incidents';
 import { createMediaRecords, mediaHandlers } from './media';
 import { createMusterRecords, musterHandlers } from './musters';
 import { createPatrolRecords, patrolHandlers } from './patrols';
@@ -19,6 +20,7 @@ export const HANDLERS: Handlers = {
   ...alertHandlers,
   ...contactHandlers,
   ...dashboardHandlers,
+  ...incidentHandlers,
   ...mediaHandlers,
   ...musterHandlers,
   ...patrolHandlers,
@@ -35,6 +37,7 @@ export function createRecords() {
     ...createAlertRecords(),
     ...createContactRecords(),
     ...createDashboardRecords(),
+    ...createIncidentRecords(),
     ...createMediaRecords(),
     ...createMusterRecords(),
     ...createPatrolRecords(),
