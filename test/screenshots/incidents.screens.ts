@@ -101,8 +101,15 @@ test('reporting offline', async ({ capture, openPhone }) => {
   await capture(phone, '19-list-offline');
 });
 
-test('filing from a duress alert', async ({ capture, openPhone, organisation }) => {
-  const alertId = await postAlert(await organisation.createApiClient('staff'), 'duress');
+test('filing from a duress alert', async ({
+  capture,
+  openPhone,
+  organisation,
+}) => {
+  const alertId = await postAlert(
+    await organisation.createApiClient('staff'),
+    'duress',
+  );
   const api = await organisation.createApiClient('supervisor');
   await api.post(`/alerts/${alertId}/resolve`, {
     note: 'A driver threatened her at the weighbridge.',
