@@ -14,6 +14,8 @@ MAX_SEARCH_LENGTH = 100
 SEARCH_CONFIG = "simple"
 # Words contain no ASCII punctuation, so none can carry a tsquery operator or quote.
 WORD_PATTERN = re.compile(rf"[^\s{re.escape(string.punctuation)}]+")
+# The same characters. `[[:punct:]]` also matches combining accents, which would split a name.
+ASCII_PUNCTUATION_PATTERN = "[!-/:-@[-`{-~]"
 
 
 def build_search_vector(*field_names: str) -> SearchVector:
@@ -21,7 +23,7 @@ def build_search_vector(*field_names: str) -> SearchVector:
     texts = [
         models.Func(
             field_name,
-            models.Value("[[:punct:]]"),
+            models.Value(ASCII_PUNCTUATION_PATTERN),
             models.Value(" "),
             models.Value("g"),
             function="regexp_replace",

@@ -77,7 +77,6 @@ export function useIncidentActions(
         message:
           'Every supervisor is notified. If someone is in danger now, use SOS.',
         title: 'Escalate this incident?',
-        tone: 'warning',
       });
       if (isConfirmed) {
         await sendChange({ path: 'escalate' });

@@ -25,7 +25,12 @@ export function useIncidentFilter(
   const canListAll = useUser().role === 'supervisor';
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
-  const { scope = 'mine', severity, siteId, status } = params ?? {};
+  const {
+    scope = canListAll ? 'all' : 'mine',
+    severity,
+    siteId,
+    status,
+  } = params ?? {};
   const filter = useMemo(
     () => ({ scope, search, severity, siteId, status }),
     [scope, search, severity, siteId, status],

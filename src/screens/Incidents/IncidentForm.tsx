@@ -1,6 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/atoms/AppText';
 import { Avatar } from '@/components/atoms/Avatar';
@@ -131,6 +132,7 @@ export function IncidentForm({
         multiline
         onChangeText={(text) => changeDraft({ description: text })}
         placeholder="What happened, where and when"
+        style={styles.description}
         value={description}
       />
       <SectionLabel label={`Evidence · ${files.length} of ${mediaCount}`} />
@@ -171,3 +173,7 @@ export function IncidentForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { minHeight: 132 },
+});

@@ -61,13 +61,13 @@ describe('the list', () => {
 
   test('Clear filters keeps the tab', async () => {
     const app = await renderList();
-    await pressControl('All', 'tab');
+    await pressControl('Mine', 'tab');
     await pressControl(/^Severity,/);
     await pressControl('Critical', 'radio');
 
     await pressControl('Clear filters');
 
-    expect(getLastQuery(app)).toEqual({ cursor: null, scope: 'all' });
+    expect(getLastQuery(app)).toEqual({ cursor: null, scope: 'mine' });
   });
 
   test('a pushed update refreshes it', async () => {
