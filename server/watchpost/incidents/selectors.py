@@ -47,8 +47,9 @@ def list_incidents(
 
 def get_assignable_users(incident: Incident) -> QuerySet[User]:
     users = User.objects.for_organisation(incident.organisation_id)
-    assignable_users: QuerySet[User] = users.filter(is_active=True)
-    return assignable_users.exclude(id=incident.hidden_from_id)
+    if incident.hidden_from_id:
+        users = users.exclude(id=incident.hidden_from_id)
+    return users.filter(is_active=True)
 
 
 def search_assignable_users(incident: Incident, *, search: str = "") -> QuerySet[User]:
