@@ -15,6 +15,8 @@ type TextValues = Record<string, string>;
 
 interface EntryFormOptions<Values extends TextValues> {
   defaultValues: DefaultValues<Values>;
+  /** Asks before leaving the screen with unsaved text. */
+  isGuarded: boolean;
   onSaved: () => void;
   /** A rejection keeps the values, and shows in the form. */
   saveEntry: (entry: Values & { id: string }) => unknown;
@@ -29,6 +31,7 @@ interface EntryForm<Values extends TextValues> {
 /** A form that adds a note or a witness. Retrying the same values reuses their id, so they are stored once. */
 export function useEntryForm<Values extends TextValues>({
   defaultValues,
+  isGuarded,
   onSaved,
   saveEntry,
   schema,
@@ -38,7 +41,7 @@ export function useEntryForm<Values extends TextValues>({
     resolver: zodResolver(schema),
   });
   const idsByValuesRef = useRef(new Map<string, string>());
-  useDiscardGuard(form.formState.isDirty);
+  useDiscardGuard(isGuarded && form.formState.isDirty);
 
   async function submitValues(values: Values): Promise<void> {
     const key = JSON.stringify(values);

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { INCIDENT_LIMITS } from '@/data/services/incidents';
 import type { CapturedMedia, PickRequest } from '@/device/media';
 import type { PermissionName } from '@/device/system';
+import { useUser } from '@/hooks/account/useUser';
 import { useDevice, useRuntime } from '@/hooks/app/useRuntime';
 import type { LocalMedia } from '@/outbox/uploads/types';
+import { selectUser } from '@/store/slices/session';
 import { ignoreError } from '@/utils/async';
 import { MEDIA_LIMITS, MediaLimitError } from '@/utils/media';
 
@@ -45,7 +47,8 @@ export function useMediaCapture({
   itemCount,
   onAdd,
 }: MediaCaptureOptions): MediaCapture {
-  const { uploads } = useRuntime();
+  const { store, uploads } = useRuntime();
+  const { id: userId } = useUser();
   const { files, mediaPicker, permissions } = useDevice();
   const [deniedPermission, setDeniedPermission] =
     useState<PermissionName | null>(null);
@@ -58,6 +61,13 @@ export function useMediaCapture({
   });
   const freeCount = INCIDENT_LIMITS.mediaCount - itemCount;
 
+  async function importItem(item: CapturedMedia): Promise<void> {
+    const file = await uploads.importFile(item);
+    // The session can end while the camera is open or the recorder is running.
+    const isSameUser = selectUser(store.getState())?.id === userId;
+    await (isSameUser ? onAdd(file) : uploads.removeFile(file));
+  }
+
   /** One refused item does not keep the others out. */
   async function importItems(items: CapturedMedia[]): Promise<void> {
     setIsImporting(true);
@@ -69,7 +79,7 @@ export function useMediaCapture({
         continue;
       }
       try {
-        await onAdd(await uploads.importFile(item));
+        await importItem(item);
         addedCount += 1;
       } catch (error) {
         setErrorMessage(

@@ -143,6 +143,7 @@ export function IncidentForm({
       <MediaSources itemCount={files.length} onAdd={addFile} />
       <WitnessSection
         canAdd
+        isDraft
         onAdd={(witness) => changeDraft({ witnesses: [...witnesses, witness] })}
       >
         {witnesses.map((witness) => (

@@ -31,6 +31,18 @@ describe('sending', () => {
     ]);
   });
 
+  test('an abandoned witness does not hold the form open', async () => {
+    await renderForm();
+    await fillReport();
+    await pressControl('Add a witness');
+    await enterText('Name', 'Sad');
+    await pressControl('Dismiss');
+
+    await pressControl('Send report');
+
+    expect(screen.getByRole('heading', { name: 'Incident' })).toBeOnTheScreen();
+  });
+
   test('missing fields are named, and nothing is sent', async () => {
     const { api } = await renderForm();
     await enterText('Description', '  ');

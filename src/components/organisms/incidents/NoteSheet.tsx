@@ -34,6 +34,7 @@ export function NoteSheet({
   const [changeIncident] = useChangeIncidentMutation();
   const { form, submitForm } = useEntryForm({
     defaultValues: { text: '' },
+    isGuarded: true,
     onSaved: onClose,
     saveEntry: (data) =>
       changeIncident({ data, incidentId, path: 'notes' }).unwrap(),

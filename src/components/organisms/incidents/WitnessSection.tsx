@@ -12,12 +12,14 @@ interface WitnessSectionProps {
   canAdd: boolean;
   /** One row for each witness. */
   children: ReactNode[];
+  isDraft?: boolean;
   onAdd: (witness: NewWitness) => unknown;
 }
 
 export function WitnessSection({
   canAdd,
   children: rows,
+  isDraft = false,
   onAdd,
 }: WitnessSectionProps): ReactElement | null {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -47,6 +49,7 @@ export function WitnessSection({
           ))}
       </RowGroup>
       <WitnessSheet
+        isDraft={isDraft}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         onSave={onAdd}

@@ -10,6 +10,7 @@ import { INCIDENT_LIMITS, type NewWitness } from '@/data/services/incidents';
 import { useEntryForm } from '@/hooks/incidents/useEntryForm';
 
 interface WitnessSheetProps {
+  isDraft: boolean;
   isOpen: boolean;
   onClose: () => void;
   onSave: (witness: NewWitness) => unknown;
@@ -22,12 +23,15 @@ const witnessSchema = z.object({
 
 /** Stays mounted while closed, so that the text survives a stray tap. */
 export function WitnessSheet({
+  isDraft,
   isOpen,
   onClose,
   onSave,
 }: WitnessSheetProps): ReactElement {
   const { form, submitForm } = useEntryForm({
     defaultValues: { contact: '', name: '' },
+    // Sending or discarding a draft must always leave its screen.
+    isGuarded: !isDraft,
     onSaved: onClose,
     saveEntry: onSave,
     schema: witnessSchema,
