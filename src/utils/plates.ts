@@ -1,0 +1,2 @@
+export { extractPlate } from './plateReading/extractPlate';
+export { normalizePlate } from './plateReading/plateText';
