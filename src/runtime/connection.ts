@@ -2,6 +2,7 @@ import { api, CACHE_TAGS } from '@/data/api';
 import { accountsApi } from '@/data/services/accounts';
 import { getAlertTags } from '@/data/services/alerts';
 import { contactsApi } from '@/data/services/contacts';
+import { GATE_ROLES, gateApi } from '@/data/services/gate';
 import { mustersApi } from '@/data/services/musters';
 import { shiftsApi } from '@/data/services/shifts';
 import { sitesApi } from '@/data/services/sites';
@@ -34,8 +35,21 @@ export function createConnection(context: RuntimeContext): Connection {
   const inbox = createInbox(context);
   const liveState = createLiveState(context, inbox);
 
+  /** The gate's warnings need this list offline, even if Gate has not been opened yet. */
+  function prefetchOnSiteVehicles(): void {
+    const user = selectUser(store.getState());
+    if (user && !user.mustChangePassword && GATE_ROLES.includes(user.role)) {
+      void store.dispatch(
+        gateApi.endpoints.getOnSiteVehicles.initiate(undefined, {
+          subscribe: false,
+        }),
+      );
+    }
+  }
+
   function refetchEverything(): void {
     store.dispatch(api.util.invalidateTags([...CACHE_TAGS]));
+    prefetchOnSiteVehicles();
     liveState.synchronize();
   }
 

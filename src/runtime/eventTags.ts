@@ -4,6 +4,7 @@ import type { Notice } from '@/data/services/deliveries';
 /** The cached queries that each event outdates. The inbox handles alerts. */
 export const EVENT_TAGS: Partial<Record<string, CacheTag[]>> = {
   'account:update': ['Account', 'Contact', 'Muster', 'Shift', 'Site'],
+  'gate:update': ['Gate'],
   'incident:update': ['Incident'],
   'muster:update': ['Muster'],
   'patrol:update': ['Patrol'],

@@ -14,6 +14,7 @@ import { patrolRunsSlice } from './slices/patrolRuns';
 import { preferencesSlice } from './slices/preferences';
 import { raisedAlertsSlice } from './slices/raisedAlerts';
 import { responseCacheSlice } from './slices/responseCache';
+import { sentGateEventsSlice } from './slices/sentGateEvents';
 import { sessionSlice } from './slices/session';
 import { shiftSlice } from './slices/shift';
 import { uploadsSlice } from './slices/uploads';
@@ -31,6 +32,7 @@ const combinedReducer = combineSlices(
   preferencesSlice,
   raisedAlertsSlice,
   responseCacheSlice,
+  sentGateEventsSlice,
   sessionSlice,
   shiftSlice,
   uploadsSlice,
@@ -49,6 +51,7 @@ export const PERSISTED_SLICES: (keyof RootState)[] = [
   'preferences',
   'raisedAlerts',
   'responseCache',
+  'sentGateEvents',
   'shift',
 ];
 

@@ -15,6 +15,7 @@ export const ROUTE_PARAMS: Omit<ScreenParams, DestinationName> = {
   PatrolLog: { view: 'missed' },
   PatrolRun: { runId: 'run-1' },
   StatusNote: { noteId: 'note-1' },
+  VehicleHistory: { plate: 'AB123CD' },
   VisitorDetail: { visitorId: 'visitor-1' },
   VisitorHistory: { siteId: 'site-1' },
 };

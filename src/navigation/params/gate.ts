@@ -1,4 +1,5 @@
 export type GateParams = {
   Gate: undefined;
+  VehicleHistory: { isAfterSave?: boolean; plate: string };
   VehicleSearch: undefined;
 };

@@ -39,12 +39,16 @@ export function ActivityScreen(): ReactElement {
   function getPressHandler({
     id,
     kind,
+    title,
   }: ActivityRow): (() => void) | undefined {
     switch (kind) {
       case 'note':
         return () => navigation.navigate('StatusNote', { noteId: id });
       case 'panic':
         return () => navigation.navigate('OwnAlert', { alertId: id });
+      case 'gate':
+        // A gate entry's title is its plate.
+        return () => navigation.navigate('VehicleHistory', { plate: title });
       case 'incident':
         return () => navigation.navigate('IncidentDetail', { incidentId: id });
       case 'patrol':

@@ -65,8 +65,7 @@ function createCandidate(words: Word[], cluster: Word[]): Candidate | null {
   const lines = words.map(({ line }) => line);
   const omittedWords = cluster.filter(
     (word) =>
-      !words.includes(word) &&
-      !(match && isDecoration(word, match.country)),
+      !words.includes(word) && !(match && isDecoration(word, match.country)),
   );
   const isPartialLine = omittedWords.some(({ line }) => lines.includes(line));
   const textHeight = Math.min(...lines.map(({ frame }) => frame.height));

@@ -58,7 +58,7 @@ export function isDecoration({ line, text }: Word, country: Country): boolean {
   return (
     COUNTRY_BAND.test(text) ||
     LONG_WORD.test(text) ||
- LONG_WORD.test(removeSeparators(line.text)) ||
+    LONG_WORD.test(removeSeparators(line.text)) ||
     (country === 'FR' && FRENCH_DEPARTMENT.test(text))
   );
 }

@@ -30,7 +30,9 @@ const MAX_GERMAN_LENGTH = 8;
 function listGermanMasks(): string[] {
   return ['D', 'DD', 'DDD']
     .flatMap((mask) => [`${mask} A`, `${mask} AA`])
-    .flatMap((mask) => ['#', '##', '###', '####'].map((end) => `${mask} ${end}`))
+    .flatMap((mask) =>
+      ['#', '##', '###', '####'].map((end) => `${mask} ${end}`),
+    )
     .flatMap((mask) => [mask, `${mask}.e`, `${mask}.h`])
     .filter((mask) => mask.replace(/[ .]/g, '').length <= MAX_GERMAN_LENGTH);
 }

@@ -5,6 +5,7 @@ import { adminHandlers, createAdminRecords } from './admin';
 import { alertHandlers, createAlertRecords } from './alerts';
 import { contactHandlers, createContactRecords } from './contacts';
 import { createDashboardRecords, dashboardHandlers } from './dashboard';
+import { createGateRecords, gateHandlers } from './gate';
 import { createIncidentRecords, incidentHandlers } from './incidents';
 import { createMediaRecords, mediaHandlers } from './media';
 import { createMusterRecords, musterHandlers } from './musters';
@@ -20,6 +21,7 @@ export const HANDLERS: Handlers = {
   ...alertHandlers,
   ...contactHandlers,
   ...dashboardHandlers,
+  ...gateHandlers,
   ...incidentHandlers,
   ...mediaHandlers,
   ...musterHandlers,
@@ -37,6 +39,7 @@ export function createRecords() {
     ...createAlertRecords(),
     ...createContactRecords(),
     ...createDashboardRecords(),
+    ...createGateRecords(),
     ...createIncidentRecords(),
     ...createMediaRecords(),
     ...createMusterRecords(),
