@@ -1759,6 +1759,81 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /gate-events:
+    get:
+      operationId: gate_events_list
+      description: One vehicle's history, newest first. An unknown plate has an empty
+        one.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: plate
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 40
+        required: true
+      tags:
+      - gate-events
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGateEventList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: gate_events_create
+      description: Log an entry or an exit. Repeating an id returns the stored event
+        with a 200.
+      tags:
+      - gate-events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordGateEventRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateEvent'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GateEvent'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health/live:
     get:
       operationId: health_live_retrieve
@@ -3114,6 +3189,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedSiteList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vehicles:
+    get:
+      operationId: vehicles_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 40
+      tags:
+      - vehicles
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVehicleList'
+          description: ''
+        default:
+          description: An error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vehicles/on-site:
+    get:
+      operationId: vehicles_on_site_list
+      description: The vehicles whose newest event is an entry, at any site.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - vehicles
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOnSiteVehicleList'
           description: ''
         default:
           description: An error
@@ -4899,6 +5046,85 @@ components:
       - runId
       - runName
       - siteId
+    GateDirection:
+      enum:
+      - entry
+      - exit
+      type: string
+    GateEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        plate:
+          type: string
+        siteId:
+          type: string
+          format: uuid
+        siteName:
+          type: string
+        direction:
+          $ref: '#/components/schemas/GateDirection'
+        officerId:
+          type: string
+          format: uuid
+        officerName:
+          type: string
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        ocrText:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        note:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        photoUrl:
+          type:
+          - string
+          - 'null'
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/MediaItem'
+      required:
+      - at
+      - direction
+      - id
+      - media
+      - note
+      - ocrText
+      - officerId
+      - officerName
+      - photoUrl
+      - plate
+      - receivedAt
+      - siteId
+      - siteName
+      - vehicleId
+    GateUpdateEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: gate:update
+        vehicleId:
+          type: string
+          format: uuid
+      required:
+      - type
+      - vehicleId
     Incident:
       type: object
       properties:
@@ -5567,6 +5793,35 @@ components:
       - lng
       - name
       - userId
+    OnSiteVehicle:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        plate:
+          type: string
+        firstSeen:
+          type: string
+          format: date-time
+        lastSeen:
+          type: string
+          format: date-time
+        lastSiteId:
+          type: string
+          format: uuid
+        lastSiteName:
+          type: string
+        isInside:
+          type: boolean
+      required:
+      - firstSeen
+      - id
+      - isInside
+      - lastSeen
+      - lastSiteId
+      - lastSiteName
+      - plate
     OpenMusters:
       type: object
       properties:
@@ -5758,6 +6013,20 @@ components:
             $ref: '#/components/schemas/EmergencyContact'
       required:
       - results
+    PaginatedGateEventList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GateEvent'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
+      - results
     PaginatedIncidentAssigneeList:
       type: object
       properties:
@@ -5793,6 +6062,24 @@ components:
           - string
           - 'null'
       required:
+      - nextCursor
+      - results
+    PaginatedOnSiteVehicleList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OnSiteVehicle'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+        asOf:
+          type: string
+          format: date-time
+      required:
+      - asOf
       - nextCursor
       - results
     PaginatedOpenShiftList:
@@ -5863,6 +6150,20 @@ components:
           items:
             $ref: '#/components/schemas/Site'
       required:
+      - results
+    PaginatedVehicleList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vehicle'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+      required:
+      - nextCursor
       - results
     PaginatedVisitorList:
       type: object
@@ -6257,6 +6558,39 @@ components:
           const: ready
       required:
       - type
+    RecordGateEventRequest:
+      type: object
+      properties:
+        plate:
+          type: string
+          minLength: 1
+          maxLength: 40
+        id:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        direction:
+          $ref: '#/components/schemas/GateDirection'
+        at:
+          type: string
+          format: date-time
+        ocrText:
+          type:
+          - string
+          - 'null'
+          maxLength: 2000
+        note:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+      required:
+      - direction
+      - id
+      - plate
+      - siteId
     RefreshTokenRequest:
       type: object
       properties:
@@ -6533,6 +6867,7 @@ components:
       - $ref: '#/components/schemas/AlertResolvedEvent'
       - $ref: '#/components/schemas/AlertUpdateEvent'
       - $ref: '#/components/schemas/EmergencyUpdateEvent'
+      - $ref: '#/components/schemas/GateUpdateEvent'
       - $ref: '#/components/schemas/IncidentUpdateEvent'
       - $ref: '#/components/schemas/MusterProgressEvent'
       - $ref: '#/components/schemas/MusterUpdateEvent'
@@ -6556,6 +6891,7 @@ components:
           alert:resolved: '#/components/schemas/AlertResolvedEvent'
           alert:update: '#/components/schemas/AlertUpdateEvent'
           emergency:update: '#/components/schemas/EmergencyUpdateEvent'
+          gate:update: '#/components/schemas/GateUpdateEvent'
           incident:update: '#/components/schemas/IncidentUpdateEvent'
           muster:progress: '#/components/schemas/MusterProgressEvent'
           muster:update: '#/components/schemas/MusterUpdateEvent'
@@ -6806,6 +7142,35 @@ components:
       - reset_password
       - sign_out
       type: string
+    Vehicle:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        plate:
+          type: string
+        firstSeen:
+          type: string
+          format: date-time
+        lastSeen:
+          type: string
+          format: date-time
+        lastSiteId:
+          type: string
+          format: uuid
+        lastSiteName:
+          type: string
+        isInside:
+          type: boolean
+      required:
+      - firstSeen
+      - id
+      - isInside
+      - lastSeen
+      - lastSiteId
+      - lastSiteName
+      - plate
     Visitor:
       type: object
       properties:

@@ -38,7 +38,8 @@ def seed_feature(sample: Sample) -> None:
     for minutes_ago, plate_text, direction, officer_name, note, colour in MOVEMENTS:
         officer = sample.users[officer_name]
         plate = normalize_plate(plate_text)
-        assert plate and officer.current_site
+        assert plate
+        assert officer.current_site
         event, _ = record_event(
             user=officer,
             id=uuid4(),

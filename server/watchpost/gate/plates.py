@@ -4,8 +4,10 @@ import unicodedata
 
 MIN_PLATE_LENGTH = 4
 MAX_PLATE_LENGTH = 10
-MAX_NGRAM_LENGTH = 3
-PLATE_RULE_MESSAGE = "A plate has 4 to 10 letters or digits. Spaces and dashes don't count."
+MAX_NGRAM_LENGTH = 4
+PLATE_RULE_MESSAGE = (
+    "A plate has 4 to 10 letters or digits, and no symbols. Spaces and dashes don't count."
+)
 
 # Together, Unicode's Dash and White_Space properties and the invisible format characters.
 SEPARATOR_CATEGORIES = frozenset({"Pd", "Zs", "Zl", "Zp", "Cf"})

@@ -1,4 +1,5 @@
 import { useState, type RefObject } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useToast } from '@/components/overlays/useToast';
 import { MAX_OCR_TEXT_LENGTH } from '@/data/services/gate';
@@ -44,6 +45,7 @@ export function usePlateCapture(
     if (isReading || !cameraRef.current) {
       return;
     }
+    Keyboard.dismiss();
     setIsReading(true);
     try {
       const photo = await cameraRef.current.capturePhoto();

@@ -30,7 +30,7 @@ const WORD = /[\p{L}\p{Nd}]+/gu;
 /** Bolts, seals and the plate's edge are read as dots and quotes. Other symbols may be characters. */
 const SUSPICIOUS_SYMBOL = /[^\p{L}\p{Nd}.,:;·•°'"‘’]/u;
 
-const COST_WEIGHT = 0.15;
+const COST_WEIGHT = 0.2;
 const UNKNOWN_FORMAT_WEIGHT = 0.5;
 const LETTERS_ONLY_WEIGHT = 0.25;
 const PARTIAL_LINE_WEIGHT = 0.5;

@@ -4,7 +4,7 @@ export const MAX_PLATE_LENGTH = 10;
 /** The limit on typed text, separators included. */
 export const MAX_PLATE_TEXT_LENGTH = 40;
 export const PLATE_RULE_MESSAGE =
-  "A plate has 4 to 10 letters or digits. Spaces and dashes don't count.";
+  "A plate has 4 to 10 letters or digits, and no symbols. Spaces and dashes don't count.";
 
 const SEPARATORS = /[\p{Dash}\p{White_Space}\p{Cf}]/gu;
 const NON_ALPHANUMERICS = /[^\p{L}\p{Nd}]/gu;

@@ -54,7 +54,7 @@ describe('reading a plate', () => {
 
   test.each([
     ['Confirm', 'KJA48OXA'],
-    [/Is it KJA480XA\?/, 'KJA480XA'],
+    [/Is\sit\sKJA480XA\?/, 'KJA480XA'],
   ])('pressing %s saves %s, with the raw text', async (control, plate) => {
     const app = await openGate();
     await scanPlate(app, 'KJA-48O XA');
@@ -136,6 +136,8 @@ describe('saving', () => {
   test('a storage failure is shown and keeps the form', async () => {
     const app = await openGate();
     await enterText('Plate number', 'AB123CD');
+    // redux-persist logs its own failed write.
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     app.device.storage.isWriteFailing = true;
 
     await pressControl('Save entry');

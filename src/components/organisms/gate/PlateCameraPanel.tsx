@@ -93,10 +93,11 @@ export function PlateCameraPanel({
   if (camera.status === 'denied') {
     return (
       <Banner
+        actionLabel="Open settings"
         icon={CameraOff}
-        message="Type the plate, or open settings and allow the camera to read it for you."
+        message="Allow it to read plates, or type them."
         onPress={camera.openSettings}
-        title="Camera access is off"
+        title="Camera is off"
       />
     );
   }

@@ -100,11 +100,11 @@ export function PlateField({
       />
       {reading && (
         <Banner
-          actionLabel="Use this"
+          actionLabel="Yes, use it"
           icon={TriangleAlert}
           message={
             suggestion
-              ? `Check this against the vehicle. Is it ${suggestion}?`
+              ? `Check this against the vehicle. Is\u00a0it\u00a0${suggestion}?`
               : 'Check this against the vehicle, then confirm it.'
           }
           onPress={suggestion ? () => onChange(suggestion) : undefined}
