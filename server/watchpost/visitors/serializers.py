@@ -8,7 +8,7 @@ from watchpost.visitors.choices import VisitorAction, VisitorStatus
 from watchpost.visitors.models import Visitor, VisitorTimelineEntry
 
 
-class VisitorSerializer(serializers.Serializer[Visitor]):
+class VisitorSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     site_id = serializers.UUIDField()
     site_name = serializers.CharField(source="site.name")

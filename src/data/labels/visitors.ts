@@ -47,6 +47,6 @@ export function describeVisitTime(visitor: Visitor, now: Instant): string {
     case 'checked_out':
       return `Left ${actedTime}`;
     case 'rejected':
-      return `Rejected ${actedTime}`;
+      return `Decided ${actedTime}`;
   }
 }

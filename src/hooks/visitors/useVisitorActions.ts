@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useToast } from '@/components/overlays/useToast';
@@ -29,6 +29,9 @@ export interface VisitorActions {
   visitorToReject: Visitor | null;
 }
 
+/** A card leaves its list after an action, so a double tap can land on the next card. */
+const DOUBLE_TAP_INTERVAL_MS = 600;
+
 /** The question for an action that is costly if mistaken. No action can be undone. */
 function getConfirmMessage(
   { expectedAt }: Visitor,
@@ -54,6 +57,7 @@ export function useVisitorActions(): VisitorActions {
   const [actionsById, setActionsById] = useState<
     Partial<Record<string, VisitorAction>>
   >({});
+  const lastSendRef = useRef({ sentAt: 0, visitorId: '' });
 
   function recordAction({ id }: Visitor, action?: VisitorAction): void {
     setActionsById((previous) => ({ ...previous, [id]: action }));
@@ -68,6 +72,7 @@ export function useVisitorActions(): VisitorActions {
     action: VisitorAction,
     data?: Schemas['RejectVisitorRequest'],
   ): Promise<void> {
+    lastSendRef.current = { sentAt: Date.now(), visitorId: visitor.id };
     recordAction(visitor, action);
     try {
       await applyVisitorAction({
@@ -98,16 +103,26 @@ export function useVisitorActions(): VisitorActions {
     }
   }
 
+  function startAction(visitor: Visitor, action: VisitorAction): void {
+    const { sentAt, visitorId } = lastSendRef.current;
+    const elapsedMs = Math.abs(Date.now() - sentAt);
+    if (visitorId !== visitor.id && elapsedMs < DOUBLE_TAP_INTERVAL_MS) {
+      return;
+    }
+    if (action === 'reject') {
+      setVisitorToReject(visitor);
+    } else {
+      void confirmAndSend(visitor, action);
+    }
+  }
+
   return {
     cancelRejection: () => setVisitorToReject(null),
     isOffline,
     isSubmitting: ({ id }, action) => !isOffline && actionsById[id] === action,
     rejectVisitor: (visitor, reason) =>
       void sendAction(visitor, 'reject', { reason }),
-    startAction: (visitor, action) =>
-      action === 'reject'
-        ? setVisitorToReject(visitor)
-        : void confirmAndSend(visitor, action),
+    startAction,
     visitorToReject,
   };
 }

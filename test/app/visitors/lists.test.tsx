@@ -60,6 +60,31 @@ test('a second tap sends no second request', async () => {
   expect(api.getRequests('POST /visitors/{id}/approve')).toHaveLength(1);
 });
 
+test('a double tap does not approve the next visitor', async () => {
+  const { api } = await openVisitors(
+    createVisitor(),
+    createVisitor({ name: 'Rita Etim' }),
+  );
+
+  await pressControl('Approve Bola Ajayi');
+  await pressControl('Approve Rita Etim');
+
+  expect(api.getRequests('POST /visitors/{id}/approve')).toHaveLength(1);
+});
+
+test('the next visitor can be approved a second later', async () => {
+  const { api } = await openVisitors(
+    createVisitor(),
+    createVisitor({ name: 'Rita Etim' }),
+  );
+  await pressControl('Approve Bola Ajayi');
+  await advanceTime(1000);
+
+  await pressControl('Approve Rita Etim');
+
+  expect(api.getRequests('POST /visitors/{id}/approve')).toHaveLength(2);
+});
+
 test('a reason of only spaces is not sent', async () => {
   const { api } = await openVisitors(createVisitor());
   await pressControl('Reject Bola Ajayi');
