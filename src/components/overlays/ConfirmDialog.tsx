@@ -45,7 +45,7 @@ export function ConfirmDialog({
           onPress={() => {
             onResult(true);
           }}
-          tone={tone}
+          tone={tone === 'warning' ? 'accent' : tone}
         />,
       ]}
       isTitleHidden
