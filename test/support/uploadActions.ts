@@ -3,13 +3,19 @@ import type { LocalMedia } from '@/outbox/uploads/types';
 
 import { createSampleMedia, encodeDataUri } from '../../dev/device/sampleMedia';
 import { flushUpdates } from './clock';
-import type { TestPhone } from './startRuntime';
+import { startRuntime, type TestPhone } from './startRuntime';
 
 export const PARENT_ID = '7d0c5a52-0000-4000-8000-000000000001';
 
 /** Its period does not divide the chunk size, so a misplaced chunk shows. */
 export function createContent(byteCount: number): Uint8Array {
   return new Uint8Array(byteCount).map((_, index) => index % 251);
+}
+
+export async function startOffline(): Promise<TestPhone> {
+  const phone = await startRuntime();
+  await phone.setOffline(true);
+  return phone;
 }
 
 export function importFile(

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import type { ConfirmOptions } from '@/components/overlays/OverlayContext';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useRuntime } from '@/hooks/app/useRuntime';
+import { selectIncidentDrafts } from '@/store/slices/incidentDraft';
 import { selectShift } from '@/store/slices/shift';
 import { selectUnsentItems } from '@/store/unsentItems';
 
@@ -69,7 +70,14 @@ export function useSignOut(): SignOut {
       await session.flushOutbox();
       // Read after the flush, so that only what is still unsent is listed.
       const state = store.getState();
-      const unsentLabels = selectUnsentItems(state).map(({ label }) => label);
+      const unsentLabels = [
+        ...selectUnsentItems(state).map(({ label }) => label),
+        ...selectIncidentDrafts(state)
+          .filter(
+            ({ description, files }) => description !== '' || files.length > 0,
+          )
+          .map(() => 'Draft incident report'),
+      ];
       if (
         await confirm(
           buildPrompt(action, unsentLabels, selectShift(state) !== null),

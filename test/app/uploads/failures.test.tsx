@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { saveIncidentDraft } from '@/store/slices/incidentDraft';
 import { selectUploads } from '@/store/slices/uploads';
 
 import { createMediaItem } from '../../factories/media';
+import { flushUpdates } from '../../support/clock';
 import {
   pressControl,
   pressDrawerItem,
@@ -75,4 +77,24 @@ test('signing out lists an unsent upload', async () => {
   await pressDrawerItem('Sign out');
 
   expect(screen.getByText(/Recording · Theft report/)).toBeOnTheScreen();
+});
+
+test('signing out lists a draft that has a file', async () => {
+  const app = await renderApp();
+  const draft = {
+    alertId: null,
+    category: null,
+    description: '',
+    files: [await importFile(app)],
+    hiddenFromName: null,
+    id: 'draft-1',
+    severity: null,
+    siteId: null,
+    witnesses: [],
+  };
+  await flushUpdates(() => app.store.dispatch(saveIncidentDraft(draft)));
+
+  await pressDrawerItem('Sign out');
+
+  expect(screen.getByText(/Draft incident report/)).toBeOnTheScreen();
 });

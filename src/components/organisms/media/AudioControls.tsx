@@ -1,8 +1,8 @@
+import FastForward from 'lucide-react-native/icons/fast-forward';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Rewind from 'lucide-react-native/icons/rewind';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -74,7 +74,7 @@ export function AudioControls({
       </View>
       <View style={styles.row}>
         <IconButton
-          icon={RotateCcw}
+          icon={Rewind}
           label="Back 10 seconds"
           onPress={() => seekBy(-SKIP_DURATION_MS)}
         />
@@ -86,7 +86,7 @@ export function AudioControls({
           <Icon color="onFill" icon={isPlaying ? Pause : Play} size={28} />
         </Touchable>
         <IconButton
-          icon={RotateCw}
+          icon={FastForward}
           label="Forward 10 seconds"
           onPress={() => seekBy(SKIP_DURATION_MS)}
         />

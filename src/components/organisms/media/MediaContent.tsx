@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
@@ -46,17 +47,23 @@ function AvailableContent({
   const [isLoaded, setIsLoaded] = useState(false);
 
   if (!source) {
+    const title = `Couldn't open this ${MEDIA_KIND_LABELS[kind].toLowerCase()}`;
     return (
       <CenteredScrollView>
-        <ErrorState
-          message={
-            isLocal
-              ? "This phone can't show the file."
-              : 'Check your connection and try again.'
-          }
-          onRetry={reload}
-          title={`Couldn't open this ${MEDIA_KIND_LABELS[kind].toLowerCase()}`}
-        />
+        {isLocal ? (
+          <EmptyState
+            hint="This phone can't show the file."
+            icon={FileX}
+            title={title}
+            tone="warning"
+          />
+        ) : (
+          <ErrorState
+            message="Check your connection and try again."
+            onRetry={reload}
+            title={title}
+          />
+        )}
       </CenteredScrollView>
     );
   }

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
@@ -23,7 +23,11 @@ export function UploadPanel({ item }: { item: MediaEntry }): ReactElement {
   const label = MEDIA_KIND_LABELS[kind];
 
   return (
-    <View style={styles.panel}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+      style={styles.panel}
+    >
       <View style={styles.caption}>
         <AppText color="textSecondary" variant="metadata">
           {joinDetails(label, formatByteCount(byteCount))}
@@ -43,7 +47,7 @@ export function UploadPanel({ item }: { item: MediaEntry }): ReactElement {
           />
         </>
       )}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -55,9 +59,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     justifyContent: 'space-between',
   },
-  panel: {
+  content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    paddingVertical: spacing.md,
   },
+  // Large text scrolls here, and leaves the picture its share of the screen.
+  panel: { flexGrow: 0, maxHeight: '50%' },
 });
