@@ -97,7 +97,7 @@ export function AudioControls({
 
 const styles = StyleSheet.create({
   playButton: { borderRadius: radii.round, padding: 18 },
-  player: { gap: spacing.xl, paddingHorizontal: spacing.lg },
+  player: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

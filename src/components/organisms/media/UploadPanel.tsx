@@ -29,7 +29,11 @@ export function UploadPanel({ item }: { item: MediaEntry }): ReactElement {
       style={styles.panel}
     >
       <View style={styles.caption}>
-        <AppText color="textSecondary" variant="metadata">
+        <AppText
+          color="textSecondary"
+          maxFontSizeMultiplier={1.3}
+          variant="metadata"
+        >
           {joinDetails(label, formatByteCount(byteCount))}
         </AppText>
         {status && <Badge {...status} />}
