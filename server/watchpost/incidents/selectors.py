@@ -1,8 +1,9 @@
 """Which incidents a user may see. Every read of incidents, in any app, starts here."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Exists, F, OuterRef, Q, QuerySet
 from django.db.models.functions import Lower
 from rest_framework.exceptions import PermissionDenied
 
@@ -13,13 +14,17 @@ from watchpost.incidents.choices import IncidentScope, IncidentStatusFilter
 from watchpost.incidents.models import IS_ACTIVE, Incident
 from watchpost.shifts.models import Shift
 
+# A search is frequent if it matches this many of the newest SEARCH_SAMPLE_SIZE incidents.
+MIN_FREQUENT_MATCH_COUNT = 3
+SEARCH_SAMPLE_SIZE = 300
+
 
 def get_visible_incidents(user: User) -> QuerySet[Incident]:
     """Return the incidents that `user` may see, never one made from their own duress alert."""
-    incidents = Incident.objects.for_organisation(user.organisation_id).exclude(hidden_from=user)
-    if user.role != Role.SUPERVISOR:
-        incidents = incidents.filter(Q(reporter=user) | Q(assignee=user))
-    return incidents.defer("search_vector")
+    incidents = _get_unhidden_incidents(user)
+    if user.role == Role.SUPERVISOR:
+        return incidents
+    return incidents.filter(Q(reporter=user) | Q(assignee=user))
 
 
 def get_visible_open_incidents(user: User) -> QuerySet[Incident]:
@@ -40,9 +45,10 @@ def list_incidents(
         incidents = incidents.filter(IS_ACTIVE)
     elif status:
         incidents = incidents.filter(status=status)
+    incidents = incidents.order_by("-received_at")
     if search:
-        incidents = filter_by_words(incidents, search)
-    return incidents.select_related("site", "reporter", "assignee").order_by("-received_at")
+        incidents = _search_incidents(incidents, search)
+    return incidents.select_related("site", "reporter", "assignee")
 
 
 def get_assignable_users(incident: Incident) -> QuerySet[User]:
@@ -63,8 +69,28 @@ def search_assignable_users(incident: Incident, *, search: str = "") -> QuerySet
     )
 
 
+def _get_unhidden_incidents(user: User) -> QuerySet[Incident]:
+    incidents = Incident.objects.for_organisation(user.organisation_id).exclude(hidden_from=user)
+    return incidents.defer("search_vector")
+
+
+def _search_incidents(incidents: QuerySet[Incident], text: str) -> QuerySet[Incident]:
+    """Search `incidents`, which are ordered newest first, with the index that suits `text`.
+
+    PostgreSQL overestimates a rare prefix, so it would read the whole history in order to fill
+    one page. Ordering by an expression rules that plan out, and leaves the word index.
+    """
+    matches = filter_by_words(incidents, text)
+    sample = Incident.objects.filter(id__in=incidents.values("id")[:SEARCH_SAMPLE_SIZE])
+    sample_match_count = filter_by_words(sample, text).count()
+    if sample_match_count >= MIN_FREQUENT_MATCH_COUNT:
+        return matches
+    return matches.annotate(sort_time=F("received_at") + timedelta(0)).order_by("-sort_time")
+
+
 def _filter_by_scope(user: User, scope: str) -> QuerySet[Incident]:
-    incidents = get_visible_incidents(user)
+    # Each scope implies visibility. Repeating that condition would skew the planner's estimates.
+    incidents = _get_unhidden_incidents(user)
     if scope == IncidentScope.MINE:
         return incidents.filter(reporter=user)
     if scope == IncidentScope.ASSIGNED:

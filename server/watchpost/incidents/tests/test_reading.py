@@ -2,6 +2,7 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import ShiftFactory
+from watchpost.incidents.selectors import MIN_FREQUENT_MATCH_COUNT
 from watchpost.incidents.tests.factories import IncidentFactory, NoteFactory, WitnessFactory
 from watchpost.incidents.tests.helpers import list_ids, post_media
 
@@ -88,10 +89,12 @@ def test_search_finds_only_visible_incidents(incident, second_officer):
     assert list_ids(second_officer, search="pallet") == []
 
 
-@pytest.mark.parametrize("search", ["", "pallet"])
-def test_pages_cover_every_incident_once(staff, search):
-    incidents = IncidentFactory.create_batch(5, reporter=staff)
-    query = {"limit": 3, "search": search}
+@pytest.mark.parametrize(
+    ("search", "incident_count"), [("", 4), ("pallet", 4), ("pallet", MIN_FREQUENT_MATCH_COUNT - 1)]
+)
+def test_pages_cover_every_incident_once(staff, search, incident_count):
+    incidents = IncidentFactory.create_batch(incident_count, reporter=staff)
+    query = {"limit": incident_count - 1, "search": search}
 
     cursor = create_client(staff).get("/incidents", query).json()["nextCursor"]
 
