@@ -4,6 +4,7 @@ import type { Organisation } from '@/data/services/accounts';
 import type { Schemas } from '@/data/types';
 import { isAlertItem } from '@/outbox/Outbox';
 import { clearAccountState } from '@/store/actions';
+import { clearIncidentDrafts } from '@/store/slices/incidentDraft';
 import { setLastOrganisation } from '@/store/slices/preferences';
 import { endSession, selectUser, startSession } from '@/store/slices/session';
 import { ignoreError, waitAtMost } from '@/utils/async';
@@ -131,6 +132,7 @@ export function createSession(context: RuntimeContext): Session {
         return;
       }
       const { refreshToken, user } = current;
+      store.dispatch(clearIncidentDrafts());
       if (isSwitchingOrganisation) {
         store.dispatch(setLastOrganisation(null));
       }

@@ -61,8 +61,11 @@ export function reduceRootState(
 ): RootState {
   if (state && clearAccountState.match(action)) {
     // `api` has its own reset, which also aborts its requests.
-    const { api: apiState, preferences, session } = state;
-    return combinedReducer({ api: apiState, preferences, session }, action);
+    const { api: apiState, incidentDraft, preferences, session } = state;
+    return combinedReducer(
+      { api: apiState, incidentDraft, preferences, session },
+      action,
+    );
   }
   return combinedReducer(state, action);
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import { useUser } from '@/hooks/account/useUser';
@@ -22,7 +22,7 @@ export function useOpenDestination(): (name: DestinationName) => void {
         { pop: true },
       );
     } else {
-      navigation.navigate(name);
+      navigation.dispatch(CommonActions.navigate(name));
     }
   };
 }

@@ -7,6 +7,8 @@ import type {
 } from '@/data/services/incidents';
 import type { LocalMedia } from '@/outbox/uploads/types';
 
+import { startSession } from './session';
+
 /** The stored format of an unfinished report. A later release must still read it. */
 export interface IncidentDraft {
   /** The alert that the report is filed from. */
@@ -23,13 +25,22 @@ export interface IncidentDraft {
   witnesses: NewWitness[];
 }
 
-const initialState: { drafts: IncidentDraft[] } = { drafts: [] };
+interface IncidentDraftState {
+  drafts: IncidentDraft[];
+  userId: string | null;
+}
 
-/** Holds one draft without an alert, and one for each alert. */
+const initialState: IncidentDraftState = { drafts: [], userId: null };
+
+/**
+ * Holds one draft without an alert, and one for each alert. Drafts outlast an
+ * expired session, until their author signs out or another user signs in.
+ */
 export const incidentDraftSlice = createSlice({
   name: 'incidentDraft',
   initialState,
   reducers: {
+    clearIncidentDrafts: () => initialState,
     removeIncidentDraft(state, { payload: draftId }: PayloadAction<string>) {
       state.drafts = state.drafts.filter(({ id }) => id !== draftId);
     },
@@ -40,6 +51,11 @@ export const incidentDraftSlice = createSlice({
       ];
     },
   },
+  extraReducers: (builder) => {
+    builder.addCase(startSession, (state, { payload: user }) =>
+      state.userId === user.id ? state : { drafts: [], userId: user.id },
+    );
+  },
   selectors: {
     selectIncidentDraft: ({ drafts }, alertId: string | null) =>
       drafts.find((draft) => draft.alertId === alertId),
@@ -47,7 +63,7 @@ export const incidentDraftSlice = createSlice({
   },
 });
 
-export const { removeIncidentDraft, saveIncidentDraft } =
+export const { clearIncidentDrafts, removeIncidentDraft, saveIncidentDraft } =
   incidentDraftSlice.actions;
 export const { selectIncidentDraft, selectIncidentDrafts } =
   incidentDraftSlice.selectors;
