@@ -27,11 +27,3 @@ class RequestLogMiddleware:
             },
         )
         return response
-
-
-class RemoveRequestFilter(logging.Filter):
-    """Removes the request that Django attaches to its records: its repr has the query string."""
-
-    def filter(self, record: logging.LogRecord) -> bool:
-        vars(record).pop("request", None)
-        return True
