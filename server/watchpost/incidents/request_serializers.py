@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from watchpost.core.fields import OrganisationRelatedField
 from watchpost.core.search import MAX_SEARCH_LENGTH
+from watchpost.core.text_fields import LineField
 from watchpost.incidents.choices import (
     IncidentCategory,
     IncidentScope,
@@ -23,10 +24,8 @@ from watchpost.sites.models import Site
 
 class AddWitnessSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
-    name = serializers.CharField(max_length=MAX_WITNESS_TEXT_LENGTH)
-    contact = serializers.CharField(
-        max_length=MAX_WITNESS_TEXT_LENGTH, allow_blank=True, required=False
-    )
+    name = LineField(max_length=MAX_WITNESS_TEXT_LENGTH)
+    contact = LineField(max_length=MAX_WITNESS_TEXT_LENGTH, allow_blank=True, required=False)
 
 
 class FileIncidentSerializer(serializers.Serializer[Any]):
