@@ -8,6 +8,7 @@ from rest_framework.test import APIClient
 from testing.clients import create_client
 from testing.factories import SiteFactory, UserFactory
 from watchpost.accounts.tests.sign_in_flow import PASSWORD as SIGN_IN_PASSWORD
+from watchpost.accounts.tests.sign_in_flow import submit_password
 from watchpost.administration.tests.helpers import (
     PASSWORD,
     RESOURCE_NAMES,
@@ -82,6 +83,17 @@ def test_a_namesake_accounts_password_leaves_the_other_organisations_account_alo
     namesake.refresh_from_db()
     assert namesake.check_password(SIGN_IN_PASSWORD)
     assert namesake_client.get("/me").json()["orgIds"] == [str(namesake.organisation_id)]
+
+
+def test_a_password_that_an_admin_sets_opens_only_their_own_organisation(api, organisation):
+    namesake = UserFactory(email=USER_BODY["email"], password=SIGN_IN_PASSWORD)
+    api.post("/admin/users", USER_BODY)
+
+    own_response = submit_password(organisation, namesake.email, PASSWORD)
+    other_response = submit_password(namesake.organisation, namesake.email, PASSWORD)
+
+    assert "code=" in own_response["Location"]
+    assert "Location" not in other_response
 
 
 @pytest.mark.parametrize("name", RESOURCE_NAMES)
