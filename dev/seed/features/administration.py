@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from datetime import timedelta
 
 from django.utils import timezone
@@ -15,7 +16,7 @@ SIGN_IN_NAMES = ["Amaka Obi", "Kemi Adeyemi", "Tunde Bello"]
 def seed_feature(sample: Sample) -> None:
     admin = sample.users["Chidi Okafor"]
     # Each is (minutes ago, action, subject's name, details).
-    events: list[tuple[int, AuditAction, str, dict[str, object]]] = [
+    events: list[tuple[int, AuditAction, str, Mapping[str, object]]] = [
         (
             35,
             AuditAction.UPDATED,

@@ -1,17 +1,20 @@
 /** Without `id`, the form creates a record. */
 export type AdminFormParams = { id?: string; siteId?: string };
 
+/** Unlike `undefined`, it keeps a screen from counting as a tab or drawer destination. */
+type NoParams = Record<string, never>;
+
 export type AdminParams = {
   Admin: undefined;
   AdminCheckpoint: AdminFormParams;
-  AdminCheckpoints: undefined;
+  AdminCheckpoints: NoParams;
   AdminContact: AdminFormParams;
-  AdminContacts: undefined;
+  AdminContacts: NoParams;
   AdminSchedule: AdminFormParams;
-  AdminSchedules: undefined;
+  AdminSchedules: NoParams;
   AdminSite: AdminFormParams;
-  AdminSites: undefined;
+  AdminSites: NoParams;
   AdminUser: AdminFormParams;
-  AdminUsers: undefined;
+  AdminUsers: NoParams;
   AuditLog: { subjectId?: string };
 };

@@ -44,7 +44,7 @@ export function AdminScreen(): ReactElement {
             <ListRow
               icon={icon}
               key={name}
-              onPress={() => navigation.navigate(listRoute)}
+              onPress={() => navigation.navigate(listRoute, {})}
               subtitle={count === 0 ? 'None yet' : formatCount(count, noun)}
               title={title}
             />

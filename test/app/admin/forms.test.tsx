@@ -20,7 +20,7 @@ const openUser = () => openScreen('AdminUser', { id: 'user-2' });
 
 describe('every form', () => {
   test('adds the saved record to its list', async () => {
-    await openScreen('AdminContacts');
+    await openScreen('AdminContacts', {});
     await pressControl('Add contact');
     await enterText('Name', 'Police');
     await enterText('Number', '0112');
@@ -106,7 +106,7 @@ describe('deleting', () => {
   });
 
   test('removes the record from its list', async () => {
-    await openScreen('AdminUsers');
+    await openScreen('AdminUsers', {});
     await pressControl(/^Tunde Bello/);
     await pressControl('Delete user');
 

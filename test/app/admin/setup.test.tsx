@@ -34,7 +34,7 @@ test('Home warns of a lone supervisor', async () => {
 test('the checkpoint list sends an admin without sites to add one', async () => {
   const app = await renderApp({ records: { sites: [] }, role: 'admin' });
   app.api.records.adminResources.checkpoints = [];
-  await app.navigate('AdminCheckpoints');
+  await app.navigate('AdminCheckpoints', {});
 
   await pressControl('Add site');
 
@@ -43,7 +43,7 @@ test('the checkpoint list sends an admin without sites to add one', async () => 
 
 test('a search goes to the server', async () => {
   const app = await renderAdminHome();
-  await app.navigate('AdminUsers');
+  await app.navigate('AdminUsers', {});
 
   await enterText('Search users', 'tunde ');
   await advanceTime(1_000);

@@ -112,6 +112,6 @@ export function PositionFields<
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
-  row: { flexDirection: 'row', gap: spacing.md },
+  field: { flexBasis: 150, flexGrow: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

@@ -59,7 +59,7 @@ function SetupChecklist({
             accessibilityLabel={`${title}, ${isDone ? 'done' : 'to do'}`}
             icon={icon}
             key={name}
-            onPress={() => navigation.navigate(listRoute)}
+            onPress={() => navigation.navigate(listRoute, {})}
             subtitle={isNext && hint}
             title={title}
             tone={isDone ? 'success' : pendingTone}

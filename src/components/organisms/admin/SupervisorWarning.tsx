@@ -20,7 +20,7 @@ export function SupervisorWarning({
     <Banner
       icon={TriangleAlert}
       message="A supervisor's own alert needs another supervisor to receive it."
-      onPress={() => navigation.navigate('AdminUsers')}
+      onPress={() => navigation.navigate('AdminUsers', {})}
       title={
         supervisorCount === 0
           ? 'Add two supervisors'
