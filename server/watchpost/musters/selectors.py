@@ -31,7 +31,7 @@ def list_open_musters(user: User) -> QuerySet[Muster]:
 def list_closed_musters(user: User, *, site_id: UUID | None = None) -> QuerySet[Muster]:
     musters = get_musters(user).filter(closed_at__isnull=False)
     if user.role not in SUPERVISOR_ROLES:
-        musters = musters.filter(own_entry__id__isnull=False)
+        musters = musters.filter(Q(own_entry_id__isnull=False))
     if site_id:
         musters = musters.filter(site_id=site_id)
     return musters.order_by("-started_at")

@@ -50,7 +50,7 @@ class OpenMustersSerializer(serializers.Serializer[Any]):
 
 
 # The context holds `duress_raiser_ids`.
-class RollEntrySerializer(serializers.Serializer[RollEntry]):
+class RollEntrySerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     user_id = serializers.UUIDField(allow_null=True)
     name = serializers.CharField()

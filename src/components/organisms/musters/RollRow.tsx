@@ -60,7 +60,7 @@ export function RollRow({
         )}
         {isMissing && canMark && (
           <IconButton
-            color="success"
+            color="accent"
             icon={UserCheck}
             label={`Mark ${name} present`}
             onPress={() => actions.markPresent(entry)}
