@@ -1,5 +1,6 @@
 import type { EmergencyContact } from '@/data/services/contacts';
 import type { Site } from '@/data/services/sites';
+import { isSameState } from '@/utils/text';
 
 import type { RootState } from './reducer';
 import { selectActiveAlerts } from './slices/liveAlerts';
@@ -40,7 +41,7 @@ export function selectEmergencyNumber(
   const contacts = selectContacts(state);
   const localContacts = [
     ...contacts.filter((contact) => contact.scope === 'national'),
-    ...contacts.filter((contact) => contact.state === siteState),
+    ...contacts.filter((contact) => isSameState(contact.state, siteState)),
   ];
   return (
     localContacts.find(({ service }) => service === 'all') ??

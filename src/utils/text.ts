@@ -13,3 +13,8 @@ export function formatCount(
 ): string {
   return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
 }
+
+/** Admins type state names, so "lagos" on a contact must match "Lagos" on a site. */
+export function isSameState(name: string | null, otherName?: string): boolean {
+  return name?.toLowerCase() === otherName?.toLowerCase();
+}

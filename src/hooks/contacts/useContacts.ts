@@ -9,6 +9,7 @@ import {
 import { useAppSelector } from '@/hooks/app/useStore';
 import { useCachedQuery } from '@/hooks/data/useCachedQuery';
 import { selectCurrentSite } from '@/store/selectors';
+import { isSameState } from '@/utils/text';
 
 interface Contacts {
   /** Undefined until the contacts are loaded or read from the cache. */
@@ -23,11 +24,6 @@ interface Contacts {
 }
 
 const SERVICE_ORDER = Object.keys(SERVICE_LABELS);
-
-/** Admins type state names, so "lagos" on a contact must match "Lagos" on a site. */
-function isSameState(name: string | null, otherName?: string): boolean {
-  return name?.toLowerCase() === otherName?.toLowerCase();
-}
 
 export function useContacts(): Contacts {
   const { data, state } = useCachedQuery(useGetContactsQuery());

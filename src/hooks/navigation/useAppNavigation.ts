@@ -14,15 +14,14 @@ export function useAppNavigation(): NativeStackNavigationProp<RootParams> {
 export function useOpenDestination(): (name: DestinationName) => void {
   const navigation = useAppNavigation();
   const { role } = useUser();
-  return (name) => {
-    if (TAB_NAMES[role].includes(name)) {
-      navigation.navigate(
-        'Main',
-        { params: { screen: name }, screen: 'Tabs' },
-        { pop: true },
-      );
-    } else {
-      navigation.dispatch(CommonActions.navigate(name));
-    }
-  };
+  return (name) =>
+    navigation.dispatch(
+      TAB_NAMES[role].includes(name)
+        ? CommonActions.navigate(
+            'Main',
+            { params: { screen: name }, screen: 'Tabs' },
+            { pop: true },
+          )
+        : CommonActions.navigate(name),
+    );
 }
