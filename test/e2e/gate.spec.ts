@@ -11,6 +11,7 @@ test('an offline entry survives a restart and arrives with its photo, before a n
 }) => {
   const officer = await openPhone('officer');
   const otherApi = await organisation.createApiClient('secondOfficer');
+  const { currentSiteId } = await officer.api.get<Schemas['Me']>('/me');
   await officer.waitForSocket();
   await officer.setAirplaneMode(true);
   await openGateTab(officer);
@@ -22,7 +23,7 @@ test('an offline entry survives a restart and arrives with its photo, before a n
     direction: 'exit',
     id: randomUUID(),
     plate: 'kja 482 xa',
-    siteId: officer.user.currentSiteId,
+    siteId: currentSiteId,
   });
   await officer.killApp();
   await officer.network.connect();

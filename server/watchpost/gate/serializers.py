@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from watchpost.core.fields import OrganisationRelatedField
-from watchpost.gate.models import MAX_NOTE_LENGTH, MAX_OCR_TEXT_LENGTH, GateDirection, Vehicle
+from watchpost.gate.models import MAX_NOTE_LENGTH, MAX_OCR_TEXT_LENGTH, GateDirection
 from watchpost.gate.plates import PLATE_RULE_MESSAGE, normalize_plate
 from watchpost.gate.selectors import EventDetail
 from watchpost.sites.models import Site
@@ -49,7 +49,7 @@ class VehicleQuerySerializer(serializers.Serializer[Any]):
     )
 
 
-class VehicleSerializer(serializers.Serializer[Vehicle]):
+class VehicleSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     plate = serializers.CharField()
     first_seen = serializers.DateTimeField()
@@ -64,7 +64,7 @@ class OnSiteVehicleSerializer(VehicleSerializer):
     pass
 
 
-class GateEventSerializer(serializers.Serializer[EventDetail]):
+class GateEventSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="event.id")
     vehicle_id = serializers.UUIDField(source="event.vehicle_id")
     plate = serializers.CharField(source="event.vehicle.plate")
