@@ -12,6 +12,8 @@ import { Touchable } from '@/components/atoms/Touchable';
 interface ListRowProps {
   /** Defaults to the title and subtitle. Set it when `trailing` adds meaning. */
   accessibilityLabel?: string;
+  /** Follows the text, and moves below it when both do not fit. Replaces the chevron. */
+  badge?: ReactNode;
   icon?: LucideIcon;
   /** Removes the vertical padding, for a row inside a padded card. */
   isFlush?: boolean;
@@ -28,6 +30,7 @@ interface ListRowProps {
 
 export function ListRow({
   accessibilityLabel,
+  badge,
   icon,
   isFlush,
   leading,
@@ -36,22 +39,32 @@ export function ListRow({
   title,
   titleVariant = 'rowTitle',
   tone,
-  trailing = onPress && (
+  trailing = onPress && !badge && (
     <Icon color="textSecondary" icon={ChevronRight} size={18} />
   ),
 }: ListRowProps): ReactElement {
   const rowStyle = [styles.row, !isFlush && styles.padded];
+  const text = (
+    <View style={badge ? styles.wrappingText : styles.text}>
+      <AppText variant={titleVariant}>{title}</AppText>
+      {Boolean(subtitle) && (
+        <AppText color="textSecondary" variant="metadata">
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
   const content = (
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
-      <View style={styles.text}>
-        <AppText variant={titleVariant}>{title}</AppText>
-        {Boolean(subtitle) && (
-          <AppText color="textSecondary" variant="metadata">
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      {badge ? (
+        <View style={styles.wrappingRow}>
+          {text}
+          {badge}
+        </View>
+      ) : (
+        text
+      )}
       {trailing}
     </>
   );
@@ -76,4 +89,12 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   target: { minHeight: TOUCH_TARGET_SIZE },
   text: { flex: 1, gap: 2 },
+  wrappingRow: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+  },
+  wrappingText: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -24,10 +24,20 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
             { borderColor: colors.border },
           ]}
         >
-          <AppText isCentered isTabular variant="stat">
+          <AppText
+            isCentered
+            isTabular
+            maxFontSizeMultiplier={1.2}
+            variant="stat"
+          >
             {value}
           </AppText>
-          <AppText color="textSecondary" isCentered variant="caption">
+          <AppText
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={1.5}
+            variant="caption"
+          >
             {label}
           </AppText>
         </View>

@@ -33,7 +33,7 @@ export function ActiveRunCard({
         isFlush
         subtitle={subtitle}
         title={run.name}
-        trailing={<Badge label={describeProgress(run)} tone={tone} />}
+        badge={<Badge label={describeProgress(run)} tone={tone} />}
       />
       <ProgressBar
         label={`${run.name} progress`}

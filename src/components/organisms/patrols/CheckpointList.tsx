@@ -49,7 +49,7 @@ function getResultProps({
           icon: Flag,
           subtitle,
           tone: 'warning',
-          trailing: <Badge label={FLAG_LABELS[flagReason]} tone="warning" />,
+          badge: <Badge label={FLAG_LABELS[flagReason]} tone="warning" />,
         }
       : { icon: Check, subtitle, tone: 'success' };
   }
@@ -62,7 +62,7 @@ function getResultProps({
         queuedCheckIn.isTyped && 'Typed',
       ),
       tone: 'success',
-      trailing: <Badge icon={CloudOff} label="Not sent yet" />,
+      badge: <Badge icon={CloudOff} label="Not sent yet" />,
     }
   );
 }
@@ -102,12 +102,12 @@ export function CheckpointList({
     if (checkpoint === nextCheckpoint) {
       return {
         leading: renderNumber(index, 'accent'),
-        trailing: <Badge label="Next" tone="accent" />,
+        badge: <Badge label="Next" tone="accent" />,
       };
     }
     return {
       leading: renderNumber(index, 'neutral'),
-      trailing: run.status === 'completed' && (
+      badge: run.status === 'completed' && (
         <Badge icon={X} label="Missed" tone="danger" />
       ),
     };

@@ -46,7 +46,7 @@ export function PatrolProgressRow({
         leading={<Avatar name={run.officerName} />}
         subtitle={<RunDetails {...details} />}
         title={run.name}
-        trailing={
+        badge={
           <AppText isTabular variant="rowTitle">
             {percentage}
           </AppText>

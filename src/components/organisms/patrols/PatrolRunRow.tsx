@@ -46,7 +46,7 @@ export function PatrolRunRow({
       subtitle={<RunDetails {...details} />}
       title={run.name}
       tone={run.status === 'scheduled' ? 'accent' : 'neutral'}
-      trailing={
+      badge={
         run.status === 'scheduled' ? undefined : (
           <Badge {...appearance} label={badgeLabel} />
         )

@@ -2,7 +2,6 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import Phone from 'lucide-react-native/icons/phone';
-import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/atoms/Avatar';
@@ -102,7 +101,6 @@ export function RunOverview({ now, run }: RunOverviewProps): ReactElement {
     <>
       <Card>
         <ListRow
-          icon={Route}
           isFlush
           subtitle={joinDetails(
             run.siteName,
