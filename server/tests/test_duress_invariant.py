@@ -48,6 +48,9 @@ def test_an_incident_made_from_a_duress_alert_changes_no_response(scenario, call
     alert_id = raise_alert(scenario.users[caller], type="duress")
     post_action(supervisor, alert_id, "resolve")
     body = get_route("POST /incidents").build_body(scenario.values) | {"alertId": alert_id}
-    assert create_client(supervisor).post("/incidents", body).status_code == 201
+    client = create_client(supervisor)
+    assert client.post("/incidents", body).status_code == 201
+    assignment = {"assigneeId": scenario.record_ids["author" if caller == "staff" else "staff"]}
+    assert client.post(f"/incidents/{body['id']}/assign", assignment).status_code == 200
 
     assert read_everything(scenario, caller) == expected_responses

@@ -113,7 +113,7 @@ def preview_user_deletion(actor: User, user: User) -> common.DeletionPreview:
             "{} patrol schedules will need another officer.",
         ),
         (
-            Incident.objects.filter(IS_ACTIVE, assignee=user).count(),
+            Incident.objects.filter(IS_ACTIVE, assignee=user).exclude(hidden_from=actor).count(),
             "A supervisor will need to reassign 1 incident.",
             "A supervisor will need to reassign {} incidents.",
         ),
