@@ -3869,7 +3869,7 @@ components:
           minItems: 1
         startTime:
           type: string
-          format: time
+          pattern: ^[0-9]{2}:[0-9]{2}$
           description: HH:mm in the site's time zone.
         weekdays:
           type: array
@@ -3918,7 +3918,7 @@ components:
           minItems: 1
         startTime:
           type: string
-          format: time
+          pattern: ^[0-9]{2}:[0-9]{2}$
           description: HH:mm in the site's time zone.
         weekdays:
           type: array

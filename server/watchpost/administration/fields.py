@@ -4,6 +4,7 @@ from functools import cache
 from typing import Any
 from zoneinfo import available_timezones
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 MAX_NAME_LENGTH = 120
@@ -25,3 +26,10 @@ class TimeZoneField(serializers.CharField):
         if name not in list_time_zones():
             self.fail("invalid")
         return name
+
+
+# OpenAPI's "time" format requires seconds and an offset.
+@extend_schema_field({"type": "string", "pattern": "^[0-9]{2}:[0-9]{2}$"})
+class LocalTimeField(serializers.TimeField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(format="%H:%M", input_formats=["%H:%M"], **kwargs)

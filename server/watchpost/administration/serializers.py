@@ -107,9 +107,7 @@ class AdminScheduleSerializer(serializers.ModelSerializer[patrols.PatrolSchedule
         min_length=1,
         max_length=patrols.MAX_SCHEDULE_CHECKPOINT_COUNT,
     )
-    start_time = serializers.TimeField(
-        format="%H:%M", input_formats=["%H:%M"], help_text="HH:mm in the site's time zone."
-    )
+    start_time = fields.LocalTimeField(help_text="HH:mm in the site's time zone.")
     weekdays = serializers.ListField(
         child=serializers.IntegerField(min_value=1, max_value=7),
         min_length=1,
