@@ -63,7 +63,7 @@ export function OutboxItemCard({
           subtitle={describeProgress(item, now)}
           title={item.label}
           tone="warning"
-          trailing={<Badge label="Not sent yet" tone="warning" />}
+          badge={<Badge label="Not sent yet" tone="warning" />}
         />
         {'parentId' in item && item.offset > 0 && (
           <ProgressBar
@@ -82,7 +82,7 @@ export function OutboxItemCard({
         subtitle={savedText}
         title={item.label}
         tone="danger"
-        trailing={<Badge label="Failed" tone="danger" />}
+        badge={<Badge label="Failed" tone="danger" />}
       />
       <Banner icon={CircleAlert} message={item.failureReason} tone="danger" />
       <RetryActions

@@ -74,7 +74,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('Readiness')}
           subtitle="Check that alerts reach you"
           title="Alert readiness"
-          trailing={
+          badge={
             failingCount > 0 ? (
               <Badge label={`${failingCount} to fix`} tone="warning" />
             ) : undefined

@@ -41,7 +41,7 @@ export function AlertSummaryCard({
         subtitle={joinDetails(alert.siteName, describeAlertAge(alert, now))}
         title={alert.raiserName}
         titleVariant="header"
-        trailing={
+        badge={
           <Badge
             isFilled
             label={ALERT_TYPE_LABELS[alert.type].toUpperCase()}

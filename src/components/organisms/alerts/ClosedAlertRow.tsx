@@ -32,7 +32,7 @@ export function ClosedAlertRow({
       subtitle={subtitle}
       title={title}
       tone="neutral"
-      trailing={<Badge {...badge} />}
+      badge={<Badge {...badge} />}
     />
   );
 }

@@ -42,7 +42,7 @@ export function ResponderRow({
             )
       }
       title={name}
-      trailing={
+      badge={
         deliveryState && (
           <Badge
             {...DELIVERY_BADGES[deliveryState]}

@@ -43,7 +43,7 @@ export function ReadinessList({
             subtitle={isPassing ? passingText : failingText}
             title={title}
             tone={isPassing ? 'success' : 'warning'}
-            trailing={
+            badge={
               isPassing ? (
                 <Badge icon={Check} label="OK" tone="success" />
               ) : (
