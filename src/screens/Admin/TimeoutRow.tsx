@@ -69,10 +69,6 @@ export function TimeoutRow({ seconds }: { seconds: number }): ReactElement {
         onClose={() => setIsOpen(false)}
         title="Alert timeout"
       >
-        <AppText color="textSecondary">
-          If nobody acknowledges an alert in this time, it also goes to every
-          supervisor, in the app and by email.
-        </AppText>
         <TextField
           error={errorMessage}
           hint={RANGE_TEXT}
@@ -82,6 +78,10 @@ export function TimeoutRow({ seconds }: { seconds: number }): ReactElement {
           onChangeText={setText}
           value={text}
         />
+        <AppText color="textSecondary">
+          If nobody acknowledges an alert in this time, it also goes to every
+          supervisor, in the app and by email.
+        </AppText>
       </BottomSheet>
     </>
   );

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
@@ -77,7 +76,6 @@ export function ResourceListScreen<Name extends ResourceName>({
       actions={
         !state.isForbidden && (
           <Button
-            icon={Plus}
             label={`Add ${addedResource.noun}`}
             onPress={() =>
               navigation.navigate(addedResource.formRoute, {
@@ -113,7 +111,7 @@ export function ResourceListScreen<Name extends ResourceName>({
                 .join(', ')}
               icon={icon}
               onPress={() => navigation.navigate(formRoute, { id: item.id })}
-              trailing={badge && <Badge {...badge} />}
+              badge={badge && <Badge {...badge} />}
               {...row}
             />
           </GroupedRow>

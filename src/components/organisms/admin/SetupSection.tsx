@@ -63,11 +63,7 @@ function SetupChecklist({
             subtitle={isNext && hint}
             title={title}
             tone={isDone ? 'success' : pendingTone}
-            trailing={
-              isDone ? (
-                <Badge icon={Check} label="Done" tone="success" />
-              ) : undefined
-            }
+            badge={isDone && <Badge icon={Check} label="Done" tone="success" />}
           />
         );
       })}
