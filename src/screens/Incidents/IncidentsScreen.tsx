@@ -57,7 +57,8 @@ export function IncidentsScreen({
       actions={
         <Button
           icon={Plus}
-          label="Report an incident"
+          accessibilityLabel="Report an incident"
+          label="Report"
           onPress={() => navigation.navigate('NewIncident')}
         />
       }

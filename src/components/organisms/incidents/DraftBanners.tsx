@@ -10,7 +10,6 @@ export function DraftBanners(): ReactElement[] {
   const navigation = useAppNavigation();
   return useAppSelector(selectIncidentDrafts).map(({ alertId, id }) => (
     <Banner
-      actionLabel="Continue"
       icon={PencilLine}
       key={id}
       message={

@@ -38,6 +38,7 @@ export function IncidentFilters({
       <SearchField
         label="Search incidents"
         onChangeText={setSearchText}
+        placeholder="Search"
         value={searchText}
       />
       <View style={styles.chips}>
