@@ -52,7 +52,9 @@ def list_open_shifts(
     search: str = "",
     is_disconnected: bool = False,
 ) -> QuerySet[Shift]:
-    shifts = _get_open_shifts(organisation_id, site_id).filter(user__name__icontains=search)
+    shifts = _get_open_shifts(organisation_id, site_id)
+    if search:
+        shifts = shifts.filter(user__name__icontains=search)
     if is_disconnected:
         shifts = shifts.exclude(IsAnyOf(F("user_id"), connected_user_ids))
     shifts = shifts.select_related("user", "site", "live_position")

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, Q, QuerySet
+from django.db.models import Exists, F, OuterRef, Q, QuerySet, Value
 from django.db.models.functions import Lower
 from rest_framework.exceptions import PermissionDenied
 
@@ -14,6 +14,7 @@ from watchpost.incidents.choices import IncidentScope, IncidentStatusFilter
 from watchpost.incidents.models import IS_ACTIVE, Incident
 from watchpost.shifts.models import Shift
 
+MAX_ASSIGNEE_COUNT = 50
 # A search is frequent if it matches this many of the newest SEARCH_SAMPLE_SIZE incidents.
 MIN_FREQUENT_MATCH_COUNT = 3
 SEARCH_SAMPLE_SIZE = 300
@@ -58,15 +59,21 @@ def get_assignable_users(incident: Incident) -> QuerySet[User]:
     return users.filter(is_active=True)
 
 
-def search_assignable_users(incident: Incident, *, search: str = "") -> QuerySet[User]:
-    """Return the assignable users whose name contains `search`: on shift, then responders."""
-    open_shifts = Shift.objects.filter(user=OuterRef("id"), ended_at=None)
+def search_assignable_users(incident: Incident, *, search: str = "") -> list[User]:
+    """Return the assignable users whose name contains `search`: on shift, then responders.
+
+    Only responders have shifts. Each group has its own query, so that neither sorts every user.
+    """
     users = get_assignable_users(incident).filter(name__icontains=search)
-    return (
-        users.annotate(is_on_shift=Exists(open_shifts), is_responder=Q(role__in=RESPONDER_ROLES))
-        .select_related("current_site")
-        .order_by("-is_on_shift", "-is_responder", Lower("name"))
+    users = users.select_related("current_site")
+    open_shifts = Shift.objects.filter(user=OuterRef("id"), ended_at=None)
+    responders = users.filter(role__in=RESPONDER_ROLES).annotate(is_on_shift=Exists(open_shifts))
+    others = users.exclude(role__in=RESPONDER_ROLES).annotate(is_on_shift=Value(False))
+    results: list[User] = list(
+        responders.order_by("-is_on_shift", Lower("name"))[:MAX_ASSIGNEE_COUNT]
     )
+    results += others.order_by(Lower("name"))[: MAX_ASSIGNEE_COUNT - len(results)]
+    return results
 
 
 def _get_unhidden_incidents(user: User) -> QuerySet[Incident]:

@@ -111,13 +111,9 @@ class IncidentViewSet(OrganisationViewSet):
         return Response(IncidentDetailSerializer(detail).data, status_code)
 
 
-class AssigneePagination(SinglePagePagination):
-    max_result_count = 50
-
-
 class AssigneeViewSet(OrganisationViewSet):
     queryset = Incident.objects.all()
-    pagination_class = AssigneePagination
+    pagination_class = SinglePagePagination
     allowed_roles = {"list": SUPERVISOR_ROLES}
 
     @extend_schema(
