@@ -1,9 +1,10 @@
 from typing import ClassVar, Self
 
 from django.contrib.auth.base_user import AbstractBaseUser
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
-from django.db.models.functions import Lower
+from django.db.models.functions import Lower, Upper
 from django.utils import timezone
 
 from watchpost.core.models import ArchivableModel, OrganisationModel, UuidModel
@@ -71,6 +72,13 @@ class User(AbstractBaseUser, ArchivableModel):
         indexes = [
             models.Index(fields=["organisation", "role"], name="user_by_role"),
             models.Index("organisation", Lower("name"), "id", name="user_by_name"),
+            # Serves `icontains`, which compares upper-case values.
+            GinIndex(
+                OpClass(Upper("name"), name="gin_trgm_ops"),
+                OpClass(Upper("email"), name="gin_trgm_ops"),
+                OpClass(Upper("phone"), name="gin_trgm_ops"),
+                name="user_search",
+            ),
         ]
 
     @property
