@@ -49,7 +49,6 @@ export function VehicleHistoryScreen({
           {hasEvents && <LocalDataBanner state={state} />}
           {events.some(({ unsentState }) => unsentState === 'failed') && (
             <Banner
-              actionLabel="See why"
               icon={CircleAlert}
               message="An entry or exit couldn't be sent."
               onPress={() => navigation.navigate('Outbox')}

@@ -93,9 +93,8 @@ export function PlateCameraPanel({
   if (camera.status === 'denied') {
     return (
       <Banner
-        actionLabel="Open settings"
         icon={CameraOff}
-        message="Allow it to read plates, or type them."
+        message="Open settings to let it read plates, or type the plate."
         onPress={camera.openSettings}
         title="Camera is off"
       />
@@ -104,9 +103,8 @@ export function PlateCameraPanel({
   if (camera.status === 'failed') {
     return (
       <Banner
-        actionLabel="Try again"
         icon={CameraOff}
-        message="Type the plate instead."
+        message="Tap to try again, or type the plate."
         onPress={() => camera.setHasFailed(false)}
         title="The camera isn't working"
       />

@@ -100,11 +100,11 @@ export function PlateField({
       />
       {reading && (
         <Banner
-          actionLabel="Yes, use it"
+          actionLabel="Yes"
           icon={TriangleAlert}
           message={
             suggestion
-              ? `Check this against the vehicle. Is\u00a0it\u00a0${suggestion}?`
+              ? `Check this against the vehicle. Is it ${suggestion}?`
               : 'Check this against the vehicle, then confirm it.'
           }
           onPress={suggestion ? () => onChange(suggestion) : undefined}
