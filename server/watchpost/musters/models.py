@@ -1,3 +1,6 @@
+from datetime import datetime
+from uuid import UUID
+
 from django.db import models
 from django.utils import timezone
 
@@ -22,6 +25,11 @@ class Muster(OrganisationModel):
     present_count = models.PositiveIntegerField(default=0)
     missing_count = models.PositiveIntegerField(default=0)
     version = models.PositiveIntegerField(default=1)
+
+    # One user's roll entry, which selectors.get_musters annotates.
+    own_entry_id: UUID | None
+    checked_in_at: datetime | None
+    check_in_method: str | None
 
     class Meta:
         constraints = [

@@ -10,17 +10,19 @@ from watchpost.musters.models import Muster, RollEntry
 from watchpost.sites.models import Site
 
 MAX_CLOCK_SKEW = timedelta(minutes=2)
+OWN_ENTRY_FIELDS = {
+    "own_entry_id": F("own_entry__id"),
+    "checked_in_at": F("own_entry__checked_in_at"),
+    "check_in_method": F("own_entry__method"),
+}
 
 
 def get_musters(user: User) -> QuerySet[Muster]:
     """Return the organisation's musters with the roll entry of `user`, for MusterSerializer."""
     musters: QuerySet[Muster] = Muster.objects.for_organisation(user.organisation_id)
-    return musters.select_related("site", "started_by", "closed_by").annotate(
-        own_entry=FilteredRelation("entries", condition=Q(entries__user=user)),
-        own_entry_id=F("own_entry__id"),
-        checked_in_at=F("own_entry__checked_in_at"),
-        check_in_method=F("own_entry__method"),
-    )
+    own_entry = FilteredRelation("entries", condition=Q(entries__user=user))
+    musters = musters.annotate(own_entry=own_entry).annotate(**OWN_ENTRY_FIELDS)
+    return musters.select_related("site", "started_by", "closed_by")
 
 
 def list_open_musters(user: User) -> QuerySet[Muster]:

@@ -32,11 +32,11 @@ class MusterSerializer(serializers.Serializer[Muster]):
     def get_code_hash(self, muster: Muster) -> str:
         return calculate_code_hash(muster.assembly_qr_value, salt=muster.site_id)
 
-    def get_is_on_roll(self, muster: Any) -> bool:
+    def get_is_on_roll(self, muster: Muster) -> bool:
         return muster.own_entry_id is not None
 
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(MusterAction.choices)))
-    def get_allowed_actions(self, muster: Any) -> list[MusterAction]:
+    def get_allowed_actions(self, muster: Muster) -> list[MusterAction]:
         if muster.closed_at:
             return []
         actions = [] if muster.checked_in_at else [MusterAction.CHECK_IN]

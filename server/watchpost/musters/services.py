@@ -1,10 +1,9 @@
 """Changes to musters. A check-in locks its roll entry first, and the muster's row last."""
 
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from django.db import transaction
+from django.db import connection, transaction
 from django.db.models import F
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -21,6 +20,29 @@ from watchpost.visitors.selectors import get_checked_in_visitors
 
 CLOSED_MESSAGE = "This muster has closed."
 INSERT_BATCH_SIZE = 1000
+
+# One statement, so that thousands of check-ins hold the muster's row across no round trip.
+CHECK_IN_SQL = """
+    WITH entry AS (
+        INSERT INTO musters_rollentry (
+            id, muster_id, user_id, name, role, checked_in_at, received_at, method, host,
+            is_expected
+        )
+        VALUES (gen_random_uuid(), %s, %s, %s, %s, %s, %s, %s, '', false)
+        ON CONFLICT (user_id, muster_id) DO UPDATE SET
+            checked_in_at = excluded.checked_in_at,
+            received_at = excluded.received_at,
+            method = excluded.method
+        WHERE musters_rollentry.checked_in_at IS NULL
+        RETURNING id, is_expected
+    )
+    UPDATE musters_muster AS muster SET
+        present_count = present_count + 1,
+        missing_count = missing_count - entry.is_expected::int,
+        version = version + 1
+    FROM entry WHERE muster.id = %s
+    RETURNING entry.id, present_count, missing_count, version
+"""
 
 
 @transaction.atomic
@@ -59,17 +81,28 @@ def close_muster(*, supervisor: User, muster: Muster) -> None:
         events.announce_close(muster)
 
 
-@transaction.atomic
-def check_in(*, user: User, muster: Muster, at: datetime, code: str | None = None) -> None:
+def check_in(*, user: User, muster_id: UUID, at: datetime, code: str | None = None) -> Muster:
+    """Return the muster as `selectors.get_musters` would after the check-in."""
+    musters = selectors.get_musters(user)
+    muster = get_object_or_404(musters, id=muster_id)
     if code is not None and normalise_qr_value(code) != muster.assembly_qr_value:
         raise ValidationError(f"That isn't the assembly point code for {muster.site.name}.")
+    if muster.checked_in_at:
+        return muster
+    now = timezone.now()
+    at = _clamp_time(muster, at, now)
     method = MusterCheckInMethod.BUTTON if code is None else MusterCheckInMethod.CODE
-    entry, _ = RollEntry.objects.get_or_create(
-        muster=muster,
-        user=user,
-        defaults={"name": user.name, "role": user.role, "is_expected": False},
-    )
-    _record_presence(muster, entry, at=at, method=method)
+    with connection.cursor() as cursor:
+        cursor.execute(
+            CHECK_IN_SQL, [muster.id, user.id, user.name, user.role, at, now, method, muster.id]
+        )
+        row = cursor.fetchone()
+    if row is None:  # A concurrent request checked the user in first.
+        return musters.get(id=muster_id)
+    muster.own_entry_id, muster.present_count, muster.missing_count, muster.version = row
+    muster.checked_in_at, muster.check_in_method = at, method
+    events.publish_progress(muster)
+    return muster
 
 
 def check_in_at_site(*, user: User, site: Site, at: datetime) -> Muster:
@@ -77,16 +110,19 @@ def check_in_at_site(*, user: User, site: Site, at: datetime) -> Muster:
     muster = selectors.find_muster_at_time(site, min(at, timezone.now()))
     if muster is None:
         raise ConflictError(f"There was no muster at {site.name} at that time.")
-    check_in(user=user, muster=muster, at=at)
-    return muster
+    return check_in(user=user, muster_id=muster.id, at=at)
 
 
 @transaction.atomic
 def mark_present(*, supervisor: User, muster: Muster, entry_id: UUID, at: datetime) -> None:
-    entry = get_object_or_404(muster.entries, id=entry_id)
-    _record_presence(
-        muster, entry, at=at, method=MusterCheckInMethod.SUPERVISOR, marked_by=supervisor
-    )
+    entry = get_object_or_404(muster.entries.select_for_update(), id=entry_id)
+    if entry.checked_in_at:
+        return
+    entry.received_at = timezone.now()
+    entry.checked_in_at = _clamp_time(muster, at, entry.received_at)
+    entry.method, entry.marked_by = MusterCheckInMethod.SUPERVISOR, supervisor
+    entry.save()
+    _adjust_counts(muster, present_delta=1)
     if entry.user_id:
         events.publish_user_update(muster, entry.user_id)
 
@@ -103,35 +139,24 @@ def mark_missing(*, muster: Muster, entry_id: UUID) -> None:
         raise ConflictError(f"{entry.name} checked in on their own phone.")
     entry.checked_in_at = entry.received_at = entry.method = entry.marked_by = None
     entry.save()
-    _adjust_counts(muster, present_delta=-1, missing_delta=1)
+    _adjust_counts(muster, present_delta=-1)
     if entry.user_id:
         events.publish_user_update(muster, entry.user_id)
 
 
-def _record_presence(muster: Muster, entry: RollEntry, *, at: datetime, **fields: Any) -> None:
+def _clamp_time(muster: Muster, at: datetime, now: datetime) -> datetime:
     """A check-in that was made while the muster was open counts, however late it arrives."""
-    if entry.checked_in_at:
-        return
-    now = timezone.now()
     at = max(muster.started_at, min(at, now))
     if muster.closed_at and at > muster.closed_at:
         raise ConflictError(CLOSED_MESSAGE)
-    # Of two concurrent check-ins for one entry, the condition lets only the first count.
-    missing_entries = RollEntry.objects.filter(id=entry.id, checked_in_at=None)
-    if missing_entries.update(checked_in_at=at, received_at=now, **fields):
-        _adjust_counts(muster, present_delta=1, missing_delta=-1 if entry.is_expected else 0)
+    return at
 
 
-def _adjust_counts(muster: Muster, *, present_delta: int, missing_delta: int) -> None:
+def _adjust_counts(muster: Muster, *, present_delta: int) -> None:
     Muster.objects.filter(id=muster.id).update(
         present_count=F("present_count") + present_delta,
-        missing_count=F("missing_count") + missing_delta,
+        missing_count=F("missing_count") - present_delta,
         version=F("version") + 1,
     )
-    # Read after the commit, so that other check-ins wait on the muster's row for less time.
-    transaction.on_commit(lambda: _publish_counts(muster), robust=True)
-
-
-def _publish_counts(muster: Muster) -> None:
     muster.refresh_from_db(fields=["present_count", "missing_count", "version"])
     events.publish_progress(muster)

@@ -72,14 +72,15 @@ class MusterViewSet(OrganisationViewSet):
     @extend_schema(request=MusterCheckInSerializer)
     def check_in(self, request: Request, pk: UUID) -> Response:
         body = self.validate_body(MusterCheckInSerializer)
-        services.check_in(user=self.user, muster=self.get_object(), **body)
-        return self._build_response(pk)
+        muster = services.check_in(user=self.user, muster_id=pk, **body)
+        return Response(self.get_serializer(muster).data)
 
     @extend_schema(request=SiteCheckInSerializer, operation_id="musters_check_in_at_site")
     def check_in_at_site(self, request: Request) -> Response:
         """Check in to the muster that was open at a site at the given time."""
         body = self.validate_body(SiteCheckInSerializer)
-        return self._build_response(services.check_in_at_site(user=self.user, **body).id)
+        muster = services.check_in_at_site(user=self.user, **body)
+        return Response(self.get_serializer(muster).data)
 
     def _build_response(self, muster_id: UUID, status_code: int = status.HTTP_200_OK) -> Response:
         muster = get_object_or_404(selectors.get_musters(self.user), id=muster_id)

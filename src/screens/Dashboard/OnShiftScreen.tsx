@@ -23,7 +23,6 @@ import { useDebouncedValue } from '@/hooks/app/useDebouncedValue';
 import { useNow } from '@/hooks/app/useNow';
 import { usePagedQuery } from '@/hooks/data/usePagedQuery';
 import type { ScreenProps } from '@/navigation/types';
-import { joinDetails } from '@/utils/text';
 import { formatDuration, getElapsedMs } from '@/utils/time';
 
 /** No event announces a lost connection. */
@@ -64,7 +63,7 @@ function OpenShiftRow({
 }): ReactElement {
   const status = isConnected ? 'Connected' : 'Not connected';
   const lines = [
-    joinDetails(siteName, formatDuration(getElapsedMs(startedAt, now))),
+    `${formatDuration(getElapsedMs(startedAt, now))} at ${siteName}`,
     position ? describePositionAge(position, now) : 'No location',
   ];
   return (
