@@ -43,15 +43,22 @@ export function Banner({
   const content = (
     <>
       <Icon icon={icon} size={18} {...foreground} />
-      <View style={styles.text}>
-        {title !== undefined && (
-          <AppText variant="rowTitle" {...foreground}>
-            {title}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          {title !== undefined && (
+            <AppText variant="rowTitle" {...foreground}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="label" {...foreground}>
+            {message}
+          </AppText>
+        </View>
+        {onPress && actionLabel !== undefined && (
+          <AppText style={styles.action} variant="label" {...foreground}>
+            {actionLabel}
           </AppText>
         )}
-        <AppText variant="label" {...foreground}>
-          {message}
-        </AppText>
       </View>
     </>
   );
@@ -69,12 +76,8 @@ export function Banner({
       style={[bannerStyle, styles.target]}
     >
       {content}
-      {actionLabel === undefined ? (
+      {actionLabel === undefined && (
         <Icon icon={ChevronRight} size={18} {...foreground} />
-      ) : (
-        <AppText style={styles.action} variant="label" {...foreground}>
-          {actionLabel}
-        </AppText>
       )}
     </Touchable>
   );
@@ -90,6 +93,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
+  body: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+  },
   target: { minHeight: TOUCH_TARGET_SIZE },
-  text: { flex: 1 },
+  // The action moves below the text when it needs more than the remaining width.
+  text: { flexBasis: '60%', flexGrow: 1 },
 });

@@ -28,6 +28,9 @@ interface ListRowProps {
   trailing?: ReactNode;
 }
 
+/** Beyond this scale, single words no longer fit the row on a narrow phone. */
+const MAX_TITLE_SCALE = 1.6;
+
 export function ListRow({
   accessibilityLabel,
   badge,
@@ -46,7 +49,9 @@ export function ListRow({
   const rowStyle = [styles.row, !isFlush && styles.padded];
   const text = (
     <View style={badge ? styles.wrappingText : styles.text}>
-      <AppText variant={titleVariant}>{title}</AppText>
+      <AppText maxFontSizeMultiplier={MAX_TITLE_SCALE} variant={titleVariant}>
+        {title}
+      </AppText>
       {Boolean(subtitle) && (
         <AppText color="textSecondary" variant="metadata">
           {subtitle}
@@ -96,5 +101,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: spacing.xs,
   },
-  wrappingText: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  wrappingText: { flexBasis: '55%', flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -31,7 +31,7 @@ class Migration(migrations.Migration):
                 ('expected_at', models.DateTimeField()),
                 ('is_walk_in', models.BooleanField(default=False)),
                 ('created_at', models.DateTimeField(default=django.utils.timezone.now)),
-                ('status', models.CharField(choices=[('pending', 'Pending'), ('approved', 'approved'), ('rejected', 'rejected'), ('checked_in', 'checked in'), ('checked_out', 'checked out')], default='pending', max_length=16)),
+                ('status', models.CharField(choices=[('pending', 'requested'), ('approved', 'approved'), ('rejected', 'rejected'), ('checked_in', 'checked in'), ('checked_out', 'checked out')], default='pending', max_length=16)),
                 ('reject_reason', models.CharField(blank=True, max_length=500)),
                 ('acted_at', models.DateTimeField(default=django.utils.timezone.now)),
                 ('search_vector', models.GeneratedField(db_persist=True, expression=django.contrib.postgres.search.SearchVector(models.Func('name', models.Value('[!-/:-@[-`{-~]'), models.Value(' '), models.Value('g'), function='regexp_replace', output_field=models.TextField()), models.Func('host', models.Value('[!-/:-@[-`{-~]'), models.Value(' '), models.Value('g'), function='regexp_replace', output_field=models.TextField()), models.Func('purpose', models.Value('[!-/:-@[-`{-~]'), models.Value(' '), models.Value('g'), function='regexp_replace', output_field=models.TextField()), config='simple'), output_field=django.contrib.postgres.search.SearchVectorField())),
@@ -45,7 +45,7 @@ class Migration(migrations.Migration):
             name='VisitorTimelineEntry',
             fields=[
                 ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
-                ('status', models.CharField(choices=[('pending', 'Pending'), ('approved', 'approved'), ('rejected', 'rejected'), ('checked_in', 'checked in'), ('checked_out', 'checked out')], max_length=16)),
+                ('status', models.CharField(choices=[('pending', 'requested'), ('approved', 'approved'), ('rejected', 'rejected'), ('checked_in', 'checked in'), ('checked_out', 'checked out')], max_length=16)),
                 ('at', models.DateTimeField(default=django.utils.timezone.now)),
                 ('actor', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.PROTECT, related_name='+', to=settings.AUTH_USER_MODEL)),
                 ('visitor', models.ForeignKey(db_index=False, on_delete=django.db.models.deletion.CASCADE, related_name='timeline', to='visitors.visitor')),
