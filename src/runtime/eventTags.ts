@@ -1,8 +1,9 @@
 import type { CacheTag } from '@/data/api';
 import type { Notice } from '@/data/services/deliveries';
+import type { ServerEvent } from '@/sockets/events';
 
 /** The cached queries that each event outdates. The inbox handles alerts. */
-export const EVENT_TAGS: Partial<Record<string, CacheTag[]>> = {
+export const EVENT_TAGS: Partial<Record<ServerEvent['type'], CacheTag[]>> = {
   'account:update': ['Account', 'Contact', 'Muster', 'Shift', 'Site'],
   'gate:update': ['Gate'],
   'incident:update': ['Incident'],

@@ -1,7 +1,6 @@
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { AppRegistry, Platform } from 'react-native';
 
-import { createFakeDevice } from '../../../../dev/device/createFakeDevice';
 import { createBackgroundService } from './backgroundService';
 
 jest.mock('@notifee/react-native', () =>
@@ -15,16 +14,18 @@ const {
 const library = jest.mocked(notifee);
 
 function createService() {
-  const device = createFakeDevice();
-  return {
-    getPermission: jest
-      .spyOn(device.location, 'getPermission')
-      .mockResolvedValue('granted'),
-    isForeground: jest
-      .spyOn(device.lifecycle, 'isForeground')
-      .mockReturnValue(true),
-    service: createBackgroundService(device),
-  };
+  const getPermission = jest.fn().mockResolvedValue('granted');
+  const isForeground = jest.fn().mockReturnValue(true);
+  const service = createBackgroundService({
+    lifecycle: { hideSplash: jest.fn(), isForeground, onChange: jest.fn() },
+    location: {
+      getCurrentFix: jest.fn(),
+      getPermission,
+      requestPermission: jest.fn(),
+      watchFixes: jest.fn(),
+    },
+  });
+  return { getPermission, isForeground, service };
 }
 
 function getServiceTypes() {

@@ -1,6 +1,7 @@
-import cases from '../../test/fixtures/plates.json';
-import { getSearchKey } from './plateReading/plateText';
-import { extractPlate, normalizePlate } from './plates';
+import { getSearchKey } from '@/utils/plateReading/plateText';
+import { extractPlate, normalizePlate } from '@/utils/plates';
+
+import cases from '../fixtures/plates.json';
 
 const FRAME = { height: 100, left: 100, top: 200, width: 500 };
 

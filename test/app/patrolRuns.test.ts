@@ -1,12 +1,13 @@
+import { buildLocalRun, matchesCode } from '@/data/patrolRuns';
+import { PATROL_ITEM_KINDS, type PatrolRun } from '@/data/services/patrols';
+
 import {
   CHECKPOINT_CODES,
   createActivePatrolRun,
   createCheckIn,
   createPatrolRun,
   createRunCheckpoints,
-} from '../../test/factories/patrols';
-import { buildLocalRun, matchesCode } from './patrolRuns';
-import { PATROL_ITEM_KINDS, type PatrolRun } from './services/patrols';
+} from '../factories/patrols';
 
 function createItem(run: PatrolRun, kind: string, data: object = {}) {
   return {
