@@ -28,7 +28,7 @@ interface SettledQueryAction extends UnknownAction {
 type ResponseCacheState = Record<string, CacheEntry>;
 
 /** The persisted state is one row, and an Android row holds about 2 MB. */
-const MAX_TOTAL_JSON_LENGTH = 750_000;
+export const MAX_TOTAL_JSON_LENGTH = 750_000;
 
 function getCacheKey({ endpointName, originalArgs }: QueryIdentity): string {
   return defaultSerializeQueryArgs({
