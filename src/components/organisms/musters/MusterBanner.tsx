@@ -47,6 +47,7 @@ export function MusterBanner(): ReactElement | null {
     <Banner
       icon={ClipboardCheck}
       isFilled
+      tone="accent"
       message="Check in at the assembly point"
       onPress={openMuster}
       title={title}
