@@ -3,6 +3,7 @@ import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
 import { api } from '@/data/api';
 import { isAccessError, toRequestError } from '@/data/errors';
+import { accountsApi } from '@/data/services/accounts';
 
 export interface CachedResponse<Data = unknown> {
   data: Data;
@@ -82,7 +83,10 @@ export const responseCacheSlice = createSlice({
   reducers: {},
   extraReducers: (builder) => {
     builder.addMatcher(matchQuery('fulfilled'), (state, { meta, payload }) => {
-      if (isSearch(meta.arg.originalArgs)) {
+      // Sign-in lists the organisations right after a wipe, which must leave nothing.
+      const isDirectory =
+        meta.arg.endpointName === accountsApi.endpoints.getOrganisations.name;
+      if (isDirectory || isSearch(meta.arg.originalArgs)) {
         return;
       }
       const data = keepFirstPage(payload);
