@@ -23,5 +23,5 @@ export default defineConfig({
     viewport: { height: 844, width: 390 },
   },
   // Each worker runs its own server stack.
-  workers: 1,
+  workers: '50%',
 });
