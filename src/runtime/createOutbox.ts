@@ -16,6 +16,8 @@ type Dependencies = Pick<
   'client' | 'credentials' | 'device' | 'store'
 >;
 
+const MIN_BACKLOG_COUNT = 10;
+
 /** Revokes `alertToken`, unless one of `items` is still waiting to use it. */
 export function revokeUnusedAlertToken(
   client: ApiClient,
@@ -41,6 +43,7 @@ export function createOutbox({
   device,
   store,
 }: Dependencies): Outbox {
+  const outdatedTags = new Set<CacheTag>();
   const getSignedInUserId = (): string | undefined =>
     credentials.current?.user.id;
 
@@ -71,11 +74,23 @@ export function createOutbox({
     }
   }
 
+  /** A backlog refetches once, near its end: a refetch per item slows the whole app. */
+  function invalidateQueries(item: OutboxItem): void {
+    item.invalidatedTags.forEach((tag) => outdatedTags.add(tag as CacheTag));
+    const pendingCount = selectQueuedItems(store.getState()).filter(
+      ({ failureReason }) => failureReason === null,
+    ).length;
+    if (isAlertItem(item) || pendingCount < MIN_BACKLOG_COUNT) {
+      store.dispatch(api.util.invalidateTags([...outdatedTags]));
+      outdatedTags.clear();
+    }
+  }
+
   function onSent(item: OutboxItem, response: unknown): void {
-    const { groupId, invalidatedTags, kind } = item;
+    const { groupId, kind } = item;
     if (item.userId === getSignedInUserId()) {
       store.dispatch(completeOutboxItem({ groupId, kind, response }));
-      store.dispatch(api.util.invalidateTags(invalidatedTags as CacheTag[]));
+      invalidateQueries(item);
     }
     releaseAlertToken(item);
   }
