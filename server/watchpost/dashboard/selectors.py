@@ -34,7 +34,7 @@ def get_dashboard(user: User, *, site_id: UUID | None = None) -> dict[str, Any]:
         "open_incident_count": get_visible_open_incidents(user).filter(**site_filter).count(),
         "active_run_count": active_runs.count(),
         "on_shift_count": len(shift_user_ids),
-        "disconnected_count": len(shift_user_ids - get_connected_user_ids(organisation_id)),
+        "disconnected_count": len(shift_user_ids - get_reachable_user_ids(user)),
         "active_runs": active_runs[:MAX_ROW_COUNT],
         "missed_run_count": missed_runs.count(),
         "missed_runs": missed_runs[:MAX_ROW_COUNT],
@@ -71,3 +71,8 @@ def _get_positions(shifts: QuerySet[Shift]) -> QuerySet[LivePosition, Any]:
     return positions.values(
         "lat", "lng", "accuracy_m", "at", user_id=F("shift__user"), name=F("shift__user__name")
     )[:MAX_POSITION_COUNT]
+
+
+def get_reachable_user_ids(viewer: User) -> set[UUID]:
+    """Include `viewer`, who is online even if the presence sweep has yet to record their socket."""
+    return {viewer.id, *get_connected_user_ids(viewer.organisation_id)}

@@ -12,7 +12,6 @@ from watchpost.dashboard.serializers import (
     OpenShiftQuerySerializer,
     OpenShiftSerializer,
 )
-from watchpost.realtime.selectors import get_connected_user_ids
 
 
 class DashboardViewSet(OrganisationViewSet):
@@ -26,7 +25,7 @@ class DashboardViewSet(OrganisationViewSet):
     @extend_schema(parameters=[OpenShiftQuerySerializer], responses=OpenShiftSerializer(many=True))
     def list(self, request: Request) -> Response:
         query = self.validate_query(OpenShiftQuerySerializer)
-        connected_user_ids = get_connected_user_ids(self.user.organisation_id)
+        connected_user_ids = selectors.get_reachable_user_ids(self.user)
         shifts = selectors.list_open_shifts(
             self.user.organisation_id, connected_user_ids=connected_user_ids, **query
         )

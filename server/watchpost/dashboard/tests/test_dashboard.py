@@ -138,6 +138,19 @@ def test_reports_who_is_connected(supervisor, officer):
     assert [item["name"] for item in get_shifts(supervisor, isDisconnected=True)] == [officer.name]
 
 
+def test_viewer_is_never_reported_as_disconnected(supervisor):
+    ShiftFactory(user=supervisor)
+
+    assert get_dashboard(supervisor)["disconnectedCount"] == 0
+
+
+def test_counts_a_connected_officer_as_reachable(supervisor, officer):
+    ShiftFactory(user=officer)
+    store_presence(uuid.uuid4(), {officer.organisation_id: [officer.id]})
+
+    assert get_dashboard(supervisor)["disconnectedCount"] == 0
+
+
 def test_searches_shifts_by_name(supervisor, site):
     for name in ("Amaka Obi", "Tunde Bello"):
         ShiftFactory(user=UserFactory(current_site=site, role="officer", name=name))
