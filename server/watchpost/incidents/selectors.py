@@ -1,23 +1,19 @@
 """Which incidents a user may see. Every read of incidents, in any app, starts here."""
 
-from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, Q, QuerySet, Value
+from django.db.models import Exists, OuterRef, Q, QuerySet, Value
 from django.db.models.functions import Lower
 from rest_framework.exceptions import PermissionDenied
 
 from watchpost.accounts.models import User
 from watchpost.core.roles import RESPONDER_ROLES, Role
-from watchpost.core.search import filter_by_words
+from watchpost.core.search import search_history
 from watchpost.incidents.choices import IncidentScope, IncidentStatusFilter
 from watchpost.incidents.models import IS_ACTIVE, Incident
 from watchpost.shifts.models import Shift
 
 MAX_ASSIGNEE_COUNT = 50
-# A search is frequent if it matches this many of the newest SEARCH_SAMPLE_SIZE incidents.
-MIN_FREQUENT_MATCH_COUNT = 3
-SEARCH_SAMPLE_SIZE = 300
 
 
 def get_visible_incidents(user: User) -> QuerySet[Incident]:
@@ -46,9 +42,7 @@ def list_incidents(
         incidents = incidents.filter(IS_ACTIVE)
     elif status:
         incidents = incidents.filter(status=status)
-    incidents = incidents.order_by("-received_at")
-    if search:
-        incidents = _search_incidents(incidents, search)
+    incidents = search_history(incidents.order_by("-received_at"), search)
     return incidents.select_related("site", "reporter", "assignee")
 
 
@@ -79,20 +73,6 @@ def search_assignable_users(incident: Incident, *, search: str = "") -> list[Use
 def _get_unhidden_incidents(user: User) -> QuerySet[Incident]:
     incidents = Incident.objects.for_organisation(user.organisation_id).exclude(hidden_from=user)
     return incidents.defer("search_vector")
-
-
-def _search_incidents(incidents: QuerySet[Incident], text: str) -> QuerySet[Incident]:
-    """Search `incidents`, which are ordered newest first, with the index that suits `text`.
-
-    PostgreSQL overestimates a rare prefix, so it would read the whole history in order to fill
-    one page. Ordering by an expression rules that plan out, and leaves the word index.
-    """
-    matches = filter_by_words(incidents, text)
-    sample = Incident.objects.filter(id__in=incidents.values("id")[:SEARCH_SAMPLE_SIZE])
-    sample_match_count = filter_by_words(sample, text).count()
-    if sample_match_count >= MIN_FREQUENT_MATCH_COUNT:
-        return matches
-    return matches.annotate(sort_time=F("received_at") + timedelta(0)).order_by("-sort_time")
 
 
 def _filter_by_scope(user: User, scope: str) -> QuerySet[Incident]:

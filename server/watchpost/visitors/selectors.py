@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from watchpost.accounts.models import User
 from watchpost.core.roles import RESPONDER_ROLES
-from watchpost.core.search import filter_by_words
+from watchpost.core.search import search_history
 from watchpost.visitors.choices import VisitorStatus, VisitorView
 from watchpost.visitors.models import AWAITED_STATUSES, NO_SHOW_DELAY, Visitor, VisitorTimelineEntry
 
@@ -31,7 +31,7 @@ def get_visitor_detail(user: User, visitor_id: UUID) -> Visitor:
 
 def list_own_requests(user: User, *, search: str = "") -> QuerySet[Visitor]:
     visitors = get_visible_visitors(user).filter(requester=user, is_walk_in=False)
-    return _filter_by_search(visitors, search).order_by("-created_at")
+    return search_history(visitors.order_by("-created_at"), search)
 
 
 def list_site_visitors(
@@ -40,7 +40,7 @@ def list_site_visitors(
     visitors = get_visible_visitors(user).filter(_build_view_filters()[view], site_id=site_id)
     is_awaited_view = view in (VisitorView.PENDING, VisitorView.APPROVED)
     ordering = ("expected_at", "id") if is_awaited_view else ("-acted_at", "id")
-    return _filter_by_search(visitors, search).order_by(*ordering)
+    return search_history(visitors.order_by(*ordering), search)
 
 
 def get_site_counts(user: User, *, site_id: UUID) -> dict[str, int | datetime | None]:
@@ -70,7 +70,3 @@ def _build_view_filters() -> dict[str, Q]:
         | Q(status__in=AWAITED_STATUSES, expected_at__lt=no_show_cutoff),
         VisitorView.ALL: Q(),
     }
-
-
-def _filter_by_search(visitors: QuerySet[Visitor], search: str) -> QuerySet[Visitor]:
-    return filter_by_words(visitors, search) if search else visitors

@@ -2,7 +2,7 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import ShiftFactory
-from watchpost.incidents.selectors import MIN_FREQUENT_MATCH_COUNT
+from watchpost.core.search import MIN_FREQUENT_MATCH_COUNT
 from watchpost.incidents.tests.factories import IncidentFactory, NoteFactory, WitnessFactory
 from watchpost.incidents.tests.helpers import list_ids, post_media
 
