@@ -8,6 +8,8 @@ export const fonts = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** For text in a row, button or tile. Beyond it, one word no longer fits a narrow phone. */
+export const MAX_LABEL_FONT_SCALE = 1.6;
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },

@@ -9,6 +9,7 @@ import {
 
 import {
   BUTTON_HEIGHT,
+  MAX_LABEL_FONT_SCALE,
   radii,
   spacing,
   TOUCH_TARGET_SIZE,
@@ -111,6 +112,7 @@ export function Button({
       )}
       <AppText
         isCentered
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
         variant={TEXT_VARIANTS[size]}
         {...content}

@@ -3,7 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, TOUCH_TARGET_SIZE, type Tone } from '@/assets/theme';
+import {
+  MAX_LABEL_FONT_SCALE,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  type Tone,
+} from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
 import { IconCircle } from '@/components/atoms/IconCircle';
@@ -28,9 +33,6 @@ interface ListRowProps {
   trailing?: ReactNode;
 }
 
-/** Beyond this scale, single words no longer fit the row on a narrow phone. */
-const MAX_TITLE_SCALE = 1.6;
-
 export function ListRow({
   accessibilityLabel,
   badge,
@@ -49,11 +51,18 @@ export function ListRow({
   const rowStyle = [styles.row, !isFlush && styles.padded];
   const text = (
     <View style={badge ? styles.wrappingText : styles.text}>
-      <AppText maxFontSizeMultiplier={MAX_TITLE_SCALE} variant={titleVariant}>
+      <AppText
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        variant={titleVariant}
+      >
         {title}
       </AppText>
       {Boolean(subtitle) && (
-        <AppText color="textSecondary" variant="metadata">
+        <AppText
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          variant="metadata"
+        >
           {subtitle}
         </AppText>
       )}

@@ -73,7 +73,7 @@ function OpenShiftRow({
       onPress={onPress}
       subtitle={lines.join('\n')}
       title={name}
-      trailing={
+      badge={
         <Badge label={status} tone={isConnected ? 'success' : 'warning'} />
       }
     />

@@ -26,7 +26,7 @@ export function CurrentSiteRow(): ReactElement {
         onPress={() => setIsOpen(true)}
         subtitle="Your alerts go to this site"
         title={site?.name ?? 'No site chosen'}
-        trailing={
+        badge={
           isLoading ? (
             <ActivityIndicator color={colors.accent} />
           ) : (

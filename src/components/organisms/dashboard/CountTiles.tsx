@@ -6,7 +6,12 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, type Tone } from '@/assets/theme';
+import {
+  MAX_LABEL_FONT_SCALE,
+  radii,
+  spacing,
+  type Tone,
+} from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
 import { IconCircle } from '@/components/atoms/IconCircle';
@@ -53,7 +58,11 @@ function CountTile({
         )}
         <IconCircle icon={icon} size={32} tone={tone} />
       </View>
-      <AppText color="textSecondary" variant="metadata">
+      <AppText
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        variant="metadata"
+      >
         {label}
       </AppText>
     </Card>

@@ -103,7 +103,7 @@ export function OfficerMapSection({
                   `±${formatDistance(position.accuracyM)}`,
                 )}
                 title={position.name}
-                trailing={
+                badge={
                   isPositionStale(position, now) && (
                     <Badge label="Out of date" tone="warning" />
                   )

@@ -33,9 +33,7 @@ export function ClosedMusterRow({
       subtitle={time}
       title={siteName}
       tone="neutral"
-      trailing={
-        <Badge label={result} tone={isComplete ? 'success' : 'warning'} />
-      }
+      badge={<Badge label={result} tone={isComplete ? 'success' : 'warning'} />}
     />
   );
 }

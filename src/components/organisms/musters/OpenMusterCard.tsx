@@ -40,7 +40,7 @@ export function OpenMusterCard({ muster }: { muster: Muster }): ReactElement {
         subtitle={describeStart(muster)}
         title={muster.siteName}
         tone="warning"
-        trailing={!isSupervisor && <Badge {...badge} />}
+        badge={!isSupervisor && <Badge {...badge} />}
       />
       {isSupervisor && <MusterTally counts={counts} />}
     </Card>
