@@ -24,6 +24,7 @@ export interface Queue {
 export function createQueue({
   credentials,
   outbox,
+  persistor,
   store,
   uploadQueue,
 }: RuntimeContext): Queue {
@@ -50,6 +51,9 @@ export function createQueue({
         organisationId: user.organisationId,
         userId: user.id,
       });
+      // Saved state is written with a delay, and an item is of little use after a
+      // restart without the cached records that it refers to.
+      void persistor.flush();
     },
     retryAll: () => outbox.retryNow(),
     retryGroup: (groupId) => outbox.retryGroup(groupId),

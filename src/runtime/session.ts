@@ -50,6 +50,13 @@ export function createSession(context: RuntimeContext): Session {
     }
   });
 
+  // The system may end a background process before the delayed write.
+  device.lifecycle.onChange((isForeground) => {
+    if (!isForeground) {
+      void persistor.flush();
+    }
+  });
+
   function clearStore(): void {
     store.dispatch(api.util.resetApiState());
     store.dispatch(clearAccountState());

@@ -287,3 +287,11 @@ test('a backlog does not refetch after every item', async () => {
   expect(phone.store.getState().outbox).toEqual([]);
   expect(invalidations.length).toBeLessThan(20);
 });
+
+test('queueing an item stores the cached records without delay', async () => {
+  const phone = await startRuntime();
+
+  await enqueueEntry(phone);
+
+  expect(phone.device.storage.entries['persist:root']).toContain('getSites');
+});
