@@ -1,9 +1,15 @@
 import { createRoot } from 'react-dom/client';
+import { Dimensions } from 'react-native';
 
 import { App } from '@/App';
 import { createRuntime } from '@/runtime/createRuntime';
 
 import { createPreviewDevice } from './createPreviewDevice';
+
+// react-native-web always reports a font scale of 1. The large-text screenshots set another.
+Dimensions.get('window').fontScale = Number(
+  import.meta.env.VITE_FONT_SCALE ?? 1,
+);
 
 const device = createPreviewDevice();
 window.device = device;
