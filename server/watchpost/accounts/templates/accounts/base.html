@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
-    <meta name="color-scheme" content="dark">
+    <meta name="color-scheme" content="dark light">
     <link rel="icon" href="data:,">
     <title>{% block title %}{% endblock %} · Watchpost</title>
     <style nonce="{{ nonce }}">{% include "accounts/fonts.css" %}{% include "accounts/page.css" %}</style>

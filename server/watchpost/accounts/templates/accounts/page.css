@@ -8,6 +8,20 @@
   --accent-fill: #4662de;
   --danger: #ff8a92;
   --danger-tint: #ff8a9224;
+  --on-fill: #ffffff;
+  --logo-background: #26305a;
+}
+@media (prefers-color-scheme: light) {
+  :root {
+    --background: #f6f6fc;
+    --surface: #ffffff;
+    --control-border: #7f89a6;
+    --text: #141938;
+    --text-secondary: #525d78;
+    --accent: #3450c8;
+    --danger: #b81f2d;
+    --danger-tint: #b81f2d24;
+  }
 }
 * {
   box-sizing: border-box;
@@ -31,6 +45,9 @@ main {
 .logo {
   width: 64px;
   height: 64px;
+  padding: 10px;
+  border-radius: 16px;
+  background: var(--logo-background);
 }
 h1 {
   margin: 12px 0 4px;
@@ -76,6 +93,7 @@ button {
   border: 0;
   border-radius: 16px;
   background: var(--accent-fill);
+  color: var(--on-fill);
   font-size: 0.9375rem;
   font-weight: 700;
   cursor: pointer;
