@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createOrganisation } from '../factories/accounts';
 import { advanceTime, flushUpdates } from '../support/clock';
-import { enterText, pressControl, renderApp } from '../support/renderApp';
+import {
+  enterText,
+  mountApp,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
+import { startRuntime } from '../support/startRuntime';
 
 async function selectOrganisation(hasSso = true) {
   const app = await renderApp({
@@ -38,6 +44,20 @@ test('the organisation search goes to the server', async () => {
   expect(api.getRequests('GET /organisations').at(-1)?.query).toEqual({
     search: 'mar',
   });
+});
+
+test('the organisation list reloads when the network returns', async () => {
+  const phone = await startRuntime({
+    isSignedIn: false,
+    records: { organisations: [createOrganisation()] },
+  });
+  await phone.setOffline(true);
+  await mountApp(phone);
+  await pressControl(/^Organisation/);
+
+  await phone.setOffline(false);
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Marina Logistics');
 });
 
 test.each([

@@ -5,13 +5,14 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Banner } from '@/components/molecules/Banner';
 import { SelectField } from '@/components/organisms/SelectField';
 import { useOrganisationSearch } from '@/hooks/account/useOrganisationSearch';
 import { useSignIn } from '@/hooks/account/useSignIn';
+import { useReconnect } from '@/hooks/app/useReconnect';
 import type { SignInMethod } from '@/runtime/session';
 
 import { SignInLayout } from './SignInLayout';
@@ -28,6 +29,12 @@ export function SignInScreen(): ReactElement {
     signIn.organisation;
   const primaryMethod = organisation?.hasSso ? 'sso' : 'password';
   const isBusy = step.name === 'starting' || step.name === 'completing';
+
+  useReconnect(() => {
+    if (remoteSearch.errorMessage !== undefined) {
+      remoteSearch.onRetry();
+    }
+  });
 
   function startSignIn(method: SignInMethod): void {
     setIsSubmitted(true);
@@ -140,5 +147,5 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.xs, marginTop: spacing.xs },
-  note: { justifyContent: 'center', minHeight: 48 },
+  note: { justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
 });
