@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { flushUpdates } from '../support/clock';
 import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const ROUTE = 'POST /auth/change-password';
@@ -31,6 +32,16 @@ test.each([
     expect(api.getRequests(ROUTE)).toEqual([]);
   },
 );
+
+test("the keyboard's Done key saves the password", async () => {
+  const { api } = await fillForm();
+
+  await flushUpdates(() =>
+    fireEvent(screen.getByLabelText('Repeat new password'), 'submitEditing'),
+  );
+
+  expect(api.getRequests(ROUTE)).toHaveLength(1);
+});
 
 test("the server's field error is shown and the typed text is kept", async () => {
   const { api } = await fillForm();

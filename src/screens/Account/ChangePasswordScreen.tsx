@@ -102,6 +102,7 @@ export function ChangePasswordScreen(): ReactElement {
         enterKeyHint="done"
         label="Repeat new password"
         name="repeatedPassword"
+        onSubmitEditing={submitForm}
         {...fieldProps}
       />
       {errorMessage !== undefined && (
