@@ -2,7 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/assets/theme';
+import {
+  MAX_LABEL_FONT_SCALE,
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -26,6 +32,7 @@ export function DrawerItem({
   return (
     <Touchable
       aria-busy={isLoading}
+      aria-selected={isCurrent}
       disabled={isLoading}
       label={label}
       onPress={onPress}
@@ -38,6 +45,7 @@ export function DrawerItem({
       />
       <AppText
         color={isCurrent ? 'accent' : 'text'}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
         variant="rowTitle"
       >

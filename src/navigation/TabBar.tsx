@@ -13,15 +13,21 @@ import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
 import { useUser } from '@/hooks/account/useUser';
+import { useAppSelector } from '@/hooks/app/useStore';
 import { getDestinations } from '@/hooks/navigation/destinations';
+import { selectActiveAlerts } from '@/store/slices/liveAlerts';
+import { formatCount } from '@/utils/text';
 
 export function TabBar({
   insets,
   navigation,
   state,
 }: BottomTabBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const destinations = getDestinations(useUser().role);
+  const openAlertCount = useAppSelector(
+    (rootState) => selectActiveAlerts(rootState).length,
+  );
   return (
     <View
       role="tablist"
@@ -42,6 +48,7 @@ export function TabBar({
         const label = destination?.label ?? route.name;
         const isFocused = index === state.index;
         const color = isFocused ? 'accent' : 'textSecondary';
+        const hasOpenAlerts = route.name === 'Alerts' && openAlertCount > 0;
 
         function selectTab(): void {
           const event = navigation.emit({
@@ -56,6 +63,11 @@ export function TabBar({
 
         return (
           <Touchable
+            accessibilityHint={
+              hasOpenAlerts
+                ? formatCount(openAlertCount, 'open alert')
+                : undefined
+            }
             accessibilityLargeContentTitle={label}
             accessibilityShowsLargeContentViewer
             aria-selected={isFocused}
@@ -72,6 +84,17 @@ export function TabBar({
             )}
             {destination && (
               <Icon color={color} icon={destination.icon} size={24} />
+            )}
+            {hasOpenAlerts && (
+              <View
+                style={[
+                  styles.dot,
+                  {
+                    backgroundColor: tones.danger.fill,
+                    borderColor: colors.background,
+                  },
+                ]}
+              />
             )}
             {/* The bar's height is fixed, so iOS offers its large content viewer instead of scaling. */}
             <AppText
@@ -92,6 +115,16 @@ export function TabBar({
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, flexDirection: 'row' },
+  dot: {
+    borderRadius: radii.round,
+    borderWidth: 2,
+    height: 14,
+    left: '50%',
+    marginLeft: spacing.xs,
+    position: 'absolute',
+    top: 7,
+    width: 14,
+  },
   focusedLabel: { fontFamily: fonts.semiBold },
   indicator: {
     borderRadius: radii.round,

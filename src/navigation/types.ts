@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 
-import type { Role } from '@/data/services/accounts';
+import type { RoleRestricted } from '@/hooks/navigation/roles';
 
 import type { AccountParams } from './params/account';
 import type { AdminParams } from './params/admin';
@@ -48,8 +48,7 @@ export interface ScreenProps<Name extends keyof ScreenParams> {
 
 /** A feature's screens. A route with `roles` is registered for those roles only. */
 export type Routes<Params> = {
-  [Name in keyof Params]: {
+  [Name in keyof Params]: RoleRestricted & {
     component: ComponentType<{ route: { params: Params[Name] } }>;
-    roles?: Role[];
   };
 };

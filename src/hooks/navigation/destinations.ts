@@ -16,12 +16,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { Role } from '@/data/services/accounts';
 import type { DestinationName } from '@/navigation/types';
 
-export interface Destination {
+import { isAllowedForRole, type RoleRestricted } from './roles';
+
+export interface Destination extends RoleRestricted {
   icon: LucideIcon;
   label: string;
   name: DestinationName;
-  /** Absent when every role has the destination. */
-  roles?: Role[];
 }
 
 /** In drawer order. */
@@ -69,5 +69,7 @@ export const TAB_NAMES: Record<Role, DestinationName[]> = {
 };
 
 export function getDestinations(role: Role): Destination[] {
-  return DESTINATIONS.filter(({ roles }) => roles?.includes(role) ?? true);
+  return DESTINATIONS.filter((destination) =>
+    isAllowedForRole(destination, role),
+  );
 }

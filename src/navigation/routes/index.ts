@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Me } from '@/data/services/accounts';
+import { isAllowedForRole } from '@/hooks/navigation/roles';
 
 import type { Routes, ScreenParams } from '../types';
 import { accountRoutes } from './account';
@@ -36,8 +37,8 @@ export function getAllowedRouteNames(user: Me): RouteName[] {
   if (user.mustChangePassword) {
     return PASSWORD_CHANGE_ROUTES;
   }
-  return (Object.keys(ROUTES) as RouteName[]).filter(
-    (name) => ROUTES[name].roles?.includes(user.role) ?? true,
+  return (Object.keys(ROUTES) as RouteName[]).filter((name) =>
+    isAllowedForRole(ROUTES[name], user.role),
   );
 }
 

@@ -5,6 +5,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useUser } from '@/hooks/account/useUser';
 import { useAppSelector } from '@/hooks/app/useStore';
 import { useRefreshAll } from '@/hooks/home/useRefreshAll';
+import { isAllowedForRole } from '@/hooks/navigation/roles';
 import { selectCurrentSite } from '@/store/selectors';
 
 import { HOME_SECTIONS } from './sections';
@@ -13,8 +14,8 @@ export function HomeScreen(): ReactElement {
   const { organisationName, role } = useUser();
   const site = useAppSelector(selectCurrentSite);
   const refresh = useRefreshAll();
-  const sections = HOME_SECTIONS.filter(
-    ({ roles }) => roles?.includes(role) ?? true,
+  const sections = HOME_SECTIONS.filter((section) =>
+    isAllowedForRole(section, role),
   );
   return (
     <Screen

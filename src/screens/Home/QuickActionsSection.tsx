@@ -6,6 +6,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { Card } from '@/components/atoms/Card';
 import { IconCircle } from '@/components/atoms/IconCircle';
 import { useUser } from '@/hooks/account/useUser';
+import { isAllowedForRole } from '@/hooks/navigation/roles';
 import { useOpenDestination } from '@/hooks/navigation/useAppNavigation';
 
 import { QUICK_ACTIONS } from './quickActions';
@@ -15,8 +16,8 @@ const MAX_ACTION_COUNT = 4;
 export function QuickActionsSection(): ReactElement {
   const { role } = useUser();
   const openDestination = useOpenDestination();
-  const actions = QUICK_ACTIONS.filter(
-    ({ roles }) => roles?.includes(role) ?? true,
+  const actions = QUICK_ACTIONS.filter((action) =>
+    isAllowedForRole(action, role),
   ).slice(0, MAX_ACTION_COUNT);
   return (
     <View style={styles.row}>

@@ -3,19 +3,17 @@ import type { ComponentType } from 'react';
 import { SetupSection } from '@/components/organisms/admin/SetupSection';
 import { ActiveAlertsSection } from '@/components/organisms/alerts/ActiveAlertsSection';
 import { PatrolSection } from '@/components/organisms/patrols/PatrolSection';
-import type { Role } from '@/data/services/accounts';
+import type { RoleRestricted } from '@/hooks/navigation/roles';
 
 import { QuickActionsSection } from './QuickActionsSection';
 import { TodaySection } from './TodaySection';
 import { UserSection } from './UserSection';
 import { WarningsSection } from './WarningsSection';
 
-interface HomeSection {
+interface HomeSection extends RoleRestricted {
   /** Fetches its own data, and renders null when it has nothing to show. */
   component: ComponentType;
   key: string;
-  /** Absent when every role has the section. */
-  roles?: Role[];
 }
 
 /** In display order. */

@@ -90,6 +90,15 @@ test('a notification pressed before the first render opens its alert', async () 
   expect(phone.device.notifier.displayed).toEqual([]);
 });
 
+test('the Alerts tab reports the open alerts', async () => {
+  await renderApp({ records: { alerts: [createAlert()] } });
+
+  expect(screen.getByRole('tab', { name: 'Alerts' })).toHaveProp(
+    'accessibilityHint',
+    '1 open alert',
+  );
+});
+
 describe('the detail', () => {
   test('offers only the allowed actions', async () => {
     await renderAlertDetail({ allowedActions: ['resolve'] });
