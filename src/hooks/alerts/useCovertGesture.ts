@@ -5,14 +5,14 @@ const TAP_WINDOW_MS = 3_000;
 
 /** Returns a tap handler that calls `onComplete` after five taps within 3 s. */
 export function useCovertGesture(onComplete: () => void): () => void {
-  const tapTimes = useRef<number[]>([]);
+  const tapTimesRef = useRef<number[]>([]);
   return () => {
     const now = Date.now();
-    tapTimes.current = [...tapTimes.current, now].filter(
+    tapTimesRef.current = [...tapTimesRef.current, now].filter(
       (time) => now - time <= TAP_WINDOW_MS,
     );
-    if (tapTimes.current.length >= TAP_COUNT) {
-      tapTimes.current = [];
+    if (tapTimesRef.current.length >= TAP_COUNT) {
+      tapTimesRef.current = [];
       onComplete();
     }
   };

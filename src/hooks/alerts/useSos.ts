@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { selectActivePanicId } from '@/store/selectors';
 
 export interface Sos {
-  close(): void;
+  cancelAlert(): void;
   handleLongPress(): void;
   handlePress(): void;
   mode: 'choice' | 'countdown' | 'idle';
@@ -22,7 +22,7 @@ export function useSos(): Sos {
   useEffect(() => alerts.raisePendingPanic, [alerts]);
 
   return {
-    close() {
+    cancelAlert() {
       alerts.setPanicPending(false);
       setMode('idle');
     },

@@ -7,6 +7,7 @@ import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
 import { ProgressBar } from '@/components/atoms/ProgressBar';
 import { Screen } from '@/components/templates/Screen';
+import { PANIC_COUNTDOWN_SECONDS } from '@/hooks/alerts/usePanicCountdown';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useNotificationPromptOnExit } from '@/hooks/settings/useNotificationPromptOnExit';
 
@@ -17,7 +18,7 @@ import { TitlePractice } from './TitlePractice';
 const STEPS = [
   {
     content: <SosPractice prompt="Tap this button" />,
-    text: 'You get 3 seconds to cancel, then responders are called. The SOS in the corner is always real, even here.',
+    text: `You get ${PANIC_COUNTDOWN_SECONDS} seconds to cancel, then responders are called. The SOS in the corner is always real, even here.`,
     title: 'Tap SOS for help',
   },
   {

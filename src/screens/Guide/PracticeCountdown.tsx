@@ -1,31 +1,22 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { TintedCircle } from '@/components/atoms/TintedCircle';
+import { usePanicCountdown } from '@/hooks/alerts/usePanicCountdown';
 
 interface PracticeCountdownProps {
   onCancel: () => void;
   onSend: () => void;
 }
 
-const COUNTDOWN_SECONDS = 3;
-
 export function PracticeCountdown({
   onCancel,
   onSend,
 }: PracticeCountdownProps): ReactElement {
-  const [remainingSeconds, setRemainingSeconds] = useState(COUNTDOWN_SECONDS);
-  const advanceCountdown = useEffectEvent(() =>
-    remainingSeconds > 1 ? setRemainingSeconds(remainingSeconds - 1) : onSend(),
-  );
-  useEffect(() => {
-    const timer = setInterval(() => advanceCountdown(), 1000);
-    return () => clearInterval(timer);
-  }, []);
-
+  const remainingSeconds = usePanicCountdown(onSend);
   return (
     <View style={styles.countdown}>
       <TintedCircle size={88} tone="danger">

@@ -23,17 +23,21 @@ export function EmergencyNotice({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const { detail, title } = INSTRUCTIONS[instruction];
-  const close = (): void => void dispatch(closeEmergencyNotice());
+  const closeNotice = (): void => void dispatch(closeEmergencyNotice());
   return (
     <FullScreenNotice
       actions={
         <ActionRow>
-          <Button label="I understand" onPress={close} variant="inverse" />
+          <Button
+            label="I understand"
+            onPress={closeNotice}
+            variant="inverse"
+          />
         </ActionRow>
       }
       isUrgent
       label="Site emergency"
-      onClose={close}
+      onClose={closeNotice}
     >
       <HaloIcon
         icon={INSTRUCTION_ICONS[instruction]}

@@ -36,7 +36,7 @@ export function EscalateSheet({
   const [instruction, setInstruction] = useState<Instruction | null>(null);
   const { pendingAction, performAction } = useAlertActions();
 
-  async function escalate(): Promise<void> {
+  async function escalateAlert(): Promise<void> {
     const isEscalated =
       instruction !== null &&
       (await performAction({
@@ -56,7 +56,7 @@ export function EscalateSheet({
           isDisabled={instruction === null}
           isLoading={pendingAction !== undefined}
           label="Declare emergency"
-          onPress={() => void escalate()}
+          onPress={() => void escalateAlert()}
           tone="danger"
         />
       }

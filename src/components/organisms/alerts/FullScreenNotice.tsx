@@ -1,11 +1,5 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
-  useEffect,
-  useEffectEvent,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import {
-  BackHandler,
   Keyboard,
   ScrollView,
   StatusBar,
@@ -17,6 +11,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { darkTheme, spacing, ThemeProvider } from '@/assets/theme';
 import { Portal } from '@/components/overlays/Portal';
+import { useBackPress } from '@/hooks/app/useBackPress';
 
 interface FullScreenNoticeProps {
   actions: ReactNode;
@@ -40,19 +35,8 @@ export function FullScreenNotice({
 }: FullScreenNoticeProps): ReactElement {
   const { bottom, top } = useSafeAreaInsets();
   const { background } = darkTheme.colors;
-  const handleBackPress = useEffectEvent(onClose);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        handleBackPress();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
+  useBackPress(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>

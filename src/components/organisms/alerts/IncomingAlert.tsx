@@ -80,7 +80,7 @@ export function IncomingAlert({
   const now = useNow(1000);
   const ownPosition = useOwnPosition();
   const { pendingAction, performAction } = useAlertActions();
-  const [nearest] = useGetAlertQuery(alert.id).data?.responders ?? [];
+  const [nearestResponder] = useGetAlertQuery(alert.id).data?.responders ?? [];
   const isDuress = alert.type === 'duress';
   const hasAcknowledged = alert.acks.some(({ userId }) => userId === user.id);
 
@@ -88,8 +88,8 @@ export function IncomingAlert({
     isEscalationRequest && 'An officer is asking you to escalate',
     needsVerification(alert) && 'Marked safe. Verify in person',
     isLateAlert(alert) && describeAlertAge(alert, now),
-    nearest?.userId === user.id &&
-      nearest.distanceM !== null &&
+    nearestResponder?.userId === user.id &&
+      nearestResponder.distanceM !== null &&
       'You are the nearest officer',
     describeResponse(alert),
     waitingCount > 0 && `${formatCount(waitingCount, 'more alert')} waiting`,
@@ -100,7 +100,7 @@ export function IncomingAlert({
     navigation.navigate('AlertDetail', { alertId: alert.id });
   }
 
-  async function acknowledge(): Promise<void> {
+  async function acknowledgeAlert(): Promise<void> {
     if (await performAction({ action: 'acknowledge', alertId: alert.id })) {
       openDetail();
     }
@@ -115,7 +115,7 @@ export function IncomingAlert({
               icon={Check}
               isLoading={pendingAction === 'acknowledge'}
               label="Acknowledge"
-              onPress={() => void acknowledge()}
+              onPress={() => void acknowledgeAlert()}
               size="large"
               variant="inverse"
             />

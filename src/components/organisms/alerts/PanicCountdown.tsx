@@ -1,10 +1,11 @@
 import Siren from 'lucide-react-native/icons/siren';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { darkTheme, radii, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
+import { usePanicCountdown } from '@/hooks/alerts/usePanicCountdown';
 import { useDevice } from '@/hooks/app/useRuntime';
 
 import { FullScreenNotice } from './FullScreenNotice';
@@ -15,31 +16,21 @@ interface PanicCountdownProps {
   onSend: () => void;
 }
 
-const COUNTDOWN_SECONDS = 3;
-
 export function PanicCountdown({
   onCancel,
   onSend,
 }: PanicCountdownProps): ReactElement {
   const { haptics, lifecycle } = useDevice();
-  const [remainingSeconds, setRemainingSeconds] = useState(COUNTDOWN_SECONDS);
-  const send = useEffectEvent(onSend);
+  const remainingSeconds = usePanicCountdown(onSend);
+  const sendPanic = useEffectEvent(onSend);
 
   useEffect(() => {
     haptics.trigger('impact');
-    const timer = setTimeout(() => {
-      if (remainingSeconds > 1) {
-        setRemainingSeconds(remainingSeconds - 1);
-      } else {
-        send();
-      }
-    }, 1000);
-    return () => clearTimeout(timer);
   }, [haptics, remainingSeconds]);
 
   // Locking or pocketing the phone suspends timers, and must not lose the alert.
   useEffect(
-    () => lifecycle.onChange((isForeground) => !isForeground && send()),
+    () => lifecycle.onChange((isForeground) => !isForeground && sendPanic()),
     [lifecycle],
   );
 

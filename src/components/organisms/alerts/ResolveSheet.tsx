@@ -36,7 +36,7 @@ export function ResolveSheet({
   const [note, setNote] = useState('');
   const { pendingAction, performAction } = useAlertActions();
 
-  async function resolve(): Promise<void> {
+  async function resolveAlert(): Promise<void> {
     const isResolved =
       outcome !== null &&
       (await performAction({
@@ -56,7 +56,7 @@ export function ResolveSheet({
           isDisabled={outcome === null}
           isLoading={pendingAction !== undefined}
           label="Resolve alert"
-          onPress={() => void resolve()}
+          onPress={() => void resolveAlert()}
         />
       }
       isOpen={isOpen}

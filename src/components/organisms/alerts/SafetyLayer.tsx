@@ -29,12 +29,14 @@ export function SafetyLayer({
   const baseline = bottomInset + (isAboveTabBar ? TAB_BAR_HEIGHT : 0);
 
   if (sos.mode === 'choice') {
-    return <AlertChoiceSheet onChoose={sos.raiseAlert} onClose={sos.close} />;
+    return (
+      <AlertChoiceSheet onChoose={sos.raiseAlert} onClose={sos.cancelAlert} />
+    );
   }
   if (sos.mode === 'countdown') {
     return (
       <PanicCountdown
-        onCancel={sos.close}
+        onCancel={sos.cancelAlert}
         onSend={() => sos.raiseAlert('panic')}
       />
     );

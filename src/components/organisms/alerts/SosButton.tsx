@@ -5,6 +5,7 @@ import { fonts, radii, SOS_BUTTON_SIZE, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Touchable } from '@/components/atoms/Touchable';
 import type { AlertType } from '@/data/services/alerts';
+import { PANIC_COUNTDOWN_SECONDS } from '@/hooks/alerts/usePanicCountdown';
 
 interface SosButtonProps {
   label?: string;
@@ -31,7 +32,7 @@ export function SosButton({
   return (
     <Touchable
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      accessibilityHint="Starts a three second countdown to a panic alert"
+      accessibilityHint={`Starts a ${PANIC_COUNTDOWN_SECONDS} second countdown to a panic alert`}
       delayLongPress={LONG_PRESS_DELAY_MS}
       label={label}
       onAccessibilityAction={({ nativeEvent }) => {
