@@ -12,12 +12,17 @@ test('signing in', async ({ capture, installPhone, organisation, stack }) => {
   await Organisation.create(stack, 'Savanna Energy');
   const phone = await installPhone();
   await capture(phone, '01-sign-in');
+  await phone.getButton('Sign in').click();
+  await capture(phone, '01b-no-organisation');
   await phone.getButton(/^Organisation/).click();
   await capture(phone, '02-organisations');
   await phone.page.getByRole('radio', { name: organisation.name }).click();
   await phone.getButton('Use a password instead').click();
   await getSignInPage(phone).getByLabel('Email').waitFor();
   await capture(phone, '03-password-page');
+  await submitPassword(phone, organisation.getUser('admin').email, 'mistyped');
+  await getSignInPage(phone).getByRole('alert').waitFor();
+  await capture(phone, '03b-wrong-password');
   await phone.getButton('Use my browser instead').click();
   await phone.getText(/Carry on in your browser/).waitFor();
   await capture(phone, '04-browser');

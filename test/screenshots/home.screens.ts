@@ -91,3 +91,8 @@ test('a screen that fails to render', async ({ capture, openPhone }) => {
   await phone.getHeading('Something went wrong').waitFor();
   await capture(phone, '15-recovery');
 });
+
+test('Home for the other roles', async ({ capture, openPhone }) => {
+  await capture(await openPhone('staff'), '16-staff');
+  await capture(await openPhone('admin'), '17-admin');
+});

@@ -7,14 +7,18 @@ import { writeContactSheets } from './support/contactSheets';
 import { getScreenshotOptions } from './support/options';
 
 process.env.SCREENSHOT_ARGS = JSON.stringify(process.argv.slice(2));
-const { nameFilter, outputDirectory, viewport } = getScreenshotOptions();
+const { fontScale, nameFilter, outputDirectory, viewport } =
+  getScreenshotOptions();
 const startMs = Date.now();
 mkdirSync(outputDirectory, { recursive: true });
 
 const { status } = spawnSync(
   getNodeBinaryPath('playwright'),
   ['test', `--config=${__dirname}`, `--grep=${nameFilter || '.'}`],
-  { stdio: 'inherit' },
+  {
+    env: { ...process.env, VITE_FONT_SCALE: String(fontScale) },
+    stdio: 'inherit',
+  },
 );
 process.exitCode = status ?? 1;
 

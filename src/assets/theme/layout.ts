@@ -13,6 +13,8 @@ export const TOUCH_TARGET_SIZE = 48;
 export const BUTTON_HEIGHT = 52;
 export const MOTION_DURATION_MS = 220;
 
+/** Excludes the top safe-area inset. */
+export const HEADER_HEIGHT = 56;
 /** Excludes the bottom safe-area inset. */
 export const TAB_BAR_HEIGHT = 60;
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   MAX_LABEL_FONT_SCALE,
@@ -33,6 +33,29 @@ interface ListRowProps {
   trailing?: ReactNode;
 }
 
+/** The share of the row that the text needs at the default text size. */
+const MIN_TEXT_WIDTH_PERCENT = 55;
+
+function TextWithBadge({
+  badge,
+  children,
+}: {
+  badge: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const widthPercent =
+    MIN_TEXT_WIDTH_PERCENT * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+  return (
+    <View style={styles.wrappingRow}>
+      <View style={[styles.wrappingText, { flexBasis: `${widthPercent}%` }]}>
+        {children}
+      </View>
+      {badge}
+    </View>
+  );
+}
+
 export function ListRow({
   accessibilityLabel,
   badge,
@@ -50,7 +73,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const rowStyle = [styles.row, !isFlush && styles.padded];
   const text = (
-    <View style={badge ? styles.wrappingText : styles.text}>
+    <>
       <AppText
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         variant={titleVariant}
@@ -66,18 +89,15 @@ export function ListRow({
           {subtitle}
         </AppText>
       )}
-    </View>
+    </>
   );
   const content = (
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
       {badge ? (
-        <View style={styles.wrappingRow}>
-          {text}
-          {badge}
-        </View>
+        <TextWithBadge badge={badge}>{text}</TextWithBadge>
       ) : (
-        text
+        <View style={styles.text}>{text}</View>
       )}
       {trailing}
     </>
@@ -110,5 +130,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: spacing.xs,
   },
-  wrappingText: { flexBasis: '55%', flexGrow: 1, flexShrink: 1, gap: 2 },
+  wrappingText: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -5,6 +5,9 @@ import { TOUCH_TARGET_SIZE } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { ScreenChromeContext } from '@/components/ScreenChromeContext';
 
+/** Beyond it, one word no longer fits beside a badge on a narrow phone. */
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 /** No role, pressed state or tap sound: the gesture on the title must stay covert. */
 export function ScreenTitle({ title }: { title: string }): ReactElement {
   const { onTitlePress } = useContext(ScreenChromeContext);
@@ -17,10 +20,8 @@ export function ScreenTitle({ title }: { title: string }): ReactElement {
       tabIndex={-1}
     >
       <AppText
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.5}
-        minimumFontScale={0.8}
-        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        numberOfLines={2}
         role="heading"
         selectable={false}
         variant="header"

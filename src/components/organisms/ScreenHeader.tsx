@@ -14,7 +14,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/assets/theme';
+import { HEADER_HEIGHT, spacing } from '@/assets/theme';
 import { IconButton } from '@/components/atoms/IconButton';
 import { ScreenTitle } from '@/components/molecules/ScreenTitle';
 import { ScreenChromeContext } from '@/components/ScreenChromeContext';
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   bar: {
     alignItems: 'center',
     flexDirection: 'row',
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },

@@ -65,7 +65,7 @@ export function OverlayProvider({
       <OverlayOpenContext value={layers.size > 0}>
         {topLayer}
       </OverlayOpenContext>
-      {toast && <Toast onDismiss={setToast} toast={toast} />}
+      {toast && <Toast onDismiss={() => setToast(null)} toast={toast} />}
     </OverlayContext>
   );
 }

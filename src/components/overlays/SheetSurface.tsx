@@ -45,6 +45,11 @@ export function SheetSurface({
     <>
       <FadeIn
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
       >
         <Pressable
           aria-label="Dismiss"
@@ -52,12 +57,6 @@ export function SheetSurface({
           role="button"
           style={StyleSheet.absoluteFill}
         />
-      </FadeIn>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
-      >
         <FadeIn
           aria-label={title}
           offsetY={spacing.xxl}
@@ -103,7 +102,7 @@ export function SheetSurface({
 const styles = StyleSheet.create({
   actions: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   handle: {
     alignSelf: 'center',
     borderRadius: radii.round,

@@ -1,18 +1,18 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/assets/theme';
+import { HEADER_HEIGHT, radii, spacing } from '@/assets/theme';
 import { FadeIn } from '@/components/atoms/FadeIn';
 import { Banner } from '@/components/molecules/Banner';
 
 import type { ToastOptions } from './OverlayContext';
 
 interface ToastProps {
-  onDismiss: (nextToast: null) => void;
+  onDismiss: () => void;
   toast: ToastOptions;
 }
 
@@ -30,20 +30,17 @@ const TOAST_ICONS = {
 export function Toast({ onDismiss, toast }: ToastProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const { message, tone = 'success' } = toast;
+  const dismissToast = useEffectEvent(onDismiss);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => {
-      onDismiss(null);
-    }, TOAST_DURATION_MS);
-    return () => {
-      clearTimeout(timer);
-    };
-  }, [onDismiss, toast]);
+    const timer = setTimeout(() => dismissToast(), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
   return (
     <FadeIn
       offsetY={-spacing.md}
       role="status"
-      style={[styles.toast, { top: top + spacing.sm }]}
+      style={[styles.toast, { top: top + HEADER_HEIGHT }]}
     >
       <Banner icon={TOAST_ICONS[tone]} isFilled message={message} tone={tone} />
     </FadeIn>
@@ -51,8 +48,10 @@ export function Toast({ onDismiss, toast }: ToastProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Taps pass through, so that the header and its covert gesture keep working.
+  // Taps pass through, so that the controls underneath keep working.
   toast: {
+    borderRadius: radii.input,
+    boxShadow: '0 6px 16px #00000059',
     left: spacing.lg,
     pointerEvents: 'none',
     position: 'absolute',

@@ -1,11 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  RefreshControl,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '@/assets/theme';
 import {
@@ -18,6 +13,7 @@ import { NotAllowedState } from '@/components/molecules/NotAllowedState';
 import { StaleBanner } from '@/components/molecules/StaleBanner';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useRefreshControl } from './useRefreshControl';
 import { useScreenInsets } from './useScreenInsets';
 
 export interface ListState {
@@ -61,7 +57,7 @@ export function ListScreen<Item>({
   isLoading,
   isLoadingMore,
   isOffline,
-  isRefreshing = false,
+  isRefreshing,
   items,
   keyExtractor,
   listHeader,
@@ -72,6 +68,7 @@ export function ListScreen<Item>({
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
   const { colors } = useTheme();
+  const refreshControl = useRefreshControl(onRefresh, isRefreshing);
   const { contentPaddingBottom } = useScreenInsets(Boolean(frameProps.actions));
   const isStale = staleSince !== undefined;
 
@@ -132,13 +129,7 @@ export function ListScreen<Item>({
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onLoadMore}
         onEndReachedThreshold={0.5}
-        refreshControl={
-          <RefreshControl
-            onRefresh={onRefresh}
-            refreshing={isRefreshing}
-            tintColor={colors.textSecondary}
-          />
-        }
+        refreshControl={refreshControl}
         renderItem={renderItem}
       />
     </ScreenFrame>

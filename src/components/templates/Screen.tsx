@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { SOS_CLEARANCE, spacing, useTheme } from '@/assets/theme';
+import { SOS_CLEARANCE, spacing } from '@/assets/theme';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useRefreshControl } from './useRefreshControl';
 import { useScreenInsets } from './useScreenInsets';
 
 interface ScreenProps extends ScreenFrameProps {
@@ -14,11 +15,11 @@ interface ScreenProps extends ScreenFrameProps {
 
 export function Screen({
   children,
-  isRefreshing = false,
+  isRefreshing,
   onRefresh,
   ...frameProps
 }: ScreenProps): ReactElement {
-  const { colors } = useTheme();
+  const refreshControl = useRefreshControl(onRefresh, isRefreshing);
   const { contentPaddingBottom } = useScreenInsets(Boolean(frameProps.actions));
   return (
     <ScreenFrame {...frameProps}>
@@ -26,15 +27,7 @@ export function Screen({
         bottomOffset={SOS_CLEARANCE + spacing.xxl}
         contentContainerStyle={styles.container}
         keyboardShouldPersistTaps="handled"
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              onRefresh={onRefresh}
-              refreshing={isRefreshing}
-              tintColor={colors.textSecondary}
-            />
-          )
-        }
+        refreshControl={refreshControl}
       >
         <View style={[styles.content, { paddingBottom: contentPaddingBottom }]}>
           {children}
