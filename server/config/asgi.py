@@ -2,26 +2,24 @@ import gc
 import os
 from importlib import import_module
 
+import django
 from django.conf import settings
-from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 # This call loads the app registry, which the imports below need.
-http_application = get_asgi_application()
+django.setup(set_prefix=False)
 
 from channels.routing import ProtocolTypeRouter  # noqa: E402
 
+from watchpost.core.asgi_handler import ThreadPoolHandler  # noqa: E402
 from watchpost.core.body_limit import BodyLimitMiddleware  # noqa: E402
-from watchpost.core.concurrency_limit import ConcurrencyLimitMiddleware  # noqa: E402
 from watchpost.realtime.routing import websocket_application  # noqa: E402
 
 # Urgent and ordinary requests each get half of the database connections.
-limited_application = ConcurrencyLimitMiddleware(
-    http_application, slot_count=max(1, settings.DATABASE_POOL_SIZE // 2)
-)
+http_application = ThreadPoolHandler(thread_count=max(1, settings.DATABASE_POOL_SIZE // 2))
 application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(limited_application), "websocket": websocket_application}
+    {"http": BodyLimitMiddleware(http_application), "websocket": websocket_application}
 )
 
 # Django would import the views during the first request, which may be an alert.
