@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import ClassVar, Self
 
 from django.contrib.auth.base_user import AbstractBaseUser
@@ -6,6 +7,7 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models.functions import Lower, Upper
 from django.utils import timezone
+from rest_framework_simplejwt.settings import api_settings
 
 from watchpost.core.models import ArchivableModel, OrganisationModel, UuidModel
 from watchpost.core.roles import Role
@@ -136,8 +138,13 @@ class SignInAttempt(OrganisationModel):
 
 
 class DeviceSessionQuerySet(models.QuerySet["DeviceSession"]):
-    def active(self) -> Self:
-        return self.filter(expires_at__gt=timezone.now(), user__is_active=True)
+    def active(self, now: models.Expression | None = None) -> Self:
+        return self.filter(expires_at__gt=now or timezone.now(), user__is_active=True)
+
+    def used_since(self, time: datetime) -> Self:
+        """Keep the sessions whose latest access token was valid at `time` or later."""
+        refreshed_at = time - api_settings.ACCESS_TOKEN_LIFETIME
+        return self.filter(expires_at__gte=refreshed_at + api_settings.REFRESH_TOKEN_LIFETIME)
 
 
 class DeviceSession(UuidModel):

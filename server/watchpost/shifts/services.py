@@ -78,7 +78,9 @@ def check_site_change(user: User, site_id: UUID) -> None:
 
 
 def end_shift_after_last_session(user: User, session_ids: list[UUID]) -> None:
-    if not user.sessions.active().exists():
+    """Ignore sessions unused in this shift, which a reinstall or an offline sign-out leaves."""
+    shift = find_open_shift(user)
+    if shift and not user.sessions.active().used_since(shift.started_at).exists():
         end_shift(user=user)
 
 

@@ -1,7 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
 from django.db import connection
+from django.utils import timezone
 from rest_framework.test import APIClient
 
 from testing.clients import create_client
@@ -103,6 +105,16 @@ def test_signing_out_of_one_of_two_sessions_keeps_the_shift(officer):
     sign_in_and_out(officer)
 
     assert Shift.objects.open().exists()
+
+
+def test_a_session_unused_during_the_shift_does_not_keep_it_open(officer, time_machine):
+    create_session(officer)
+    time_machine.move_to(timezone.now() + timedelta(hours=1))
+    ShiftFactory(user=officer)
+
+    sign_in_and_out(officer)
+
+    assert not Shift.objects.open().exists()
 
 
 @pytest.mark.parametrize(("field_name", "value"), [("role", "staff"), ("is_active", False)])
