@@ -51,8 +51,6 @@ CORS_EXPOSE_HEADERS = ["content-range", "retry-after", "upload-length", "upload-
 
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"
-# The last entry is synchronous, so Django runs the whole chain on the view's thread instead of
-# switching threads twice per entry.
 MIDDLEWARE = [
     "watchpost.core.request_log.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
@@ -93,6 +91,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_idle": 60,
     "timeout": 10,
 }
+# Applies only to the statements of watchpost.core.prepared_queries.
+DATABASES["default"]["OPTIONS"].setdefault("prepare_threshold", 0)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 REDIS_URL = env.str("REDIS_URL")

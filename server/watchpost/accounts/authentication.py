@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from django.utils import timezone
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from rest_framework.authentication import BaseAuthentication
 from rest_framework.exceptions import AuthenticationFailed
@@ -12,6 +13,20 @@ from rest_framework_simplejwt.tokens import AccessToken
 from watchpost.accounts.models import AlertToken, DeviceSession, User
 from watchpost.accounts.tokens import ALERT_TOKEN_PREFIX
 from watchpost.core.codes import calculate_digest
+from watchpost.core.prepared_queries import Parameter, PreparedModelQuery
+
+SESSION_QUERY = PreparedModelQuery(
+    DeviceSession.objects.active(Parameter("now")).filter(id=Parameter("session_id")),
+    "user",
+    "user__organisation",
+)
+# Raising an alert reads both of the user's relations.
+ALERT_TOKEN_QUERY = PreparedModelQuery(
+    AlertToken.objects.filter(digest=Parameter("digest"), user__is_active=True),
+    "user",
+    "user__organisation",
+    "user__current_site",
+)
 
 
 class InvalidTokenError(AuthenticationFailed):
@@ -23,10 +38,12 @@ def authenticate_access_token(token: str) -> DeviceSession:
     """Return the token's session, with user and organisation loaded, or raise InvalidTokenError."""
     try:
         session_id = AccessToken(token)["session_id"]  # type: ignore[arg-type]
-        sessions = DeviceSession.objects.active().select_related("user__organisation")
-        return sessions.get(id=session_id)
-    except (TokenError, UnicodeError, DeviceSession.DoesNotExist) as error:
+    except (TokenError, UnicodeError) as error:
         raise InvalidTokenError from error
+    sessions = SESSION_QUERY.fetch_instances(session_id=session_id, now=timezone.now())
+    if not sessions:
+        raise InvalidTokenError
+    return sessions[0]
 
 
 class BearerAuthentication(BaseAuthentication):
@@ -56,13 +73,10 @@ class AlertTokenAuthentication(BearerAuthentication):
         token = self.get_token(request)
         if not token.startswith(ALERT_TOKEN_PREFIX):
             return None
-        try:
-            # Raising an alert reads both relations.
-            tokens = AlertToken.objects.select_related("user__organisation", "user__current_site")
-            alert_token = tokens.get(digest=calculate_digest(token), user__is_active=True)
-        except AlertToken.DoesNotExist as error:
-            raise InvalidTokenError from error
-        return alert_token.user, alert_token
+        alert_tokens = ALERT_TOKEN_QUERY.fetch_instances(digest=calculate_digest(token))
+        if not alert_tokens:
+            raise InvalidTokenError
+        return alert_tokens[0].user, alert_tokens[0]
 
 
 class AccessTokenScheme(OpenApiAuthenticationExtension):

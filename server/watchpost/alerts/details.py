@@ -85,8 +85,8 @@ def _get_responders(
     duress_raiser_ids: set[UUID],
 ) -> list[Responder]:
     """Return the recipients and, while the alert is active, everyone on shift, nearest first."""
-    shifts = get_responder_shifts(alert).select_related("user", "live_position")
-    positions = {shift.user: shift.fresh_position for shift in shifts} if alert.is_active else {}
+    shifts = get_responder_shifts(alert) if alert.is_active else []
+    positions = {shift.user: shift.fresh_position for shift in shifts}
     responders = []
     for user in states.keys() | positions.keys():
         responder = Responder(

@@ -6,14 +6,25 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
+from django.db.models import F
 from django.utils import timezone
 
 from watchpost.accounts.models import User
 from watchpost.alerts.choices import Instruction
 from watchpost.alerts.events import EmergencyUpdateEventSerializer
 from watchpost.alerts.models import Alert, Emergency
+from watchpost.core.prepared_queries import Parameter, PreparedModelQuery
 from watchpost.realtime.publishing import publish_site_state
 from watchpost.realtime.registry import SiteState
+from watchpost.realtime.selectors import IsAnyOf
+
+ACTIVE_EMERGENCY_QUERY = PreparedModelQuery(
+    Emergency.objects.filter(IsAnyOf(F("site_id"), Parameter("site_ids")), ended_at=None).order_by(
+        "started_at"
+    ),
+    "site",
+    "alert",
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -72,13 +83,8 @@ def _build_site_state(site_id: UUID | None, emergency: Emergency | None) -> Site
 
 def _get_current_emergencies(site_ids: Collection[UUID | None]) -> dict[UUID | None, Emergency]:
     """Return the newest active emergency of each site that has one."""
-    emergencies = Emergency.objects.filter(
-        site_id__in=[site_id for site_id in site_ids if site_id], ended_at=None
-    )
-    return {
-        emergency.site_id: emergency
-        for emergency in emergencies.select_related("site", "alert").order_by("started_at")
-    }
+    emergencies = ACTIVE_EMERGENCY_QUERY.fetch_instances(site_ids=list(filter(None, site_ids)))
+    return {emergency.site_id: emergency for emergency in emergencies}
 
 
 def _get_silent_user_ids(emergency: Emergency) -> set[UUID]:

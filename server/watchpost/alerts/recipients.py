@@ -10,23 +10,34 @@ from watchpost.accounts.models import User
 from watchpost.alerts.changes import lock_alert, save_change
 from watchpost.alerts.events import build_new_event
 from watchpost.alerts.models import DELIVERY_TOPIC, Alert
+from watchpost.core.prepared_queries import Parameter, PreparedModelQuery, PreparedQuery
 from watchpost.core.roles import RESPONDER_ROLES, Role
 from watchpost.realtime.choices import DeliveryReason
 from watchpost.realtime.services import send_deliveries
-from watchpost.shifts.models import Shift, ShiftQuerySet
+from watchpost.shifts.models import Shift
+
+RESPONDER_SHIFTS = (
+    Shift.objects.open()
+    .filter(
+        organisation_id=Parameter("organisation_id"),
+        site_id=Parameter("site_id"),
+        user__is_active=True,
+        user__role__in=RESPONDER_ROLES,
+    )
+    .exclude(user_id=Parameter("raiser_id"))
+)
+RESPONDER_SHIFT_QUERY = PreparedModelQuery(RESPONDER_SHIFTS, "user", "live_position")
+RESPONDER_ID_QUERY = PreparedQuery(RESPONDER_SHIFTS.values_list("user_id"))
 
 
-def get_responder_shifts(alert: Alert) -> ShiftQuerySet:
+def get_responder_shifts(alert: Alert) -> list[Shift]:
     """Return the open shifts of the officers and supervisors at the alert's site."""
-    shifts = Shift.objects.open().for_organisation(alert.organisation_id)
-    return shifts.filter(
-        site=alert.site, user__is_active=True, user__role__in=RESPONDER_ROLES
-    ).exclude(user_id=alert.raised_by_id)
+    return RESPONDER_SHIFT_QUERY.fetch_instances(**_get_responder_parameters(alert))
 
 
 def get_first_recipient_ids(alert: Alert) -> list[UUID]:
-    on_shift_ids = list(get_responder_shifts(alert).values_list("user_id", flat=True))
-    return on_shift_ids or get_fallback_recipient_ids(alert)
+    rows = RESPONDER_ID_QUERY.fetch_rows(**_get_responder_parameters(alert))
+    return [user_id for (user_id,) in rows] or get_fallback_recipient_ids(alert)
 
 
 def get_fallback_recipient_ids(alert: Alert) -> list[UUID]:
@@ -63,6 +74,14 @@ def add_late_recipient(shift: Shift) -> None:
 def record_delivery(alert_id: UUID) -> None:
     """Tell the alert's viewers that more phones have it."""
     save_change(lock_alert(alert_id))
+
+
+def _get_responder_parameters(alert: Alert) -> dict[str, UUID | None]:
+    return {
+        "organisation_id": alert.organisation_id,
+        "site_id": alert.site_id,
+        "raiser_id": alert.raised_by_id,
+    }
 
 
 def _get_user_ids(alert: Alert, role: Role) -> list[UUID]:

@@ -28,6 +28,7 @@ from watchpost.alerts.serializers import (
     LiveStateSerializer,
 )
 from watchpost.core.roles import ALL_ROLES, SUPERVISOR_ROLES, Role
+from watchpost.core.shared_serializers import serialize_instance, validate_data
 from watchpost.core.views import OrganisationViewSet
 from watchpost.realtime.selectors import get_pending_notices
 
@@ -66,10 +67,10 @@ class AlertViewSet(OrganisationViewSet):
     )
     def create(self, request: Request) -> Response:
         """Raise an alert. Repeating an id returns the stored alert's receipt with a 200."""
-        body = self.validate_body(RaiseAlertSerializer)
+        body = validate_data(RaiseAlertSerializer, request.data)
         alert, is_new = services.raise_alert(user=self.user, **body)
         status_code = status.HTTP_201_CREATED if is_new else status.HTTP_200_OK
-        return Response(AlertReceiptSerializer(alert).data, status_code)
+        return Response(serialize_instance(AlertReceiptSerializer, alert), status_code)
 
     @extend_schema(request=AlertLocationSerializer, responses={204: None})
     def update_location(self, request: Request, pk: UUID) -> Response:
@@ -107,7 +108,7 @@ class AlertViewSet(OrganisationViewSet):
             "emergency": get_emergency_notice(self.user),
             "notices": [] if self.user.must_change_password else get_pending_notices(self.user),
         }
-        return Response(LiveStateSerializer(state).data)
+        return Response(serialize_instance(LiveStateSerializer, state))
 
     @extend_schema(request=None, responses=AlertDetailSerializer)
     def acknowledge(self, request: Request, pk: UUID) -> Response:
@@ -146,4 +147,5 @@ class AlertViewSet(OrganisationViewSet):
             raise PermissionDenied("Only the person who raised this alert can do that.")
 
     def _build_detail_response(self, alert_id: UUID) -> Response:
-        return Response(AlertDetailSerializer(get_alert_detail(alert_id, self.user)).data)
+        detail = get_alert_detail(alert_id, self.user)
+        return Response(serialize_instance(AlertDetailSerializer, detail))

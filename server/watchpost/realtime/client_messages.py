@@ -7,6 +7,7 @@ from typing import Any
 from djangorestframework_camel_case.util import camel_to_underscore
 from rest_framework import serializers
 
+from watchpost.core.shared_serializers import validate_data
 from watchpost.realtime.events import EventTypeField
 from watchpost.realtime.serializers import DeliveryKeySerializer
 
@@ -46,12 +47,11 @@ class PongMessageSerializer(serializers.Serializer[Any]):
     type = EventTypeField("pong")
 
 
-# Instances are shared: validation keeps no state, and building a serializer costs more than it.
-MESSAGE_SERIALIZERS: dict[str, serializers.Serializer[Any]] = {
-    "authenticate": AuthenticateMessageSerializer(),
-    "confirm": ConfirmMessageSerializer(),
-    "ping": PingMessageSerializer(),
-    "pong": PongMessageSerializer(),
+MESSAGE_SERIALIZERS: dict[str, type[serializers.Serializer[Any]]] = {
+    "authenticate": AuthenticateMessageSerializer,
+    "confirm": ConfirmMessageSerializer,
+    "ping": PingMessageSerializer,
+    "pong": PongMessageSerializer,
 }
 
 
@@ -61,7 +61,6 @@ def parse_message(text: str | None) -> dict[str, Any]:
         raise InvalidMessageError
     try:
         data = {_convert_key(key): value for key, value in json.loads(text).items()}
-        message: dict[str, Any] = MESSAGE_SERIALIZERS[data["type"]].run_validation(data)
+        return validate_data(MESSAGE_SERIALIZERS[data["type"]], data)
     except INVALID_MESSAGE_ERRORS as error:
         raise InvalidMessageError from error
-    return message

@@ -2,13 +2,13 @@
 
 import json
 from collections.abc import Mapping
-from functools import cache
 from typing import Any
 
 from djangorestframework_camel_case.util import camelize
 from rest_framework import serializers
 from rest_framework.utils.encoders import JSONEncoder
 
+from watchpost.core.shared_serializers import serialize_instance
 from watchpost.realtime.serializers import NoticeSerializer
 
 Event = Mapping[str, Any]
@@ -32,13 +32,7 @@ class EventTypeField(serializers.CharField):
 class EventSerializer(serializers.Serializer[Any]):
     @classmethod
     def build_event(cls, **fields: object) -> Event:
-        return _get_shared_instance(cls).to_representation(fields)
-
-
-@cache
-def _get_shared_instance(serializer_class: type[EventSerializer]) -> EventSerializer:
-    # Building a serializer's fields costs several times as much as using them.
-    return serializer_class()
+        return serialize_instance(cls, fields)
 
 
 event_serializer_classes: list[type[EventSerializer]] = []

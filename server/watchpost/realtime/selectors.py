@@ -4,10 +4,11 @@ from datetime import timedelta
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import F, Lookup, Q, QuerySet
+from django.db.models import F, Lookup, Q
 from django.utils import timezone
 
 from watchpost.accounts.models import DeviceSession, User
+from watchpost.core.prepared_queries import Parameter, PreparedModelQuery
 from watchpost.realtime.choices import NoticeTopic
 from watchpost.realtime.models import Delivery, Presence
 from watchpost.realtime.registry import Notification
@@ -18,6 +19,15 @@ NOTICE_LIFETIME = timedelta(hours=24)
 PRESENCE_LIFETIME = timedelta(seconds=6)
 MAX_PENDING_NOTICE_COUNT = 200
 
+PENDING_NOTICE_QUERY = PreparedModelQuery(
+    Delivery.objects.filter(
+        user_id=Parameter("user_id"),
+        topic__in=NoticeTopic.values,
+        is_pending=True,
+        sent_at__gte=Parameter("min_sent_at"),
+    ).order_by("sent_at")[:MAX_PENDING_NOTICE_COUNT]
+)
+
 
 class IsAnyOf(Lookup[Any]):
     """`lhs = ANY(array)`. `__in` binds one parameter per id, which is slow for thousands."""
@@ -26,7 +36,8 @@ class IsAnyOf(Lookup[Any]):
 
     def as_sql(self, compiler: Any, connection: Any) -> tuple[str, tuple[Any, ...]]:
         lhs_sql, lhs_params = self.process_lhs(compiler, connection)
-        return f"{lhs_sql} = ANY(%s)", (*lhs_params, list(self.rhs))
+        array = self.rhs if isinstance(self.rhs, Parameter) else list(self.rhs)
+        return f"{lhs_sql} = ANY(%s)", (*lhs_params, array)
 
 
 class Account(NamedTuple):
@@ -47,7 +58,8 @@ def get_accounts_by_session_id(session_ids: Collection[UUID]) -> dict[UUID, Acco
 def get_overdue_notifications(user_ids: Collection[UUID]) -> dict[Notification, list[UUID]]:
     """Return the notifications that `user_ids` have yet to confirm, with their recipients."""
     rows = (
-        _get_pending_deliveries()
+        Delivery.objects.filter(is_pending=True)
+        .exclude(get_expired_notice_filter())
         .filter(IsAnyOf(F("user_id"), user_ids), sent_at__lte=timezone.now() - RESEND_DELAY)
         .order_by("sent_at")
         .values_list("user_id", *Notification._fields)
@@ -58,9 +70,9 @@ def get_overdue_notifications(user_ids: Collection[UUID]) -> dict[Notification, 
     return recipient_ids
 
 
-def get_pending_notices(user: User) -> QuerySet[Delivery]:
-    notices = _get_pending_deliveries().filter(user=user, topic__in=NoticeTopic.values)
-    return notices.order_by("sent_at")[:MAX_PENDING_NOTICE_COUNT]
+def get_pending_notices(user: User) -> list[Delivery]:
+    min_sent_at = timezone.now() - NOTICE_LIFETIME
+    return PENDING_NOTICE_QUERY.fetch_instances(user_id=user.id, min_sent_at=min_sent_at)
 
 
 def get_connected_user_ids(organisation_id: UUID) -> set[UUID]:
@@ -73,7 +85,3 @@ def get_connected_user_ids(organisation_id: UUID) -> set[UUID]:
 
 def get_expired_notice_filter() -> Q:
     return Q(topic__in=NoticeTopic.values, sent_at__lt=timezone.now() - NOTICE_LIFETIME)
-
-
-def _get_pending_deliveries() -> QuerySet[Delivery]:
-    return Delivery.objects.filter(is_pending=True).exclude(get_expired_notice_filter())

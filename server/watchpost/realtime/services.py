@@ -5,12 +5,13 @@ from collections.abc import Callable, Iterable, Mapping
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.db.models import Case, F, QuerySet, When
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from watchpost.accounts.models import User
+from watchpost.core.prepared_queries import execute_prepared
 from watchpost.realtime import selectors
 from watchpost.realtime.audiences import Audience
 from watchpost.realtime.choices import DeliveryReason, NoticeTopic
@@ -73,10 +74,8 @@ def send_deliveries(
         "now": timezone.now(),
     }
     user_ids_by_sequence: dict[int, list[UUID]] = defaultdict(list)
-    with connection.cursor() as cursor:
-        cursor.execute(UPSERT_DELIVERIES_SQL, parameters)
-        for user_id, sequence in cursor.fetchall():
-            user_ids_by_sequence[sequence].append(user_id)
+    for user_id, sequence in execute_prepared(UPSERT_DELIVERIES_SQL, parameters):
+        user_ids_by_sequence[sequence].append(user_id)
     for sequence, recipient_ids in user_ids_by_sequence.items():
         event = build_event(Notification(topic, subject_id, sequence, reason, title, body))
         publish_event(event, Audience.for_users(organisation_id, recipient_ids))
