@@ -94,9 +94,10 @@ def _create_schedule(
 
 def _create_run(schedule: PatrolSchedule, scheduled_at: datetime) -> PatrolRun:
     local_date = scheduled_at.astimezone(schedule.site.zone_info).date()
-    checkpoints = scheduling.get_checkpoints(schedule)
+    checkpoints_by_schedule_id = scheduling.get_checkpoints([schedule])
+    checkpoints = checkpoints_by_schedule_id[schedule.id]
     run = scheduling.build_run(schedule, local_date, len(checkpoints))
-    scheduling.create_runs([run], checkpoints)
+    scheduling.create_runs([run], checkpoints_by_schedule_id)
     return run
 
 

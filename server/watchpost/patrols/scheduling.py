@@ -1,11 +1,13 @@
 """Derives runs from schedules. Every function here is idempotent."""
 
+from collections import defaultdict
 from collections.abc import Iterator
 from datetime import date, datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import F, QuerySet
+from django.db.models import F, Prefetch, QuerySet
 from django.utils import timezone
 
 from watchpost.accounts.models import User
@@ -19,23 +21,94 @@ from watchpost.realtime.services import cancel_deliveries
 # Yesterday's window can still be open, and phones cache tomorrow's runs for use offline.
 DAY_OFFSETS = (-1, 0, 1)
 
+# The schedules that one transaction locks. A start of one of their runs waits for it.
+SCHEDULE_BATCH_SIZE = 100
 
-@transaction.atomic
+
+class RunChanges(NamedTuple):
+    outdated_runs: list[PatrolRun]
+    new_runs: list[PatrolRun]
+
+
 def synchronise_runs(*, schedule_id: UUID) -> None:
     """Make the schedule's future runs match it. Started and overdue runs never change.
 
     Call it after saving the schedule, one of its checkpoints, its site or its assignee.
     """
-    schedule = lock_schedule(schedule_id)
-    now = timezone.now()
-    checkpoints = get_checkpoints(schedule)
-    expected_runs = list(_build_expected_runs(schedule, len(checkpoints), now))
-    existing_runs = list(
-        schedule.runs.visible()
-        .filter(local_date__gte=now.date() - timedelta(days=2))
-        .prefetch_related("checkpoints")
-    )
+    _synchronise_batch([schedule_id])
 
+
+def synchronise_schedules(schedules: QuerySet[PatrolSchedule]) -> None:
+    schedule_ids = list(schedules.order_by("id").values_list("id", flat=True))
+    for index in range(0, len(schedule_ids), SCHEDULE_BATCH_SIZE):
+        _synchronise_batch(schedule_ids[index : index + SCHEDULE_BATCH_SIZE])
+
+
+def synchronise_assignee(user: User) -> None:
+    synchronise_schedules(PatrolSchedule.objects.unarchived().filter(assignee=user))
+
+
+def lock_schedules(schedule_ids: list[UUID]) -> None:
+    """Lock the schedules' rows, which orders the creation, replacement and start of their runs."""
+    schedules = PatrolSchedule.objects.filter(id__in=schedule_ids).select_for_update(no_key=True)
+    # In id order, so that two transactions cannot deadlock.
+    list(schedules.order_by("id").values_list("id"))
+
+
+def supersede_runs(runs: list[PatrolRun]) -> None:
+    PatrolRun.objects.filter(id__in=[run.id for run in runs]).update(
+        is_superseded=True, version=F("version") + 1
+    )
+    for run in runs:
+        if run.is_reminder_sent:
+            cancel_deliveries(topic=NoticeTopic.PATROL, subject_id=run.id)
+
+
+def get_checkpoints(schedules: list[PatrolSchedule]) -> dict[UUID, list[Checkpoint]]:
+    """Return each schedule's unarchived checkpoints in patrol order, by schedule id."""
+    checkpoint_ids = {key for schedule in schedules for key in schedule.checkpoint_ids}
+    checkpoints_by_id = Checkpoint.objects.unarchived().in_bulk(checkpoint_ids)
+    return {
+        schedule.id: [
+            checkpoint
+            for checkpoint in map(checkpoints_by_id.get, schedule.checkpoint_ids)
+            if checkpoint and checkpoint.site_id == schedule.site_id
+        ]
+        for schedule in schedules
+    }
+
+
+@transaction.atomic
+def _synchronise_batch(schedule_ids: list[UUID]) -> None:
+    # A join in the locking query would miss a row whose assignee changed during the wait.
+    lock_schedules(schedule_ids)
+    now = timezone.now()
+    recent_runs = PatrolRun.objects.visible().filter(local_date__gte=now.date() - timedelta(days=2))
+    schedules = list(
+        PatrolSchedule.objects.filter(id__in=schedule_ids)
+        .select_related("site", "assignee")
+        .prefetch_related(Prefetch("runs", recent_runs), "runs__checkpoints")
+    )
+    checkpoints_by_schedule_id = get_checkpoints(schedules)
+    changes = [_compare_runs(s, checkpoints_by_schedule_id[s.id], now) for s in schedules]
+    outdated_runs = [run for change in changes for run in change.outdated_runs]
+    new_runs = [run for change in changes for run in change.new_runs]
+
+    supersede_runs(outdated_runs)
+    create_runs(new_runs, checkpoints_by_schedule_id)
+    officer_ids_by_organisation_id: dict[UUID, set[UUID]] = defaultdict(set)
+    for run in outdated_runs + new_runs:
+        officer_ids_by_organisation_id[run.organisation_id].add(run.officer_id)
+    for organisation_id, officer_ids in officer_ids_by_organisation_id.items():
+        events.publish_update(organisation_id, officer_ids)
+
+
+def _compare_runs(
+    schedule: PatrolSchedule, checkpoints: list[Checkpoint], now: datetime
+) -> RunChanges:
+    """Compare the prefetched `schedule.runs` with the runs that `schedule` should have."""
+    existing_runs = schedule.runs.all()
+    expected_runs = list(_build_expected_runs(schedule, len(checkpoints), now))
     expected_keys = {_get_run_key(run) for run in expected_runs}
     checkpoint_values = [(c.id, c.label, c.qr_value, c.lat, c.lng) for c in checkpoints]
     outdated_runs = [
@@ -56,47 +129,7 @@ def synchronise_runs(*, schedule_id: UUID) -> None:
         for run in expected_runs
         if run.local_date not in started_dates and run.scheduled_at not in kept_times
     ]
-
-    supersede_runs(outdated_runs)
-    create_runs(new_runs, checkpoints)
-    if officer_ids := {run.officer_id for run in outdated_runs + new_runs}:
-        events.publish_update(schedule.organisation_id, officer_ids)
-
-
-def synchronise_schedules(schedules: QuerySet[PatrolSchedule]) -> None:
-    # In id order, so that two transactions cannot deadlock.
-    for schedule_id in schedules.order_by("id").values_list("id", flat=True):
-        synchronise_runs(schedule_id=schedule_id)
-
-
-def synchronise_assignee(user: User) -> None:
-    synchronise_schedules(PatrolSchedule.objects.unarchived().filter(assignee=user))
-
-
-def lock_schedule(schedule_id: UUID) -> PatrolSchedule:
-    """Lock the schedule's row, which orders the creation, replacement and start of its runs."""
-    schedules = PatrolSchedule.objects.select_for_update(no_key=True)
-    schedules.filter(id=schedule_id).values_list("id").get()
-    # A join in the locking query would miss the row if its assignee changed during the wait.
-    schedule: PatrolSchedule = PatrolSchedule.objects.select_related("site", "assignee").get(
-        id=schedule_id
-    )
-    return schedule
-
-
-def supersede_runs(runs: list[PatrolRun]) -> None:
-    PatrolRun.objects.filter(id__in=[run.id for run in runs]).update(
-        is_superseded=True, version=F("version") + 1
-    )
-    for run in runs:
-        if run.is_reminder_sent:
-            cancel_deliveries(topic=NoticeTopic.PATROL, subject_id=run.id)
-
-
-def get_checkpoints(schedule: PatrolSchedule) -> list[Checkpoint]:
-    checkpoints = Checkpoint.objects.unarchived().filter(site_id=schedule.site_id)
-    checkpoints_by_id = checkpoints.in_bulk(schedule.checkpoint_ids)
-    return [checkpoints_by_id[key] for key in schedule.checkpoint_ids if key in checkpoints_by_id]
+    return RunChanges(outdated_runs, new_runs)
 
 
 def _build_expected_runs(
@@ -136,12 +169,14 @@ def _get_checkpoint_values(run: PatrolRun) -> list[tuple[UUID, str, str, float, 
     return [(c.checkpoint_id, c.label, c.qr_value, c.lat, c.lng) for c in run.checkpoints.all()]
 
 
-def create_runs(runs: list[PatrolRun], checkpoints: list[Checkpoint]) -> None:
+def create_runs(
+    runs: list[PatrolRun], checkpoints_by_schedule_id: dict[UUID, list[Checkpoint]]
+) -> None:
     PatrolRun.objects.bulk_create(runs)
     RunCheckpoint.objects.bulk_create(
         copy_checkpoint(run, checkpoint, index)
         for run in runs
-        for index, checkpoint in enumerate(checkpoints)
+        for index, checkpoint in enumerate(checkpoints_by_schedule_id[run.schedule_id])
     )
 
 

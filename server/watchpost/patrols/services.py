@@ -32,7 +32,7 @@ class Location(TypedDict):
 @transaction.atomic
 def start_run(*, user: User, run_id: UUID, at: datetime) -> None:
     """Start the run if `at` is within its window, even if it is now missed or superseded."""
-    scheduling.lock_schedule(get_object_or_404(user.patrol_runs, id=run_id).schedule_id)
+    scheduling.lock_schedules([get_object_or_404(user.patrol_runs, id=run_id).schedule_id])
     run = _lock_run(user, run_id)
     if run.started_at:
         return

@@ -60,6 +60,21 @@ def test_second_pass_changes_nothing(schedule, officer):
     assert get_current_runs(officer) == expected_runs
 
 
+@pytest.mark.parametrize("schedule_count", [1, 5])
+def test_query_count_is_constant(officer, schedule_count, django_assert_num_queries):
+    PatrolScheduleFactory.create_batch(schedule_count, assignee=officer)
+    create_patrol_runs()
+    with django_assert_num_queries(8):
+        create_patrol_runs()
+
+
+def test_creates_the_runs_of_every_batch(officer, monkeypatch):
+    monkeypatch.setattr("watchpost.patrols.scheduling.SCHEDULE_BATCH_SIZE", 2)
+    PatrolScheduleFactory.create_batch(3, assignee=officer)
+    create_patrol_runs()
+    assert PatrolRun.objects.count() == 6
+
+
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_passes_create_each_run_once(officer):
     PatrolScheduleFactory(assignee=officer)
@@ -114,7 +129,7 @@ def test_edit_replaces_unstarted_runs(schedule, officer):
     assert get_times(officer) == ["2027-03-10T09:00:00Z", "2027-03-11T09:00:00Z"]
 
 
-def test_edit_leaves_a_started_run_and_its_day_alone(schedule, todays_run, officer):
+def test_edit_changes_neither_a_started_run_nor_its_day(schedule, todays_run, officer):
     expected_run = post_action(todays_run, "start").json()
     Checkpoint.objects.update(label="Renamed", qr_value="REPLACED22")
     edit_schedule(schedule, name="Other", start_time=time(10))
