@@ -2991,7 +2991,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatrolTimeRequest'
+              $ref: '#/components/schemas/FinishPatrolRequest'
         required: true
       security:
       - accessToken: []
@@ -4971,6 +4971,18 @@ components:
       - id
       - severity
       - siteId
+    FinishPatrolRequest:
+      type: object
+      properties:
+        at:
+          type: string
+          format: date-time
+          description: The device's time of the action.
+        note:
+          type: string
+          maxLength: 500
+      required:
+      - at
     FlagReason:
       enum:
       - too_far
@@ -5628,7 +5640,6 @@ components:
           type: integer
         isOnRoll:
           type: boolean
-          readOnly: true
         checkedInAt:
           type:
           - string
@@ -5705,6 +5716,17 @@ components:
       - presentCount
       - type
       - version
+    MusterStartEvent:
+      type: object
+      properties:
+        type:
+          type: string
+          const: muster:start
+        muster:
+          $ref: '#/components/schemas/Muster'
+      required:
+      - muster
+      - type
     MusterUpdateEvent:
       type: object
       properties:
@@ -6268,6 +6290,9 @@ components:
           readOnly: true
         isSuperseded:
           type: boolean
+        finishNote:
+          type: string
+          maxLength: 500
         checkpoints:
           type: array
           items:
@@ -6283,6 +6308,7 @@ components:
       - checkpointCount
       - checkpoints
       - endedAt
+      - finishNote
       - flaggedCount
       - id
       - isSuperseded
@@ -6870,6 +6896,7 @@ components:
       - $ref: '#/components/schemas/GateUpdateEvent'
       - $ref: '#/components/schemas/IncidentUpdateEvent'
       - $ref: '#/components/schemas/MusterProgressEvent'
+      - $ref: '#/components/schemas/MusterStartEvent'
       - $ref: '#/components/schemas/MusterUpdateEvent'
       - $ref: '#/components/schemas/PatrolProgressEvent'
       - $ref: '#/components/schemas/PatrolUpdateEvent'
@@ -6894,6 +6921,7 @@ components:
           gate:update: '#/components/schemas/GateUpdateEvent'
           incident:update: '#/components/schemas/IncidentUpdateEvent'
           muster:progress: '#/components/schemas/MusterProgressEvent'
+          muster:start: '#/components/schemas/MusterStartEvent'
           muster:update: '#/components/schemas/MusterUpdateEvent'
           patrol:progress: '#/components/schemas/PatrolProgressEvent'
           patrol:update: '#/components/schemas/PatrolUpdateEvent'

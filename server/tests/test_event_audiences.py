@@ -72,6 +72,15 @@ TRIGGERS = [
         "POST /visitors/{}/approve",
         {"visitor:update": AUTHOR | RESPONDERS | SUPERVISORS, "notice": AUTHOR},
     ),
+    Trigger(
+        "supervisor",
+        "POST /musters",
+        {
+            "muster:start": {"remote_admin", "remote_officer", "remote_staff"},
+            "muster:update": SUPERVISOR,
+            "notice": {f"remote_{role}" for role in Role},
+        },
+    ),
     Trigger("staff", "POST /musters/{}/check-in", {"muster:progress": SUPERVISORS}),
     Trigger(
         "supervisor",

@@ -19,6 +19,7 @@ import {
   selectLiveAlertsById,
   storeLiveAlert,
 } from '@/store/slices/liveAlerts';
+import { selectIsMusterStartStored } from '@/store/slices/musters';
 import {
   recordReceipt,
   selectHasReceipt,
@@ -161,7 +162,9 @@ export function createInbox(context: RuntimeContext): Inbox {
       const { sequence, subjectId } = notice;
       if (claimReceipt({ sequence, subjectId })) {
         showNotification(buildNoticeNotification(notice));
-        store.dispatch(api.util.invalidateTags(NOTICE_TAGS[notice.topic]));
+        if (!selectIsMusterStartStored(store.getState(), notice)) {
+          store.dispatch(api.util.invalidateTags(NOTICE_TAGS[notice.topic]));
+        }
       }
     },
 

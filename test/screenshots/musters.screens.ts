@@ -1,4 +1,8 @@
+import type { Route } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
+
+import type { Schemas } from '@/data/types';
 
 import { selectMenuItem } from '../e2e/support/accountActions';
 import { expect, test } from './support/fixtures';
@@ -115,4 +119,61 @@ test('checking in', async ({ capture, openPhone, organisation }) => {
   await phone.getButton('Back').click();
   await selectMenuItem(phone, 'Muster');
   await capture(phone, '19-staff-list');
+});
+
+test('a muster that closes before the check-in', async ({
+  capture,
+  openPhone,
+  organisation,
+}) => {
+  const supervisor = await organisation.createApiClient('supervisor');
+  const phone = await openPhone('staff');
+  const { id } = await supervisor.post<{ id: string }>('/musters', {
+    siteId: phone.user.siteId,
+  });
+  await phone.getButton(BANNER).click();
+  await supervisor.post(`/musters/${id}/close`);
+  await phone.getHeading('This muster has closed').waitFor();
+  await capture(phone, '20-not-checked-in');
+});
+
+test('loading, errors and a complete roll', async ({ capture, openPhone }) => {
+  const phone = await openPhone('supervisor');
+  const failure = new EventEmitter();
+  const failLater = async (route: Route) => {
+    await once(failure, 'fail');
+    await route.abort();
+  };
+  await phone.page.route(/\/musters(\?.*)?$/, failLater);
+  await selectMenuItem(phone, 'Muster');
+  await capture(phone, '21-loading');
+  failure.emit('fail');
+  await phone.getButton('Retry').waitFor();
+  await capture(phone, '22-error');
+
+  await phone.getButton('Start a muster').click();
+  await phone.getButton('Start muster').click();
+  await capture(phone, '23-starting');
+  failure.emit('fail');
+  await phone.getText("The muster hasn't started").waitFor();
+  await capture(phone, '24-start-failed');
+
+  await phone.page.unrouteAll();
+  await phone.page.route(/\/roll\?/, failLater);
+  await phone.getButton('Start muster').click();
+  await phone.getButton('Close muster').waitFor();
+  await capture(phone, '25-roll-loading');
+  failure.emit('fail');
+  await phone.getButton('Retry').scrollIntoViewIfNeeded();
+  await capture(phone, '26-roll-error');
+
+  await phone.page.unrouteAll();
+  const open = await phone.api.get<Schemas['OpenMusters']>('/musters/open');
+  const rollPath = `/musters/${open.results[0]?.id}/roll`;
+  const roll = await phone.api.get<Schemas['PaginatedRollEntryList']>(rollPath);
+  for (const { id } of roll.results) {
+    await phone.api.post(`${rollPath}/${id}/mark-present`, { at: new Date() });
+  }
+  await phone.getHeading('Everyone is accounted for').waitFor();
+  await capture(phone, '27-all-present');
 });

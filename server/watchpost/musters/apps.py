@@ -10,5 +10,6 @@ class MustersConfig(AppConfig):
         from watchpost.realtime.events import register_event
 
         register_event(events.MusterProgressEventSerializer)
+        register_event(events.MusterStartEventSerializer)
         register_event(events.MusterUpdateEventSerializer)
         activity_providers.register(activity.get_muster_entries)

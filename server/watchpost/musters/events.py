@@ -5,8 +5,11 @@ from uuid import UUID
 
 from rest_framework import serializers
 
+from watchpost.accounts.models import User
 from watchpost.core.roles import ALL_ROLES, SUPERVISOR_ROLES
 from watchpost.musters.models import Muster
+from watchpost.musters.selectors import get_muster
+from watchpost.musters.serializers import MusterSerializer
 from watchpost.realtime.audiences import Audience
 from watchpost.realtime.choices import NoticeTopic
 from watchpost.realtime.coalescing import publish_latest_event
@@ -23,12 +26,18 @@ class MusterProgressEventSerializer(EventSerializer):
     missing_count = serializers.IntegerField()
 
 
+class MusterStartEventSerializer(EventSerializer):
+    type = EventTypeField("muster:start")
+    muster = MusterSerializer()
+
+
 class MusterUpdateEventSerializer(EventSerializer):
     type = EventTypeField("muster:update")
 
 
-def announce_start(muster: Muster, user_ids: set[UUID]) -> None:
-    recipient_ids = user_ids - {muster.started_by_id}
+def announce_start(muster: Muster, users: list[User]) -> None:
+    recipient_ids = {user.id for user in users} - {muster.started_by_id}
+    _publish_start(muster, [user for user in users if user.role not in SUPERVISOR_ROLES])
     _send_notice(
         muster,
         recipient_ids,
@@ -67,6 +76,15 @@ def publish_progress(muster: Muster) -> None:
 def publish_user_update(muster: Muster, user_id: UUID) -> None:
     audience = Audience.for_users(muster.organisation_id, [user_id])
     publish_event(MusterUpdateEventSerializer.build_event(), audience)
+
+
+def _publish_start(muster: Muster, users: list[User]) -> None:
+    """Send the muster ahead of its notice, so that the phones of `users` need not fetch it."""
+    if users:
+        # It is the same for all of them, because none is a supervisor or has checked in.
+        event = MusterStartEventSerializer.build_event(muster=get_muster(users[0], muster.id))
+        user_ids = [user.id for user in users]
+        publish_event(event, Audience.for_users(muster.organisation_id, user_ids))
 
 
 def _send_notice(muster: Muster, user_ids: Iterable[UUID], *, title: str, body: str) -> None:

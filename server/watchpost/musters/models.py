@@ -1,5 +1,4 @@
 from datetime import datetime
-from uuid import UUID
 
 from django.db import models
 from django.utils import timezone
@@ -26,8 +25,10 @@ class Muster(OrganisationModel):
     missing_count = models.PositiveIntegerField(default=0)
     version = models.PositiveIntegerField(default=1)
 
-    # One user's roll entry, which selectors.get_musters annotates.
-    own_entry_id: UUID | None
+    # The annotations of selectors.MUSTERS_SQL, for one viewer.
+    site_name: str
+    is_viewer_supervisor: bool
+    is_on_roll: bool
     checked_in_at: datetime | None
     check_in_method: str | None
 

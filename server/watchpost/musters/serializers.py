@@ -5,26 +5,26 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from watchpost.core.codes import calculate_code_hash
-from watchpost.core.roles import SUPERVISOR_ROLES, Role
+from watchpost.core.roles import Role
 from watchpost.musters.choices import MusterAction, MusterCheckInMethod
 from watchpost.musters.models import Muster, RollEntry
 from watchpost.visitors.choices import VisitorStatus
 
 
-# Reads the annotations of selectors.get_musters.
+# Reads the annotations of selectors.MUSTERS_SQL.
 class MusterSerializer(serializers.Serializer[Muster]):
     id = serializers.UUIDField()
     version = serializers.IntegerField()
     site_id = serializers.UUIDField()
-    site_name = serializers.CharField(source="site.name")
+    site_name = serializers.CharField()
     code_hash = serializers.SerializerMethodField()
-    started_by_name = serializers.CharField(source="started_by.name")
+    started_by_name = serializers.CharField()
     started_at = serializers.DateTimeField()
-    closed_by_name = serializers.CharField(source="closed_by.name", allow_null=True)
+    closed_by_name = serializers.CharField(allow_null=True)
     closed_at = serializers.DateTimeField(allow_null=True)
     present_count = serializers.IntegerField()
     missing_count = serializers.IntegerField()
-    is_on_roll = serializers.SerializerMethodField()
+    is_on_roll = serializers.BooleanField()
     checked_in_at = serializers.DateTimeField(allow_null=True)
     check_in_method = serializers.ChoiceField(MusterCheckInMethod.choices, allow_null=True)
     allowed_actions = serializers.SerializerMethodField()
@@ -32,17 +32,18 @@ class MusterSerializer(serializers.Serializer[Muster]):
     def get_code_hash(self, muster: Muster) -> str:
         return calculate_code_hash(muster.assembly_qr_value, salt=muster.site_id)
 
-    def get_is_on_roll(self, muster: Muster) -> bool:
-        return muster.own_entry_id is not None
-
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(MusterAction.choices)))
     def get_allowed_actions(self, muster: Muster) -> list[MusterAction]:
         if muster.closed_at:
             return []
         actions = [] if muster.checked_in_at else [MusterAction.CHECK_IN]
-        if self.context["request"].user.role in SUPERVISOR_ROLES:
+        if muster.is_viewer_supervisor:
             actions += [MusterAction.MARK_PRESENT, MusterAction.CLOSE]
         return actions
+
+
+# One instance serves every request: building its fields costs several times as much as using them.
+serialize_muster = MusterSerializer().to_representation
 
 
 class OpenMustersSerializer(serializers.Serializer[Any]):

@@ -34,14 +34,14 @@ CHECK_IN_SQL = """
             received_at = excluded.received_at,
             method = excluded.method
         WHERE musters_rollentry.checked_in_at IS NULL
-        RETURNING id, is_expected
+        RETURNING is_expected
     )
     UPDATE musters_muster AS muster SET
         present_count = present_count + 1,
         missing_count = missing_count - entry.is_expected::int,
         version = version + 1
     FROM entry WHERE muster.id = %s
-    RETURNING entry.id, present_count, missing_count, version
+    RETURNING present_count, missing_count, version
 """
 
 
@@ -56,7 +56,9 @@ def start_muster(*, supervisor: User, site: Site) -> tuple[Muster, bool]:
     )
     if not is_new:
         return muster, False
-    users = User.objects.filter(current_site=site, is_active=True).only("name", "role")
+    users = User.objects.filter(current_site=site, is_active=True).only(
+        "name", "organisation_id", "role"
+    )
     entries = [
         RollEntry(muster=muster, user=user, name=user.name, role=user.role) for user in users
     ]
@@ -67,7 +69,7 @@ def start_muster(*, supervisor: User, site: Site) -> tuple[Muster, bool]:
     RollEntry.objects.bulk_create(entries, batch_size=INSERT_BATCH_SIZE)
     muster.missing_count = len(entries)
     muster.save(update_fields=["missing_count"])
-    events.announce_start(muster, {user.id for user in users})
+    events.announce_start(muster, list(users))
     return muster, True
 
 
@@ -82,11 +84,10 @@ def close_muster(*, supervisor: User, muster: Muster) -> None:
 
 
 def check_in(*, user: User, muster_id: UUID, at: datetime, code: str | None = None) -> Muster:
-    """Return the muster as `selectors.get_musters` would after the check-in."""
-    musters = selectors.get_musters(user)
-    muster = get_object_or_404(musters, id=muster_id)
+    """Return the muster as `selectors.get_muster` would after the check-in."""
+    muster = selectors.get_muster(user, muster_id)
     if code is not None and normalise_qr_value(code) != muster.assembly_qr_value:
-        raise ValidationError(f"That isn't the assembly point code for {muster.site.name}.")
+        raise ValidationError(f"That isn't the assembly point code for {muster.site_name}.")
     if muster.checked_in_at:
         return muster
     now = timezone.now()
@@ -98,9 +99,9 @@ def check_in(*, user: User, muster_id: UUID, at: datetime, code: str | None = No
         )
         row = cursor.fetchone()
     if row is None:  # A concurrent request checked the user in first.
-        return musters.get(id=muster_id)
-    muster.own_entry_id, muster.present_count, muster.missing_count, muster.version = row
-    muster.checked_in_at, muster.check_in_method = at, method
+        return selectors.get_muster(user, muster_id)
+    muster.present_count, muster.missing_count, muster.version = row
+    muster.is_on_roll, muster.checked_in_at, muster.check_in_method = True, at, method
     events.publish_progress(muster)
     return muster
 

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
@@ -23,6 +22,7 @@ from watchpost.musters.serializers import (
     MusterSerializer,
     OpenMustersSerializer,
     RollEntrySerializer,
+    serialize_muster,
 )
 
 
@@ -43,13 +43,14 @@ class MusterViewSet(OrganisationViewSet):
     def list(self, request: Request) -> Response:
         """Closed musters: all of them for a supervisor, else those with the caller on the roll."""
         query = self.validate_query(MusterQuerySerializer)
-        page = self.paginate_queryset(selectors.list_closed_musters(self.user, **query))
-        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+        page = self.paginate_queryset(selectors.filter_closed_musters(self.user, **query))
+        musters = selectors.list_musters(self.user, [muster.id for muster in page or []])
+        return self.get_paginated_response([serialize_muster(muster) for muster in musters])
 
     @extend_schema(responses=OpenMustersSerializer)
     def list_open(self, request: Request) -> Response:
         musters = selectors.list_open_musters(self.user)
-        return Response({"results": self.get_serializer(musters, many=True).data})
+        return Response({"results": [serialize_muster(muster) for muster in musters]})
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return self._build_response(pk)
@@ -73,18 +74,17 @@ class MusterViewSet(OrganisationViewSet):
     def check_in(self, request: Request, pk: UUID) -> Response:
         body = self.validate_body(MusterCheckInSerializer)
         muster = services.check_in(user=self.user, muster_id=pk, **body)
-        return Response(self.get_serializer(muster).data)
+        return Response(serialize_muster(muster))
 
     @extend_schema(request=SiteCheckInSerializer, operation_id="musters_check_in_at_site")
     def check_in_at_site(self, request: Request) -> Response:
         """Check in to the muster that was open at a site at the given time."""
         body = self.validate_body(SiteCheckInSerializer)
         muster = services.check_in_at_site(user=self.user, **body)
-        return Response(self.get_serializer(muster).data)
+        return Response(serialize_muster(muster))
 
     def _build_response(self, muster_id: UUID, status_code: int = status.HTTP_200_OK) -> Response:
-        muster = get_object_or_404(selectors.get_musters(self.user), id=muster_id)
-        return Response(self.get_serializer(muster).data, status_code)
+        return Response(serialize_muster(selectors.get_muster(self.user, muster_id)), status_code)
 
 
 class RollViewSet(OrganisationViewSet):

@@ -8,10 +8,7 @@ import { useRuntime } from '@/hooks/app/useRuntime';
 import { useAppSelector } from '@/hooks/app/useStore';
 import { useEnqueue } from '@/hooks/data/useEnqueue';
 import type { QueueEntry } from '@/runtime/queue';
-import {
-  createQueuedItemsSelector,
-  selectQueuedItems,
-} from '@/store/slices/outbox';
+import { selectQueuedItems } from '@/store/slices/outbox';
 
 /** Each function resolves to whether the phone stored the request. */
 export interface MusterQueue {
@@ -20,16 +17,6 @@ export interface MusterQueue {
   checkInAtSite(site: Site): Promise<boolean>;
   markPresent(muster: Muster, entry: RollEntry): Promise<boolean>;
 }
-
-/** An item's `groupId` is the id of its muster, or else of its site. */
-export const selectQueuedCheckIns = createQueuedItemsSelector(
-  MUSTER_ITEM_KINDS.checkIn,
-);
-
-/** An item's `groupId` is the id of its roll entry. */
-export const selectQueuedMarks = createQueuedItemsSelector(
-  MUSTER_ITEM_KINDS.markPresent,
-);
 
 export function useMusterQueue(): MusterQueue {
   const { queue } = useRuntime();
@@ -42,7 +29,7 @@ export function useMusterQueue(): MusterQueue {
     entry: Omit<QueueEntry, 'request'>,
   ): Promise<boolean> {
     const data = { ...fields, at: new Date().toISOString() };
-    // A refused item would block every later one of its group.
+    // The new item replaces a refused one, whose reason would stay on screen.
     for (const { failureReason, groupId, id } of items) {
       if (groupId === entry.groupId && failureReason !== null) {
         await queue.discardItem(id);

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import type { Muster } from '@/data/services/musters';
 import { useDevice } from '@/hooks/app/useRuntime';
 import { useAppSelector } from '@/hooks/app/useStore';
+import { selectQueuedCheckIns } from '@/store/slices/musters';
 import { matchesCodeHash, normaliseQrValue } from '@/utils/qrValue';
 
-import { selectQueuedCheckIns, useMusterQueue } from './useMusterQueue';
+import { useMusterQueue } from './useMusterQueue';
 
 export interface OwnCheckIn {
   checkIn(code?: string): void;

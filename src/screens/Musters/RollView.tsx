@@ -18,14 +18,13 @@ import { LiveBadge } from '@/components/organisms/LiveBadge';
 import { MusterTally } from '@/components/organisms/musters/MusterTally';
 import { RollRow } from '@/components/organisms/musters/RollRow';
 import { ListScreen, type ListState } from '@/components/templates/ListScreen';
-import { describeStart } from '@/data/labels/musters';
+import { describeClose, describeStart } from '@/data/labels/musters';
 import type { Muster, RollStatus } from '@/data/services/musters';
 import { useDebouncedValue } from '@/hooks/app/useDebouncedValue';
 import { useMusterCounts } from '@/hooks/musters/useMusterCounts';
 import { useOwnCheckIn } from '@/hooks/musters/useOwnCheckIn';
 import { useRoll } from '@/hooks/musters/useRoll';
 import { useRollActions } from '@/hooks/musters/useRollActions';
-import { formatExactTime } from '@/utils/time';
 
 const STATUS_OPTIONS = [
   { label: 'Missing', value: 'missing' },
@@ -58,19 +57,21 @@ export function RollView({
   const search = useDebouncedValue(searchText.trim());
   const counts = useMusterCounts(muster);
   const actions = useRollActions(muster);
-  const own = useOwnCheckIn(muster);
+  const ownCheckIn = useOwnCheckIn(muster);
   const { items, state } = useRoll(
     { musterId: muster.id, search, status },
     counts.version,
   );
-  const { allowedActions, closedAt, closedByName } = muster;
+  const { allowedActions, closedAt } = muster;
   const otherStatus = status === 'missing' ? 'present' : 'missing';
   const emptySearch = {
     action: {
       label: `Search the ${otherStatus} list`,
       onPress: () => setStatus(otherStatus),
     },
-    hint: `Check the spelling, or look among the people ${otherStatus}.`,
+    hint: state.isOffline
+      ? "You're offline, so only the names already on this phone are searched."
+      : `Check the spelling, or look among the people ${otherStatus}.`,
     icon: SearchX,
     title: `Nobody ${status} by that name`,
   };
@@ -81,11 +82,11 @@ export function RollView({
       actions={
         allowedActions.includes('close') && (
           <>
-            {own.status === 'absent' && (
+            {ownCheckIn.status === 'absent' && (
               <Button
-                isLoading={own.isSaving}
+                isLoading={ownCheckIn.isSaving}
                 label="I'm here"
-                onPress={() => own.checkIn()}
+                onPress={() => ownCheckIn.checkIn()}
               />
             )}
             <Button
@@ -106,7 +107,7 @@ export function RollView({
       keyExtractor={(entry) => entry.id}
       listHeader={
         <>
-          {own.status === 'unsent' && (
+          {ownCheckIn.status === 'unsent' && (
             <Banner icon={CloudOff} message="Your check-in is not sent yet" />
           )}
           <Card>
@@ -118,7 +119,7 @@ export function RollView({
             <MusterTally counts={counts} />
             {closedAt !== null && (
               <AppText color="textSecondary" variant="metadata">
-                Closed {formatExactTime(closedAt)} by {closedByName}
+                {describeClose(muster, closedAt)}
               </AppText>
             )}
           </Card>

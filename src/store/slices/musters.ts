@@ -1,5 +1,6 @@
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
 
+import type { Notice } from '@/data/services/deliveries';
 import {
   getNewerMuster,
   MUSTER_ITEM_KINDS,
@@ -7,9 +8,11 @@ import {
   type Muster,
 } from '@/data/services/musters';
 
-import { completeOutboxItem } from '../actions';
+import { completeOutboxItem, receiveServerEvent } from '../actions';
+import { createQueuedItemsSelector } from './outbox';
 
 const { closeMuster, getMuster, getOpenMusters } = mustersApi.endpoints;
+const selectOpenMustersQuery = getOpenMusters.select();
 
 const initialState: Muster[] = [];
 
@@ -18,8 +21,8 @@ function updateMuster(musters: Muster[], update: Muster): Muster[] {
 }
 
 /**
- * The latest version of each muster that was open at the last fetch. A check-in's
- * response updates it, so that the banner stays away without another request.
+ * The latest version of each muster that was open at the last fetch, or has started
+ * since. `muster:start` and a check-in's response update it without another request.
  */
 export const mustersSlice = createSlice({
   name: 'musters',
@@ -29,6 +32,11 @@ export const mustersSlice = createSlice({
     builder.addCase(completeOutboxItem, (state, { payload }) =>
       payload.kind === MUSTER_ITEM_KINDS.checkIn
         ? updateMuster(state, payload.response as Muster)
+        : state,
+    );
+    builder.addCase(receiveServerEvent, (state, { payload }) =>
+      payload.type === 'muster:start' && !state.some(({ id }) => id === payload.muster.id)
+        ? [payload.muster, ...state]
         : state,
     );
     builder.addMatcher(getOpenMusters.matchFulfilled, (state, { payload }) =>
@@ -50,3 +58,28 @@ export const mustersSlice = createSlice({
 });
 
 export const { selectOpenMusters, selectStoredMuster } = mustersSlice.selectors;
+
+/** An item's `groupId` is the id of its muster, or else of its site. */
+export const selectQueuedCheckIns = createQueuedItemsSelector(
+  MUSTER_ITEM_KINDS.checkIn,
+);
+
+/** An item's `groupId` is the id of its roll entry. */
+export const selectQueuedMarks = createQueuedItemsSelector(
+  MUSTER_ITEM_KINDS.markPresent,
+);
+
+/** Whether `notice` announces a muster that this phone has, and so needs no refetch. */
+export function selectIsMusterStartStored(
+  state: Parameters<typeof selectOpenMustersQuery>[0] & { musters: Muster[] },
+  { sequence, subjectId }: Notice,
+): boolean {
+  const muster = selectStoredMuster(state, subjectId);
+  return (
+    sequence === 1 &&
+    // The first notice that a supervisor gets can be the closing one.
+    muster?.allowedActions.includes('close') === false &&
+    // A pending response may predate the muster, and would remove it.
+    !selectOpenMustersQuery(state).isLoading
+  );
+}

@@ -59,6 +59,30 @@ test('a check-in removes the banner without a refetch', async () => {
   expect(api.getRequests('GET /musters/open')).toHaveLength(fetchCount);
 });
 
+test('opening the check-in screen makes no request', async () => {
+  const { api } = await renderMuster();
+  const fetchCount = api.getRequests('GET /musters/open').length;
+
+  await pressControl(BANNER);
+
+  expect(api.getRequests('GET /musters/open')).toHaveLength(fetchCount);
+  expect(api.getRequests('GET /musters/{id}')).toEqual([]);
+});
+
+test('the check-in screen shows that the muster has closed', async () => {
+  const app = await renderCheckIn();
+  app.api.records.musters = app.api.records.musters.map((muster) => ({
+    ...muster,
+    allowedActions: [],
+    closedAt: new Date().toISOString(),
+    version: 2,
+  }));
+
+  await app.emitEvent({ type: 'muster:update' });
+
+  expect(screen.getByText('This muster has closed')).toBeOnTheScreen();
+});
+
 test('closing the muster removes the banner', async () => {
   const app = await renderMuster();
   app.api.records.musters = [];
@@ -85,7 +109,7 @@ test('refuses a wrong code on the phone', async () => {
   expect(api.getBodies(ROUTE)).toEqual([]);
 });
 
-test('an offline check-in says so, and is sent with its time on reconnect', async () => {
+test('an offline check-in shows as not sent, and is sent with its time on reconnect', async () => {
   const app = await renderCheckIn();
   await app.setOffline(true);
   const at = new Date().toISOString();
@@ -118,7 +142,7 @@ test('a refused check-in shows its reason and can be repeated', async () => {
   expect(screen.getByText("You're checked in")).toBeOnTheScreen();
 });
 
-test('a phone that never heard of the muster checks in at its site', async () => {
+test('a phone without the muster checks in by its site', async () => {
   const app = await renderApp({ role: 'staff' });
   await app.setOffline(true);
   app.api.records.musters = [createMuster()];

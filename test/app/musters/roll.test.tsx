@@ -6,7 +6,7 @@ import { createAlert } from '../../factories/alerts';
 import { createMuster, createRollEntry } from '../../factories/musters';
 import { SITE_ID } from '../../factories/sites';
 import { advanceTime } from '../../support/clock';
-import { pressControl, renderApp } from '../../support/renderApp';
+import { enterText, pressControl, renderApp } from '../../support/renderApp';
 
 const MUSTER_ID = 'muster-1';
 const ROLL_ROUTE = 'GET /musters/{id}/roll';
@@ -80,6 +80,32 @@ test('a mark made offline shows as not sent', async () => {
   expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
 });
 
+test.each([
+  ['eze NGO', 1],
+  ['musa', 0],
+])('an offline search for "%s" has %i results', async (search, expectedCount) => {
+  const app = await renderRoll();
+  await app.setOffline(true);
+
+  await enterText('Search by name', search);
+  await advanceTime(1_000);
+
+  expect(screen.queryAllByText('Ngozi Eze')).toHaveLength(expectedCount);
+});
+
+test('shows the duration of a closed muster', async () => {
+  const muster = createMuster({
+    allowedActions: [],
+    closedAt: new Date().toISOString(),
+    startedAt: new Date(Date.now() - 12 * 60_000).toISOString(),
+  });
+  const app = await renderApp({ records: { musters: [muster] }, role: 'supervisor' });
+
+  await app.navigate('MusterDetail', { musterId: muster.id });
+
+  expect(screen.getByText(/^Closed after 12 min/)).toBeOnTheScreen();
+});
+
 test('undoes a mark', async () => {
   const { api } = await renderRoll({
     checkedInAt: new Date().toISOString(),
@@ -106,7 +132,7 @@ test('asks before closing with people missing', async () => {
   expect(api.getRequests('POST /musters/{id}/close')).toEqual([]);
 });
 
-test('a failed start says so and keeps the sheet open', async () => {
+test('a failed start shows an error and keeps the sheet open', async () => {
   const app = await renderApp({ role: 'supervisor' });
   await app.navigate('Musters');
   await pressControl('Start a muster');

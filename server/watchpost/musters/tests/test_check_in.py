@@ -116,6 +116,15 @@ def test_concurrent_check_ins_count_once_each(transactional_db, supervisor, staf
     assert get_counts(supervisor, muster_id) == {"present": 2, "missing": 1}
 
 
+def test_a_check_in_makes_two_queries_after_authentication(
+    staff, muster_id, django_assert_num_queries
+):
+    client = create_client(staff)
+
+    with django_assert_num_queries(3):
+        client.post(f"/musters/{muster_id}/check-in", {"at": timezone.now()})
+
+
 def test_adds_a_row_to_my_activity(staff, muster_id):
     check_in(staff, muster_id)
 
@@ -124,7 +133,7 @@ def test_adds_a_row_to_my_activity(staff, muster_id):
     assert (entry["kind"], entry["id"]) == ("muster", muster_id)
 
 
-def test_only_supervisors_hear_of_a_check_in(sockets, supervisor, staff, officer):
+def test_only_supervisors_receive_check_in_events(sockets, supervisor, staff, officer):
     muster_id = start_muster(supervisor)
     supervisor_socket, officer_socket = sockets.connect(supervisor), sockets.connect(officer)
 

@@ -89,6 +89,24 @@ def test_notifies_everyone_at_the_site_but_the_starter(supervisor, staff, site, 
     assert get_notice_titles(supervisor) == get_notice_titles(remote_user) == []
 
 
+def test_the_start_event_equals_the_fetched_muster(sockets, supervisor, staff, officer):
+    staff_socket, officer_socket = sockets.connect(staff), sockets.connect(officer)
+
+    muster_id = start_muster(supervisor)
+
+    assert staff_socket.receive_event("muster:start")["muster"] == get_muster(staff, muster_id)
+    assert officer_socket.receive_event("muster:start")["muster"] == get_muster(officer, muster_id)
+
+
+def test_the_start_event_precedes_the_notice(sockets, supervisor, staff):
+    socket = sockets.connect(staff)
+
+    start_muster(supervisor)
+
+    event_types = socket.drain_event_types()
+    assert event_types.index("muster:start") < event_types.index("notice")
+
+
 def test_the_raiser_of_a_duress_alert_gets_what_everyone_gets(supervisor, staff, site):
     raiser = UserFactory(current_site=site)
     raise_alert(raiser, type="duress")
@@ -147,5 +165,5 @@ def test_history_query_count_is_constant(supervisor, django_assert_num_queries):
         close_muster(supervisor, start_muster(supervisor))
     client = create_client(supervisor)
 
-    with django_assert_num_queries(2):
+    with django_assert_num_queries(3):
         client.get("/musters")

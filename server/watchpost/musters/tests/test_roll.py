@@ -105,7 +105,7 @@ def test_refuses_an_entry_of_another_muster(other_organisation_user, entry_id):
     assert response.status_code == 404
 
 
-def test_tells_the_user_who_was_marked(sockets, supervisor, staff, muster_id, entry_id):
+def test_a_mark_publishes_an_update_to_its_user(sockets, supervisor, staff, muster_id, entry_id):
     socket = sockets.connect(staff)
 
     post_entry_action(supervisor, muster_id, entry_id, "mark-present")

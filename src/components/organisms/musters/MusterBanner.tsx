@@ -6,9 +6,8 @@ import { Banner } from '@/components/molecules/Banner';
 import type { Muster } from '@/data/services/musters';
 import { useUser } from '@/hooks/account/useUser';
 import { useAppSelector } from '@/hooks/app/useStore';
-import { selectQueuedCheckIns } from '@/hooks/musters/useMusterQueue';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { selectOpenMusters } from '@/store/slices/musters';
+import { selectOpenMusters, selectQueuedCheckIns } from '@/store/slices/musters';
 
 const MUSTER_ROUTE_NAMES = ['Musters', 'MusterDetail'];
 
@@ -20,7 +19,7 @@ export function MusterBanner(): ReactElement | null {
   const queuedCheckIns = useAppSelector(selectQueuedCheckIns);
   const musters = useAppSelector(selectOpenMusters);
 
-  const isCalled = ({ isOnRoll, siteId }: Muster): boolean =>
+  const isUserExpected = ({ isOnRoll, siteId }: Muster): boolean =>
     isOnRoll || siteId === user.currentSiteId;
   const hasCheckedIn = ({ checkedInAt, id }: Muster): boolean =>
     checkedInAt !== null ||
@@ -28,7 +27,7 @@ export function MusterBanner(): ReactElement | null {
       ({ failureReason, groupId }) => groupId === id && failureReason === null,
     );
   const dueMuster = musters.find(
-    (muster) => isCalled(muster) && !hasCheckedIn(muster),
+    (muster) => isUserExpected(muster) && !hasCheckedIn(muster),
   );
   const muster =
     dueMuster ?? (user.role === 'supervisor' ? musters[0] : undefined);

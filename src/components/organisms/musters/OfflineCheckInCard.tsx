@@ -5,14 +5,11 @@ import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useAppSelector } from '@/hooks/app/useStore';
-import {
-  selectQueuedCheckIns,
-  useMusterQueue,
-} from '@/hooks/musters/useMusterQueue';
+import { useMusterQueue } from '@/hooks/musters/useMusterQueue';
 import { selectCurrentSite } from '@/store/selectors';
-import { selectOpenMusters } from '@/store/slices/musters';
+import { selectOpenMusters, selectQueuedCheckIns } from '@/store/slices/musters';
 
-/** An offline phone cannot hear that a muster has started, but its user may have. */
+/** A check-in for a muster that started while the phone was offline. */
 export function OfflineCheckInCard(): ReactElement | null {
   const queue = useMusterQueue();
   const site = useAppSelector(selectCurrentSite);

@@ -15,8 +15,8 @@ import type { Muster, RollEntry } from '@/data/services/musters';
 import { useUser } from '@/hooks/account/useUser';
 import { useDialler } from '@/hooks/app/useDialler';
 import { useAppSelector } from '@/hooks/app/useStore';
-import { selectQueuedMarks } from '@/hooks/musters/useMusterQueue';
 import type { RollActions } from '@/hooks/musters/useRollActions';
+import { selectQueuedMarks } from '@/store/slices/musters';
 
 interface RollRowProps {
   actions: RollActions;
