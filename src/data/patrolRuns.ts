@@ -4,10 +4,11 @@ import { matchesCodeHash } from '@/utils/qrValue';
 import {
   PATROL_ITEM_KINDS,
   type CheckInRequest,
+  type FinishRequest,
   type PatrolRun,
   type PatrolRunSummary,
-  type PatrolTimeRequest,
   type RunCheckpoint,
+  type StartRequest,
 } from './services/patrols';
 
 export interface LocalCheckpoint extends RunCheckpoint {
@@ -64,8 +65,8 @@ export function buildLocalRun(
     unsentItems
       .filter((item) => item.kind === kind)
       .map((item) => item.request.data as Body);
-  const [start] = getBodies<PatrolTimeRequest>(PATROL_ITEM_KINDS.start);
-  const [finish] = getBodies<PatrolTimeRequest>(PATROL_ITEM_KINDS.finish);
+  const [start] = getBodies<StartRequest>(PATROL_ITEM_KINDS.start);
+  const [finish] = getBodies<FinishRequest>(PATROL_ITEM_KINDS.finish);
   const checkIns = getBodies<CheckInRequest>(PATROL_ITEM_KINDS.checkIn);
   const checkpoints = serverRun.checkpoints.map((checkpoint) => ({
     ...checkpoint,
@@ -76,6 +77,7 @@ export function buildLocalRun(
     checkedInCount: checkpoints.filter(isCheckedIn).length,
     checkpoints,
     endedAt: serverRun.endedAt ?? finish?.at ?? null,
+    finishNote: finish?.note ?? serverRun.finishNote,
     refusedCount: runItems.length - unsentItems.length,
     serverRun,
     startedAt: serverRun.startedAt ?? start?.at ?? null,

@@ -57,8 +57,13 @@ export class Outbox {
   /**
    * Stores `entry`, then sends it. Rejects if the write fails, so that the form
    * keeps its input. An alert is sent even if its write fails or hangs.
+   * With `finalData`, the item waits for that body. A restart sends the stored one.
    */
-  async enqueue(entry: OutboxEntry, owner: OutboxOwner): Promise<void> {
+  async enqueue(
+    entry: OutboxEntry,
+    owner: OutboxOwner,
+    finalData?: Promise<unknown>,
+  ): Promise<void> {
     const item: OutboxItem = {
       ...entry,
       ...owner,
@@ -77,7 +82,11 @@ export class Outbox {
       await (isAlertItem(item)
         ? waitAtMost(write.catch(ignoreError), ALERT_WRITE_TIMEOUT_MS)
         : write);
-      this.updateItem(item.id, { isSending: false });
+      if (finalData) {
+        void finalData.then((data) => this.releaseItem(item, data));
+      } else {
+        this.updateItem(item.id, { isSending: false });
+      }
     } catch (error) {
       this.unwrittenIds.delete(item.id);
       this.setItems(this.items.filter(({ id }) => id !== item.id));
@@ -166,6 +175,12 @@ export class Outbox {
         !item.isSending &&
         (isAlertItem(item) || (!isBusy && item.userId === userId)),
     );
+  }
+
+  private releaseItem({ id, request }: OutboxItem, data: unknown): void {
+    this.updateItem(id, { isSending: false, request: { ...request, data } });
+    this.persistItem(id);
+    this.sendDueItems();
   }
 
   private startAttempt(item: OutboxItem): void {

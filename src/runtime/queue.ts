@@ -9,6 +9,8 @@ export interface QueueEntry<Data = unknown> extends Omit<
   OutboxEntry<Data>,
   'isHidden'
 > {
+  /** Replaces `request.data` before the first attempt. It must not reject. */
+  finalData?: Promise<Data>;
   invalidatedTags: CacheTag[];
 }
 
@@ -41,16 +43,14 @@ export function createQueue({
         await outbox.removeItems(({ id }) => id === itemId);
       }
     },
-    async enqueue(entry) {
+    async enqueue({ finalData, ...entry }) {
       const user = credentials.current?.user;
       if (!user) {
         throw new Error(`Cannot enqueue ${entry.kind}: no user is signed in`);
       }
-      await outbox.enqueue(entry, {
-        alertToken: null,
-        organisationId: user.organisationId,
-        userId: user.id,
-      });
+      const { id: userId, organisationId } = user;
+      const owner = { alertToken: null, organisationId, userId };
+      await outbox.enqueue(entry, owner, finalData);
       // Saved state is written with a delay, and an item is of little use after a
       // restart without the cached records that it refers to.
       void persistor.flush();

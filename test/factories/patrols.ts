@@ -71,6 +71,7 @@ export function createPatrolRun(
     checkpointCount: 4,
     checkpoints: createRunCheckpoints(),
     endedAt: null,
+    finishNote: '',
     flaggedCount: 0,
     id: createUuid(),
     isSuperseded: false,

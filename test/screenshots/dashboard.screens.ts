@@ -72,4 +72,7 @@ test('loading, error and empty', async ({ capture, openPhone }) => {
   await phone.getButton('Retry').click();
   await phone.getHeading('Live patrols').waitFor();
   await capture(phone, '10-empty');
+  await phone.getButton(/^Officers on shift/).click();
+  await phone.getHeading('Nobody is on shift').waitFor();
+  await capture(phone, '11-nobody-on-shift');
 });

@@ -1,6 +1,6 @@
-import type { Route } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
+import type { Route } from '@playwright/test';
 
 import type { Schemas } from '@/data/types';
 

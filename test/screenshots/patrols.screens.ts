@@ -86,6 +86,42 @@ test('camera and location denied', async ({
   await capture(phone, '12-denied');
 });
 
+test('long names, a slow fix and an early finish', async ({
+  capture,
+  openPhone,
+  organisation,
+  stack,
+}) => {
+  const label = 'Refrigerated container stack, north-east corner';
+  const run = await stack.arrange<{ codes: Record<string, string> }>(
+    'patrols.create_due_run',
+    {
+      labels: [label, ...Array.from({ length: 7 }, (_, i) => `Berth ${i + 1}`)],
+      name: 'Overnight perimeter and bonded warehouse inspection',
+      officer_id: organisation.getUser('officer').id,
+    },
+  );
+  const phone = await openPhone('officer', {
+    configureDevice: (device) => {
+      device.location.fixOutcome = 'pending';
+    },
+  });
+  await phone.getButton('Start patrol').click();
+  await scanCode(phone, run.codes[label] ?? '');
+  await capture(phone, '21-locating');
+  await phone.getText('No location').waitFor({ timeout: 20_000 });
+  await phone.getButton(/^Report an incident/).scrollIntoViewIfNeeded();
+  await capture(phone, '22-report');
+  await phone.getButton('Finish patrol').click();
+  await phone.page
+    .getByRole('textbox', { name: 'Reason' })
+    .fill('The quay was closed for a crane lift.');
+  await capture(phone, '23-reason');
+  await phone.getButton('Finish anyway').click();
+  await phone.getText('Partial').waitFor();
+  await capture(phone, '24-partial');
+});
+
 test("a supervisor's patrols", async ({ capture, openPhone, stack }) => {
   await stack.seedFeature('patrols');
   const phone = await openPhone('supervisor');
@@ -108,6 +144,11 @@ test("a supervisor's patrols", async ({ capture, openPhone, stack }) => {
     .click();
   await phone.getText('Reception').waitFor();
   await capture(phone, '16-missed');
+  await phone.getButton('Back').click();
+  await phone.page.route(/patrol-runs\/[\da-f-]+$/, (route) => route.abort());
+  await phone.getButton(/^Opening check.*flagged/).click();
+  await phone.getButton('Retry').waitFor();
+  await capture(phone, '25-run-error');
 });
 
 test('lists without runs', async ({ capture, openPhone }) => {

@@ -13,6 +13,7 @@ from watchpost.patrols.choices import FlagReason, PatrolStatus
 from watchpost.sites.models import Site
 
 MAX_NAME_LENGTH = 120
+MAX_FINISH_NOTE_LENGTH = 500
 MAX_SCHEDULE_CHECKPOINT_COUNT = 100
 MIN_WINDOW_MIN = 5
 MAX_WINDOW_MIN = 720
@@ -92,6 +93,10 @@ class PatrolRun(OrganisationModel):
     # The device's times. A run that the server closed has no ended_at.
     started_at = models.DateTimeField(null=True)
     ended_at = models.DateTimeField(null=True)
+    # The officer's reason for the checkpoints that they missed.
+    finish_note = models.CharField(
+        max_length=MAX_FINISH_NOTE_LENGTH, blank=True, default="", db_default=""
+    )
     start_received_at = models.DateTimeField(null=True)
     last_check_in_at = models.DateTimeField(null=True)
     checkpoint_count = models.PositiveSmallIntegerField()

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from watchpost.core.fields import AccuracyField, LatitudeField, LongitudeField
 from watchpost.patrols.choices import PatrolView
+from watchpost.patrols.models import MAX_FINISH_NOTE_LENGTH
 
 MAX_CODE_LENGTH = 200
 
@@ -15,6 +16,12 @@ class PatrolFilterSerializer(serializers.Serializer[Any]):
 
 class PatrolTimeSerializer(serializers.Serializer[Any]):
     at = serializers.DateTimeField(help_text="The device's time of the action.")
+
+
+class FinishPatrolSerializer(PatrolTimeSerializer):
+    note = serializers.CharField(
+        required=False, allow_blank=True, max_length=MAX_FINISH_NOTE_LENGTH
+    )
 
 
 class CheckInLocationSerializer(serializers.Serializer[Any]):

@@ -103,6 +103,7 @@ class PatrolRunSerializer(PatrolRunSummarySerializer):
             *PatrolRunSummarySerializer.Meta.fields,
             "officer_phone",
             "is_superseded",
+            "finish_note",
             "checkpoints",
             "allowed_actions",
         ]

@@ -78,12 +78,13 @@ def record_check_in(
 
 
 @transaction.atomic
-def finish_run(*, user: User, run_id: UUID, at: datetime) -> None:
+def finish_run(*, user: User, run_id: UUID, at: datetime, note: str = "") -> None:
     run = _lock_run(user, run_id)
     at = _clamp_time(run, at)
     if run.ended_at:
         return
     run.ended_at = max(at, run.last_check_in_at or at)
+    run.finish_note = note
     run.status = PatrolStatus.COMPLETED
     save_run(run)
     events.publish_update(run.organisation_id, [run.officer_id])

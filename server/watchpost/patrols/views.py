@@ -11,6 +11,7 @@ from watchpost.core.views import OrganisationViewSet
 from watchpost.patrols import selectors, services
 from watchpost.patrols.request_serializers import (
     CreateCheckInSerializer,
+    FinishPatrolSerializer,
     PatrolFilterSerializer,
     PatrolTimeSerializer,
 )
@@ -64,7 +65,8 @@ class PatrolRunViewSet(OrganisationViewSet):
         services.record_check_in(user=self.user, run_id=pk, **body)
         return self.retrieve(request, pk)
 
-    @extend_schema(request=PatrolTimeSerializer)
+    @extend_schema(request=FinishPatrolSerializer)
     def finish_run(self, request: Request, pk: UUID) -> Response:
-        services.finish_run(user=self.user, run_id=pk, **self.validate_body(PatrolTimeSerializer))
+        body = self.validate_body(FinishPatrolSerializer)
+        services.finish_run(user=self.user, run_id=pk, **body)
         return self.retrieve(request, pk)

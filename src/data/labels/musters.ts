@@ -1,5 +1,10 @@
 import { joinDetails } from '@/utils/text';
-import { formatClockTime, formatDuration, formatExactTime, getElapsedMs } from '@/utils/time';
+import {
+  formatClockTime,
+  formatDuration,
+  formatExactTime,
+  getElapsedMs,
+} from '@/utils/time';
 
 import type { Muster, RollEntry } from '../services/musters';
 import { ROLE_LABELS } from './accounts';
@@ -8,7 +13,10 @@ export function describeStart({ startedAt, startedByName }: Muster): string {
   return `Started ${formatExactTime(startedAt)} by ${startedByName}`;
 }
 
-export function describeClose({ closedByName, startedAt }: Muster, closedAt: string): string {
+export function describeClose(
+  { closedByName, startedAt }: Muster,
+  closedAt: string,
+): string {
   const duration = formatDuration(getElapsedMs(startedAt, closedAt));
   return `Closed after ${duration}, at ${formatClockTime(closedAt)}, by ${closedByName}`;
 }

@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+
 import { formatDistance } from '@/utils/geography';
 import { joinDetails } from '@/utils/text';
 import {
@@ -5,16 +7,24 @@ import {
   formatDate,
   formatDuration,
   getElapsedMs,
-  isSameDay,
 } from '@/utils/time';
 
-import type { CheckIn, PatrolRunSummary } from '../services/patrols';
+import type {
+  CheckIn,
+  PatrolRunSummary,
+  RunCheckpoint,
+} from '../services/patrols';
 
 type CheckInEvidence = Pick<
   CheckIn,
   'accuracyM' | 'distanceM' | 'flagReason' | 'isTyped'
 >;
 
+const DAY_LABELS = new Map([
+  [-1, 'Yesterday'],
+  [1, 'Tomorrow'],
+]);
+const MAX_LISTED_COUNT = 4;
 const MIN_REPORTED_DELAY_MS = 5 * 60_000;
 
 export const FLAG_LABELS: Record<NonNullable<CheckIn['flagReason']>, string> = {
@@ -23,7 +33,7 @@ export const FLAG_LABELS: Record<NonNullable<CheckIn['flagReason']>, string> = {
   too_far: 'Too far',
 };
 
-/** "80 m away · GPS ±12 m · typed", which tells poor GPS from absence. */
+/** "80 m away · GPS ±12 m · Typed", which tells poor GPS from absence. */
 export function describeEvidence({
   accuracyM,
   distanceM,
@@ -56,10 +66,28 @@ export function describeProgress(run: PatrolRunSummary): string {
   return `${run.checkedInCount} of ${run.checkpointCount}`;
 }
 
-/** "08:30" today, otherwise "Thu 7 Jan, 08:30". */
+/** "Cold store and North fence", or "A, B, C, D and 8 more". */
+export function describeCheckpoints(checkpoints: RunCheckpoint[]): string {
+  const labels = checkpoints.map(({ label }) => label);
+  const parts =
+    labels.length > MAX_LISTED_COUNT + 1
+      ? [
+          ...labels.slice(0, MAX_LISTED_COUNT),
+          `${labels.length - MAX_LISTED_COUNT} more`,
+        ]
+      : labels;
+  return [parts.slice(0, -1).join(', '), parts.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+/** "08:30" today, "Tomorrow, 00:30", "Yesterday, 23:50" or "Thu 7 Jan, 08:30". */
 export function formatRunTime(instant: string, now: number): string {
   const clockTime = formatClockTime(instant);
-  return isSameDay(instant, now)
+  const dayOffset = DateTime.fromISO(instant)
+    .startOf('day')
+    .diff(DateTime.fromMillis(now).startOf('day'), 'days').days;
+  return dayOffset === 0
     ? clockTime
-    : `${formatDate(instant, now)}, ${clockTime}`;
+    : `${DAY_LABELS.get(dayOffset) ?? formatDate(instant, now)}, ${clockTime}`;
 }

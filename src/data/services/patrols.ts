@@ -3,13 +3,14 @@ import type { Page, Schemas } from '../types';
 
 export type CheckIn = Schemas['CheckIn'];
 export type CheckInRequest = Schemas['CreateCheckInRequest'];
+export type FinishRequest = Schemas['FinishPatrolRequest'];
 export type PatrolRun = Schemas['PatrolRun'];
 export type PatrolRunSummary = Schemas['PatrolRunSummary'];
 export type PatrolStatus = Schemas['PatrolStatus'];
-export type PatrolTimeRequest = Schemas['PatrolTimeRequest'];
 export type PatrolView =
   'active' | 'flagged' | 'missed' | 'recent' | 'upcoming';
 export type RunCheckpoint = Schemas['RunCheckpoint'];
+export type StartRequest = Schemas['PatrolTimeRequest'];
 
 export interface PatrolFilter {
   siteId?: string;
@@ -23,7 +24,7 @@ export const PATROL_ITEM_KINDS = {
   start: 'patrol.start',
 };
 
-export const patrolsApi = api.injectEndpoints({
+const patrolsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getCurrentPatrolRuns: build.query<{ results: PatrolRun[] }, void>({
       providesTags: ['Patrol'],

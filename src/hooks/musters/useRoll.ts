@@ -44,7 +44,9 @@ export function useRoll(
     useGetRollInfiniteQuery(isOffline ? { ...filter, search: '' } : filter),
   );
   return {
-    items: isOffline ? items.filter((entry) => matchesSearch(entry, filter.search)) : items,
+    items: isOffline
+      ? items.filter((entry) => matchesSearch(entry, filter.search))
+      : items,
     state,
   };
 }

@@ -9,7 +9,7 @@ import {
 } from '@/data/patrolRuns';
 import type { CheckInRequest } from '@/data/services/patrols';
 import { useDevice, useRuntime } from '@/hooks/app/useRuntime';
-import { waitAtMost } from '@/utils/async';
+import { ignoreError, waitAtMost } from '@/utils/async';
 import { normaliseQrValue } from '@/utils/qrValue';
 
 import { useRunQueue } from './useRunQueue';
@@ -40,7 +40,7 @@ export function useCheckIn(run: LocalRun): CheckInControl {
         result = { accuracyM, isMocked, lat, lng };
       }
     });
-    await waitAtMost(fixRequest, FIX_TIMEOUT_MS);
+    await waitAtMost(fixRequest.catch(ignoreError), FIX_TIMEOUT_MS);
     return result;
   }
 
@@ -49,8 +49,10 @@ export function useCheckIn(run: LocalRun): CheckInControl {
     scan: Omit<CheckInRequest, 'location'>,
   ): Promise<void> {
     setLocatingIds((ids) => [...ids, id]);
-    const data = { ...scan, location: await getLocation() };
-    if (await enqueueCheckIn(label, data)) {
+    // The scan is stored now, so that it survives a kill during the wait for a fix.
+    const finalData = getLocation().then((fix) => ({ ...scan, location: fix }));
+    if (await enqueueCheckIn(label, { ...scan, location: null }, finalData)) {
+      await finalData;
       haptics.trigger('success');
       displayToast({ message: `Checked in at ${label}` });
     }
@@ -62,12 +64,17 @@ export function useCheckIn(run: LocalRun): CheckInControl {
     setIsCodeUnknown(!checkpoint);
     if (!checkpoint) {
       haptics.trigger('error');
-    } else if (isCheckedIn(checkpoint)) {
+      return;
+    }
+    if (locatingIds.includes(checkpoint.id)) {
+      return;
+    }
+    if (isCheckedIn(checkpoint)) {
       displayToast({
         message: `Already checked in at ${checkpoint.label}`,
         tone: 'accent',
       });
-    } else if (!locatingIds.includes(checkpoint.id)) {
+    } else {
       void recordCheckIn(checkpoint, {
         at: new Date().toISOString(),
         code: normaliseQrValue(code),

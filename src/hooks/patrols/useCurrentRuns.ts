@@ -31,7 +31,7 @@ export function useCurrentRuns(): CurrentRuns {
         storedRuns.find(({ id }) => id === run.id),
       ),
     );
-    // The server drops a run that it thinks was missed, until its start arrives.
+    // The server omits a run that it has marked missed, until the start arrives.
     const unlistedRuns = storedRuns.filter(
       (run) =>
         !listedRuns.some(({ id }) => id === run.id) &&

@@ -2,7 +2,8 @@ import type { LocalRun } from '@/data/patrolRuns';
 import {
   PATROL_ITEM_KINDS,
   type CheckInRequest,
-  type PatrolTimeRequest,
+  type FinishRequest,
+  type StartRequest,
 } from '@/data/services/patrols';
 import { useAppDispatch } from '@/hooks/app/useStore';
 import { useEnqueue } from '@/hooks/data/useEnqueue';
@@ -10,8 +11,13 @@ import { storeRun } from '@/store/slices/patrolRuns';
 
 /** Each method resolves to whether the action was stored on the phone. */
 interface RunQueue {
-  enqueueCheckIn(label: string, data: CheckInRequest): Promise<boolean>;
-  enqueueFinish(): Promise<boolean>;
+  /** Stores `data`, and sends `finalData` instead unless the app restarts first. */
+  enqueueCheckIn(
+    label: string,
+    data: CheckInRequest,
+    finalData: Promise<CheckInRequest>,
+  ): Promise<boolean>;
+  enqueueFinish(note: string): Promise<boolean>;
   enqueueStart(): Promise<boolean>;
 }
 
@@ -25,9 +31,11 @@ export function useRunQueue(run: LocalRun): RunQueue {
   function enqueueAction(
     action: keyof typeof ACTION_PATHS,
     label: string,
-    data: PatrolTimeRequest = { at: new Date().toISOString() },
+    data: CheckInRequest | FinishRequest | StartRequest,
+    finalData?: Promise<CheckInRequest>,
   ): Promise<boolean> {
     return enqueue({
+      finalData,
       groupId: run.id,
       invalidatedTags:
         action === 'checkIn' ? ['Activity'] : ['Activity', 'Patrol'],
@@ -42,12 +50,18 @@ export function useRunQueue(run: LocalRun): RunQueue {
   }
 
   return {
-    enqueueCheckIn: (label, data) =>
-      enqueueAction('checkIn', `Check-in at ${label}`, data),
-    enqueueFinish: () => enqueueAction('finish', `End of ${run.name}`),
+    enqueueCheckIn: (label, data, finalData) =>
+      enqueueAction('checkIn', `Check-in at ${label}`, data, finalData),
+    enqueueFinish: (note) =>
+      enqueueAction('finish', `End of ${run.name}`, {
+        at: new Date().toISOString(),
+        note,
+      }),
     enqueueStart() {
       dispatch(storeRun(run.serverRun));
-      return enqueueAction('start', `Start of ${run.name}`);
+      return enqueueAction('start', `Start of ${run.name}`, {
+        at: new Date().toISOString(),
+      });
     },
   };
 }

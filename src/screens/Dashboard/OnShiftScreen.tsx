@@ -4,26 +4,19 @@ import Shield from 'lucide-react-native/icons/shield';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactElement } from 'react';
 
-import { Avatar } from '@/components/atoms/Avatar';
-import { Badge } from '@/components/atoms/Badge';
 import type { EmptyStateProps } from '@/components/molecules/EmptyState';
 import { GroupedRow } from '@/components/molecules/GroupedRow';
-import { ListRow } from '@/components/molecules/ListRow';
 import { SearchField } from '@/components/molecules/SearchField';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { OpenShiftRow } from '@/components/organisms/dashboard/OpenShiftRow';
 import { OpenShiftSheet } from '@/components/organisms/dashboard/OpenShiftSheet';
 import { SiteFilter } from '@/components/organisms/SiteFilter';
 import { ListScreen } from '@/components/templates/ListScreen';
-import { describePositionAge } from '@/data/labels/dashboard';
-import {
-  useGetOpenShiftsInfiniteQuery,
-  type OpenShift,
-} from '@/data/services/dashboard';
+import { useGetOpenShiftsInfiniteQuery } from '@/data/services/dashboard';
 import { useDebouncedValue } from '@/hooks/app/useDebouncedValue';
 import { useNow } from '@/hooks/app/useNow';
 import { usePagedQuery } from '@/hooks/data/usePagedQuery';
 import type { ScreenProps } from '@/navigation/types';
-import { formatDuration, getElapsedMs } from '@/utils/time';
 
 /** No event announces a lost connection. */
 const POLLING_INTERVAL_MS = 10_000;
@@ -51,34 +44,6 @@ const EMPTY_STATES = {
     title: 'Nobody by that name',
   },
 } satisfies Record<string, EmptyStateProps>;
-
-function OpenShiftRow({
-  now,
-  onPress,
-  shift: { isConnected, name, position, siteName, startedAt },
-}: {
-  now: number;
-  onPress: () => void;
-  shift: OpenShift;
-}): ReactElement {
-  const status = isConnected ? 'Connected' : 'Not connected';
-  const lines = [
-    `${formatDuration(getElapsedMs(startedAt, now))} at ${siteName}`,
-    position ? describePositionAge(position, now) : 'No location',
-  ];
-  return (
-    <ListRow
-      accessibilityLabel={[name, status, ...lines].join(', ')}
-      leading={<Avatar name={name} />}
-      onPress={onPress}
-      subtitle={lines.join('\n')}
-      title={name}
-      badge={
-        <Badge label={status} tone={isConnected ? 'success' : 'warning'} />
-      }
-    />
-  );
-}
 
 export function OnShiftScreen({ route }: ScreenProps<'OnShift'>): ReactElement {
   const now = useNow(POLLING_INTERVAL_MS);

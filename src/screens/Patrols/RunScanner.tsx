@@ -1,24 +1,26 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/atoms/Button';
 import { Banner } from '@/components/molecules/Banner';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
 import { ActiveRunCard } from '@/components/organisms/patrols/ActiveRunCard';
 import { CheckpointList } from '@/components/organisms/patrols/CheckpointList';
+import { EarlyFinishSheet } from '@/components/organisms/patrols/EarlyFinishSheet';
 import { RunBanners } from '@/components/organisms/patrols/RunBanners';
 import { QrScannerPanel } from '@/components/organisms/QrScannerPanel';
 import { SyncBadge } from '@/components/organisms/SyncBadge';
-import { useConfirm } from '@/components/overlays/useConfirm';
 import type { ListState } from '@/components/templates/ListScreen';
 import { Screen } from '@/components/templates/Screen';
 import { getRemainingCheckpoints, type LocalRun } from '@/data/patrolRuns';
 import { useDevice } from '@/hooks/app/useRuntime';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { useCheckIn } from '@/hooks/patrols/useCheckIn';
 import { useLocationAccess } from '@/hooks/patrols/useLocationAccess';
 import { useRunQueue } from '@/hooks/patrols/useRunQueue';
-import { formatCount } from '@/utils/text';
 
 interface RunScannerProps {
   run: LocalRun;
@@ -28,42 +30,24 @@ interface RunScannerProps {
 /** A running patrol, on its officer's phone. */
 export function RunScanner({ run, state }: RunScannerProps): ReactElement {
   const { links } = useDevice();
-  const confirm = useConfirm();
+  const navigation = useAppNavigation();
   const hasLocationAccess = useLocationAccess();
   const { handleCode, isCodeUnknown, locatingIds } = useCheckIn(run);
   const { enqueueFinish } = useRunQueue(run);
-  const [isFinishing, setIsFinishing] = useState(false);
-  const remainingLabels = getRemainingCheckpoints(run).map(
-    ({ label }) => label,
-  );
-  const isComplete = remainingLabels.length === 0;
-
-  async function finishRun(): Promise<void> {
-    setIsFinishing(true);
-    const isConfirmed =
-      isComplete ||
-      (await confirm({
-        cancelLabel: 'Keep going',
-        confirmLabel: 'Finish anyway',
-        details: remainingLabels,
-        icon: TriangleAlert,
-        message: 'Your supervisor will see these as missed.',
-        title: `Finish with ${formatCount(remainingLabels.length, 'checkpoint')} left?`,
-      }));
-    if (isConfirmed) {
-      await enqueueFinish();
-    }
-    setIsFinishing(false);
-  }
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const remainingCheckpoints = getRemainingCheckpoints(run);
+  const isLocating = locatingIds.length > 0;
+  const isComplete = remainingCheckpoints.length === 0;
 
   return (
     <Screen
       actions={
         <Button
-          isDisabled={locatingIds.length > 0}
-          isLoading={isFinishing}
+          isDisabled={isLocating}
           label="Finish patrol"
-          onPress={() => void finishRun()}
+          onPress={() =>
+            isComplete ? void enqueueFinish('') : setIsSheetOpen(true)
+          }
           tone={isComplete ? 'success' : undefined}
           variant={isComplete ? 'fill' : 'outline'}
         />
@@ -89,19 +73,33 @@ export function RunScanner({ run, state }: RunScannerProps): ReactElement {
           tone="danger"
         />
       )}
-      {!isComplete && (
+      {(!isComplete || isLocating) && (
         <QrScannerPanel
           codeLabel="Checkpoint code"
           hint={
-            locatingIds.length > 0
+            isLocating
               ? 'Stay here. Finding your location…'
               : "Point at the checkpoint's code"
           }
-          isPaused={isFinishing}
+          isPaused={isSheetOpen}
           onCode={handleCode}
         />
       )}
       <CheckpointList locatingIds={locatingIds} run={run} />
+      <RowGroup>
+        <ListRow
+          icon={FilePlus}
+          onPress={() => navigation.navigate('NewIncident')}
+          subtitle="The patrol keeps running"
+          title="Report an incident"
+        />
+      </RowGroup>
+      <EarlyFinishSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onFinish={(note) => void enqueueFinish(note)}
+        remainingCheckpoints={remainingCheckpoints}
+      />
     </Screen>
   );
 }

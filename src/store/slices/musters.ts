@@ -35,7 +35,8 @@ export const mustersSlice = createSlice({
         : state,
     );
     builder.addCase(receiveServerEvent, (state, { payload }) =>
-      payload.type === 'muster:start' && !state.some(({ id }) => id === payload.muster.id)
+      payload.type === 'muster:start' &&
+      !state.some(({ id }) => id === payload.muster.id)
         ? [payload.muster, ...state]
         : state,
     );

@@ -83,15 +83,18 @@ test('a mark made offline shows as not sent', async () => {
 test.each([
   ['eze NGO', 1],
   ['musa', 0],
-])('an offline search for "%s" has %i results', async (search, expectedCount) => {
-  const app = await renderRoll();
-  await app.setOffline(true);
+])(
+  'an offline search for "%s" has %i results',
+  async (search, expectedCount) => {
+    const app = await renderRoll();
+    await app.setOffline(true);
 
-  await enterText('Search by name', search);
-  await advanceTime(1_000);
+    await enterText('Search by name', search);
+    await advanceTime(1_000);
 
-  expect(screen.queryAllByText('Ngozi Eze')).toHaveLength(expectedCount);
-});
+    expect(screen.queryAllByText('Ngozi Eze')).toHaveLength(expectedCount);
+  },
+);
 
 test('shows the duration of a closed muster', async () => {
   const muster = createMuster({
@@ -99,7 +102,10 @@ test('shows the duration of a closed muster', async () => {
     closedAt: new Date().toISOString(),
     startedAt: new Date(Date.now() - 12 * 60_000).toISOString(),
   });
-  const app = await renderApp({ records: { musters: [muster] }, role: 'supervisor' });
+  const app = await renderApp({
+    records: { musters: [muster] },
+    role: 'supervisor',
+  });
 
   await app.navigate('MusterDetail', { musterId: muster.id });
 

@@ -11,7 +11,13 @@ async function arrangeStart() {
   const muster = createMuster();
   const emitNotice = (sequence = 1) =>
     app.emitEvent({
-      notice: { body: '', sequence, subjectId: muster.id, title: 'Muster', topic: 'muster' },
+      notice: {
+        body: '',
+        sequence,
+        subjectId: muster.id,
+        title: 'Muster',
+        topic: 'muster',
+      },
       type: 'notice',
     });
   const getOpenMusters = () => selectOpenMusters(app.store.getState());

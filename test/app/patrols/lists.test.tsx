@@ -91,6 +91,35 @@ test("shows a check-in's distance, accuracy, entry method and delay", async () =
   expect(screen.getAllByText('Missed')).toHaveLength(3);
 });
 
+test('shows the reason for missed checkpoints', async () => {
+  const run = createActivePatrolRun({
+    allowedActions: [],
+    endedAt: new Date().toISOString(),
+    finishNote: 'Yard flooded',
+    status: 'completed',
+  });
+  const app = await renderSupervisor(run);
+
+  await app.navigate('PatrolRun', { runId: run.id });
+
+  expect(screen.getByText('Yard flooded')).toBeOnTheScreen();
+});
+
+test('shows the time of the last scan on a flagged run', async () => {
+  const lastCheckInAt = new Date(Date.now() - 40 * 60_000).toISOString();
+  const app = await renderSupervisor(
+    createActivePatrolRun({
+      allowedActions: [],
+      flaggedCount: 1,
+      lastCheckInAt,
+    }),
+  );
+
+  await app.navigate('Patrols');
+
+  expect(screen.getByText(/last scan 40 min ago/)).toBeOnTheScreen();
+});
+
 test("a supervisor's list follows the newest progress event", async () => {
   const run = createActivePatrolRun({ allowedActions: [] });
   const app = await renderSupervisor(run);

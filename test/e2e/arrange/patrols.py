@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import timedelta
 
 from django.utils import timezone
@@ -9,8 +10,10 @@ from watchpost.patrols.models import Checkpoint, PatrolRun, PatrolSchedule
 LABELS = ["Main gate", "Fuel depot", "Cold store", "North fence"]
 
 
-def create_due_run(officer_id: str) -> dict[str, object]:
-    """Schedule "North perimeter" for now, with every checkpoint at the site's position."""
+def create_due_run(
+    officer_id: str, name: str = "North perimeter", labels: Sequence[str] = LABELS
+) -> dict[str, object]:
+    """Schedule a patrol for now, with every checkpoint at the site's position."""
     officer = User.objects.get(id=officer_id)
     site = officer.current_site
     assert site
@@ -18,12 +21,12 @@ def create_due_run(officer_id: str) -> dict[str, object]:
         Checkpoint(
             organisation_id=site.organisation_id, site=site, label=label, lat=site.lat, lng=site.lng
         )
-        for label in [*LABELS, "Boiler room"]
+        for label in [*labels, "Boiler room"]
     )
     schedule = PatrolSchedule.objects.create(
         organisation_id=site.organisation_id,
         site=site,
-        name="North perimeter",
+        name=name,
         assignee=officer,
         checkpoint_ids=[checkpoint.id for checkpoint in checkpoints],
         start_time=timezone.localtime(timezone=site.zone_info).time(),

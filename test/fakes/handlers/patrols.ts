@@ -45,6 +45,7 @@ export const patrolHandlers: Handlers = {
     updateRun(requireRecord(patrolRuns, params.id), {
       allowedActions: [],
       endedAt: body.at,
+      finishNote: body.note ?? '',
       status: 'completed',
     }),
   'POST /patrol-runs/{id}/start': ({ body, params }, { patrolRuns }) =>

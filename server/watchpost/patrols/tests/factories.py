@@ -63,7 +63,7 @@ class PatrolRunFactory(DjangoModelFactory):
 
 
 class CheckInFactory(DjangoModelFactory):
-    """CheckInFactory(run=run) uses the run's next checkpoint. It leaves the run's counts alone."""
+    """CheckInFactory(run=run) uses the run's next checkpoint. The run's counts do not change."""
 
     class Meta:
         model = CheckIn

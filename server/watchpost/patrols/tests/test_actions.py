@@ -35,7 +35,7 @@ def test_device_clock_cannot_start_a_future_run(set_time, run):
 
 
 @pytest.mark.parametrize("at", ["1970-01-01T00:00:00Z", "9999-12-31T00:00:00Z"])
-def test_wrong_device_clock_gives_way_to_the_servers(run, at):
+def test_server_time_replaces_a_wrong_device_time(run, at):
     post_action(run, "start", at=at)
     post_check_in(run, at=at)
     response = post_action(run, "finish", at=at)
@@ -114,6 +114,14 @@ def test_concurrent_check_ins_count_distinct_checkpoints(active_run):
 def test_unstarted_run_refuses_check_in_and_finish(run):
     assert post_check_in(run).status_code == 409
     assert post_action(run, "finish").status_code == 409
+
+
+def test_finish_stores_the_note(active_run):
+    assert post_action(active_run, "finish", note="Flooded").json()["finishNote"] == "Flooded"
+
+
+def test_finish_refuses_a_note_over_500_characters(active_run):
+    assert post_action(active_run, "finish", note="a" * 501).status_code == 400
 
 
 def test_scan_after_the_finish_is_refused(set_time, active_run):

@@ -38,7 +38,7 @@ def test_reminder_is_sent_once(set_time, run):
     assert Delivery.objects.get().sequence == 1
 
 
-def test_start_withdraws_the_reminder(run, officer):
+def test_start_cancels_the_reminder(run, officer):
     process_patrol_deadlines()
     post_action(run, "start")
     assert get_notice_titles(officer) == []
@@ -52,7 +52,7 @@ def test_run_is_missed_after_its_window(set_time, run, clock_time, expected_stat
     assert get_run(run)["status"] == expected_status
 
 
-def test_only_own_supervisors_hear_of_a_missed_run(
+def test_missed_run_notifies_only_the_organisations_supervisors(
     set_time, run, supervisor, admin, other_organisation_user
 ):
     process_deadlines_at(set_time, "07:15")

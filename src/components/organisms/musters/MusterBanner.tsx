@@ -7,7 +7,10 @@ import type { Muster } from '@/data/services/musters';
 import { useUser } from '@/hooks/account/useUser';
 import { useAppSelector } from '@/hooks/app/useStore';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { selectOpenMusters, selectQueuedCheckIns } from '@/store/slices/musters';
+import {
+  selectOpenMusters,
+  selectQueuedCheckIns,
+} from '@/store/slices/musters';
 
 const MUSTER_ROUTE_NAMES = ['Musters', 'MusterDetail'];
 

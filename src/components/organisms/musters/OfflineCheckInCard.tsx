@@ -7,7 +7,10 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { useAppSelector } from '@/hooks/app/useStore';
 import { useMusterQueue } from '@/hooks/musters/useMusterQueue';
 import { selectCurrentSite } from '@/store/selectors';
-import { selectOpenMusters, selectQueuedCheckIns } from '@/store/slices/musters';
+import {
+  selectOpenMusters,
+  selectQueuedCheckIns,
+} from '@/store/slices/musters';
 
 /** A check-in for a muster that started while the phone was offline. */
 export function OfflineCheckInCard(): ReactElement | null {

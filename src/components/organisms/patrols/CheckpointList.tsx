@@ -88,16 +88,15 @@ export function CheckpointList({
   run,
 }: CheckpointListProps): ReactElement {
   const nextCheckpoint =
-    run.status === 'in_progress'
-      ? getRemainingCheckpoints(run).find(({ id }) => !locatingIds.includes(id))
-      : undefined;
+    run.status === 'in_progress' ? getRemainingCheckpoints(run)[0] : undefined;
 
-  function getWaitingProps(
-    checkpoint: LocalCheckpoint,
-    index: number,
-  ): RowProps {
+  function getRowProps(checkpoint: LocalCheckpoint, index: number): RowProps {
     if (locatingIds.includes(checkpoint.id)) {
       return { icon: LocateFixed, subtitle: 'Finding your location…' };
+    }
+    const resultProps = getResultProps(checkpoint);
+    if (resultProps) {
+      return resultProps;
     }
     if (checkpoint === nextCheckpoint) {
       return {
@@ -125,8 +124,7 @@ export function CheckpointList({
               tone={checkpoint === nextCheckpoint ? 'accent' : undefined}
             >
               <ListRow
-                {...(getResultProps(checkpoint) ??
-                  getWaitingProps(checkpoint, index))}
+                {...getRowProps(checkpoint, index)}
                 title={checkpoint.label}
               />
             </Card>

@@ -33,7 +33,7 @@ export function PatrolProgressRow({
     : 'no scans yet';
   const details = {
     flaggedCount: run.flaggedCount,
-    text: joinDetails(run.officerName, run.flaggedCount === 0 && lastScan),
+    text: joinDetails(run.officerName, lastScan),
   };
   return (
     <Touchable

@@ -1,6 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 
@@ -44,7 +45,7 @@ function getStats(run: LocalRun, startedAt: string): Stat[] {
   ];
 }
 
-function StatusBanner({ now, run }: RunOverviewProps): ReactElement | null {
+function StatusBanner({ run }: { run: LocalRun }): ReactElement | null {
   const windowEnd = formatClockTime(run.windowEndsAt);
   if (run.isSuperseded && !run.startedAt) {
     const message =
@@ -52,7 +53,7 @@ function StatusBanner({ now, run }: RunOverviewProps): ReactElement | null {
     return <Banner icon={CalendarX} message={message} />;
   }
   if (run.status === 'scheduled') {
-    const message = `Can start between ${formatRunTime(run.opensAt, now)} and ${windowEnd}.`;
+    const message = `Can start between ${formatClockTime(run.opensAt)} and ${windowEnd}.`;
     return <Banner icon={Clock} message={message} tone="accent" />;
   }
   if (run.status === 'missed') {
@@ -62,6 +63,15 @@ function StatusBanner({ now, run }: RunOverviewProps): ReactElement | null {
   if (run.status === 'completed' && !run.endedAt) {
     const message = 'Never finished, so it was closed after 12 hours.';
     return <Banner icon={Clock} message={message} />;
+  }
+  if (run.finishNote) {
+    return (
+      <Banner
+        icon={MessageSquareText}
+        message={run.finishNote}
+        title="Reason for missed checkpoints"
+      />
+    );
   }
   return null;
 }
@@ -116,7 +126,7 @@ export function RunOverview({ now, run }: RunOverviewProps): ReactElement {
             tone={getRunAppearance(run).tone}
           />
         )}
-        <StatusBanner now={now} run={run} />
+        <StatusBanner run={run} />
         {run.officerId !== user.id && <OfficerRow run={run} />}
       </Card>
       {run.startedAt && <StatRow stats={getStats(run, run.startedAt)} />}

@@ -7,7 +7,7 @@ import {
   createCheckIn,
   createPatrolRun,
   createRunCheckpoints,
-} from '../factories/patrols';
+} from '../../factories/patrols';
 
 function createItem(run: PatrolRun, kind: string, data: object = {}) {
   return {
@@ -44,7 +44,7 @@ test.each([
   expect(buildLocalRun(run, [], now)).toMatchObject({ allowedActions, status });
 });
 
-test('an unsent start outranks a missed status', () => {
+test('an unsent start overrides a missed status', () => {
   const run = createPatrolRun({ allowedActions: [], status: 'missed' });
   const items = [createItem(run, PATROL_ITEM_KINDS.start)];
   expect(buildLocalRun(run, items, Date.now()).status).toBe('in_progress');
