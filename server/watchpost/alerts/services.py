@@ -13,6 +13,7 @@ from watchpost.alerts.choices import AlertType, TimelineKind
 from watchpost.alerts.events import publish_raise
 from watchpost.alerts.models import Alert, TimelineEntry
 from watchpost.alerts.recipients import get_first_recipient_ids, notify_recipients
+from watchpost.core.prepared_queries import insert_instances
 from watchpost.realtime.choices import DeliveryReason
 from watchpost.sites.models import Site
 
@@ -73,10 +74,10 @@ def update_position(
 
 @transaction.atomic
 def _store_alert(alert: Alert) -> None:
-    alert.save(force_insert=True)
-    TimelineEntry.objects.create(
+    entry = TimelineEntry(
         alert=alert, kind=TimelineKind.RAISED, actor=alert.raised_by, at=alert.received_at
     )
+    insert_instances(alert, entry)
     alert.acks = []
     recipient_ids = get_first_recipient_ids(alert)
     notify_recipients(alert, recipient_ids, DeliveryReason.RAISED)

@@ -30,6 +30,26 @@ def execute_prepared(sql: str, parameters: Sequence[Any] | Mapping[str, Any]) ->
         return list(cursor.fetchall())
 
 
+def insert_instances(*instances: Model) -> None:
+    """Insert a row for each instance in one statement. Each needs its primary key already set."""
+    inserts = ", ".join(
+        f"insert_{index} AS ({_build_insert_sql(type(instance))})"
+        for index, instance in enumerate(instances)
+    )
+    parameters = [
+        getattr(instance, field.attname)
+        for instance in instances
+        for field in instance._meta.concrete_fields
+    ]
+    execute_prepared(f"WITH {inserts} SELECT", parameters)
+
+
+def _build_insert_sql(model: type[Model]) -> str:
+    columns = [f'"{field.column}"' for field in model._meta.concrete_fields]
+    placeholders = ", ".join(["%s"] * len(columns))
+    return f'INSERT INTO "{model._meta.db_table}" ({", ".join(columns)}) VALUES ({placeholders})'
+
+
 class Parameter(Expression):
     """Stands for a value in a prepared query's filter. Every other value in it is a constant."""
 

@@ -2,8 +2,13 @@ import pytest
 from django.db import DataError, connection
 
 from testing.factories import UserFactory
-from watchpost.accounts.models import User
-from watchpost.core.prepared_queries import Parameter, PreparedModelQuery, PreparedQuery
+from watchpost.accounts.models import Organisation, User
+from watchpost.core.prepared_queries import (
+    Parameter,
+    PreparedModelQuery,
+    PreparedQuery,
+    insert_instances,
+)
 
 NAME_QUERY = PreparedQuery(
     User.objects.filter(name=Parameter("name"), role="officer").values_list("id")
@@ -49,6 +54,16 @@ def test_absent_relation_is_none(organisation):
     [user] = USER_QUERY.fetch_instances(id=stored_user.id)
 
     assert user.current_site is None
+
+
+def test_inserts_related_rows_in_one_query(db, django_assert_num_queries):
+    organisation = Organisation(name="O'Brien %s Security")
+    user = User(organisation=organisation, role="staff")
+
+    with django_assert_num_queries(1):
+        insert_instances(user, organisation)
+
+    assert User.objects.get().organisation.name == organisation.name
 
 
 def test_raises_the_database_errors_of_django(db):
