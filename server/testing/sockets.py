@@ -22,10 +22,12 @@ class SocketClient:
         self._inbound = asyncio.Queue()
         self._outbound = queue.Queue()
         self._inbound.put_nowait({"type": "websocket.connect"})
-        coroutine = application({"type": "websocket", "path": path}, self._inbound.get, self._store)
+        coroutine = application(
+            {"type": "websocket", "path": path}, self._inbound.get, self._store_event
+        )
         self._result = asyncio.run_coroutine_threadsafe(coroutine, loop)
 
-    async def _store(self, asgi_event):
+    async def _store_event(self, asgi_event):
         if asgi_event["type"] != "websocket.accept":
             self._outbound.put(asgi_event)
 

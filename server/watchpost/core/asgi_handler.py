@@ -34,7 +34,7 @@ class ThreadPoolHandler(ASGIHandler):
             body_file = await self.read_body(receive)
         except RequestAborted:
             return
-        response_task = asyncio.create_task(self._respond(scope, body_file, send))
+        response_task = asyncio.create_task(self._handle_request(scope, body_file, send))
         # The next message is the disconnect, which drops a queued request and stops a download.
         disconnect_task = asyncio.ensure_future(receive())
         try:
@@ -47,7 +47,9 @@ class ThreadPoolHandler(ASGIHandler):
         if response_task.done():
             response_task.result()
 
-    async def _respond(self, scope: dict[str, Any], body_file: IO[bytes], send: Send) -> None:
+    async def _handle_request(
+        self, scope: dict[str, Any], body_file: IO[bytes], send: Send
+    ) -> None:
         loop = asyncio.get_running_loop()
         run_view = partial(self._run_view, scope, body_file)
         if _is_urgent(scope):

@@ -29,12 +29,14 @@ class ApiViewSet(GenericViewSet[Any]):
         return super().finalize_response(request, response, *args, **kwargs)
 
     def validate_body(self, serializer_class: type[BaseSerializer[Any]]) -> dict[str, Any]:
-        return self._validate(serializer_class, self.request.data)
+        return self._validate_data(serializer_class, self.request.data)
 
     def validate_query(self, serializer_class: type[BaseSerializer[Any]]) -> dict[str, Any]:
-        return self._validate(serializer_class, self.request.query_params)
+        return self._validate_data(serializer_class, self.request.query_params)
 
-    def _validate(self, serializer_class: type[BaseSerializer[Any]], data: Any) -> dict[str, Any]:
+    def _validate_data(
+        self, serializer_class: type[BaseSerializer[Any]], data: Any
+    ) -> dict[str, Any]:
         serializer = serializer_class(data=data, context=self.get_serializer_context())
         serializer.is_valid(raise_exception=True)
         return dict(serializer.validated_data)

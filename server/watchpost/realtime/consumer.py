@@ -37,13 +37,13 @@ async def serve_socket(receive: Receive, send: Send) -> None:
     with contextlib.suppress(OSError):
         await send({"type": "websocket.accept"})
         try:
-            await _serve_connection(await _authenticate(receive), receive, send)
+            await _serve_connection(await _authenticate_socket(receive), receive, send)
         except CloseSocketError as error:
             async with asyncio.timeout(CLOSE_TIMEOUT_S):
                 await send({"type": "websocket.close", "code": int(error.code)})
 
 
-async def _authenticate(receive: Receive) -> Connection:
+async def _authenticate_socket(receive: Receive) -> Connection:
     message = await _receive_message(receive, AUTHENTICATION_TIMEOUT_S)
     if message["type"] != "authenticate":
         raise CloseSocketError(CloseCode.UNAUTHORISED)

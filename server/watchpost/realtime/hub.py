@@ -49,7 +49,7 @@ class Hub:
     def start(self) -> None:
         loop = asyncio.get_running_loop()
         get_bus().local_receiver = lambda message: loop.call_soon_threadsafe(
-            self._dispatch, message
+            self._dispatch_message, message
         )
         jobs = (
             self._subscription_job,
@@ -91,7 +91,7 @@ class Hub:
         # An empty context, because the hub outlives the socket that started it.
         self._tasks.append(asyncio.create_task(coroutine, context=contextvars.Context()))
 
-    def _dispatch(self, message: Message) -> None:
+    def _dispatch_message(self, message: Message) -> None:
         if message.text:
             self._connections.send_to_audience(message.text, message.audience)
         if message.sweep:
@@ -101,7 +101,7 @@ class Hub:
         channel_name = await asyncio.shield(self._channel_name)
         while True:
             try:
-                self._dispatch(await get_bus().receive(channel_name))
+                self._dispatch_message(await get_bus().receive(channel_name))
             except (KeyError, ValueError):
                 logger.exception("Discarded a malformed channel-layer message")
 
