@@ -5,6 +5,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/atoms/Button';
+import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
 import { QueryFallback } from '@/components/molecules/QueryFallback';
 import { RowGroup } from '@/components/molecules/RowGroup';
@@ -26,6 +27,19 @@ export function StatusNoteScreen({
   const user = useUser();
   const { rows, state } = useActivity();
   const note = rows.find(({ id }) => id === noteId);
+
+  function renderFallback(): ReactElement {
+    return state.isLoading || state.errorMessage !== undefined ? (
+      <QueryFallback state={state} />
+    ) : (
+      <EmptyState
+        hint="My activity keeps today's entries only."
+        icon={StickyNote}
+        title="No longer listed"
+        tone="neutral"
+      />
+    );
+  }
 
   return (
     <Screen
@@ -56,7 +70,7 @@ export function StatusNoteScreen({
           <ListRow icon={User} subtitle="Added by" title={user.name} />
         </RowGroup>
       ) : (
-        <QueryFallback state={state} />
+        renderFallback()
       )}
     </Screen>
   );

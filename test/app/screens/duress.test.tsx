@@ -129,6 +129,14 @@ describe('the status note', () => {
     expect(screen.getByText('Seen')).toBeOnTheScreen();
   });
 
+  test('says so when the list no longer holds it', async () => {
+    const app = await renderApp();
+
+    await app.navigate('StatusNote', { noteId: 'note-1' });
+
+    expect(screen.getByText('No longer listed')).toBeOnTheScreen();
+  });
+
   test('is listed while offline', async () => {
     const app = await renderApp();
     await app.setOffline(true);
