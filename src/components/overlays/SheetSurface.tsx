@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, SOS_CLEARANCE, spacing, useTheme } from '@/assets/theme';
@@ -14,6 +15,8 @@ import { AppText } from '@/components/atoms/AppText';
 import { FadeIn } from '@/components/atoms/FadeIn';
 import { ActionRow } from '@/components/molecules/ActionRow';
 import { useBackPress } from '@/hooks/app/useBackPress';
+
+import { SheetHandle } from './SheetHandle';
 
 export interface SheetSurfaceProps {
   /** Buttons pinned to the bottom, beside the SOS button. */
@@ -38,6 +41,7 @@ export function SheetSurface({
 }: SheetSurfaceProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
   useBackPress(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -59,6 +63,7 @@ export function SheetSurface({
         />
         <FadeIn
           aria-label={title}
+          dragOffset={dragOffset}
           offsetY={spacing.xxl}
           onAccessibilityEscape={onClose}
           role={role}
@@ -70,17 +75,19 @@ export function SheetSurface({
             },
           ]}
         >
-          <View style={[styles.handle, { backgroundColor: colors.border }]} />
-          {!isTitleHidden && (
-            <AppText role="heading" style={styles.title} variant="header">
-              {title}
-            </AppText>
-          )}
+          <SheetHandle dragOffset={dragOffset} onDismiss={onClose}>
+            {!isTitleHidden && (
+              <AppText role="heading" style={styles.title} variant="header">
+                {title}
+              </AppText>
+            )}
+          </SheetHandle>
           {isScrollable ? (
             <ScrollView
               alwaysBounceVertical={false}
               contentContainerStyle={styles.body}
               keyboardShouldPersistTaps="handled"
+              persistentScrollbar
               style={styles.shrinkable}
             >
               {children}
@@ -103,14 +110,6 @@ const styles = StyleSheet.create({
   actions: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg },
   container: { flex: 1, justifyContent: 'flex-end' },
-  handle: {
-    alignSelf: 'center',
-    borderRadius: radii.round,
-    height: 4,
-    marginBottom: 20,
-    marginTop: 10,
-    width: 40,
-  },
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -83,6 +83,25 @@ test('the Android back button cancels the confirmation', async () => {
   expect(onResult).toHaveBeenCalledWith(false);
 });
 
+test.each([
+  [100, [[false]]],
+  [20, []],
+])(
+  'dragging the handle down by %d points reports %j',
+  async (distance, expectedCalls) => {
+    const onResult = await openDialog();
+    const handle = screen.getByTestId('sheet-handle');
+
+    fireEvent(handle, 'responderGrant', { nativeEvent: { pageY: 400 } });
+    fireEvent(handle, 'responderRelease', {
+      nativeEvent: { pageY: 400 + distance },
+    });
+    await act(() => Promise.resolve());
+
+    expect(onResult.mock.calls).toEqual(expectedCalls);
+  },
+);
+
 test('a dialog hides the screen from screen readers, but not the top layer', async () => {
   await openDialog();
 
