@@ -2,13 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import {
-  MAX_LABEL_FONT_SCALE,
-  radii,
-  spacing,
-  TOUCH_TARGET_SIZE,
-  useTheme,
-} from '@/assets/theme';
+import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -45,7 +39,6 @@ export function DrawerItem({
       />
       <AppText
         color={isCurrent ? 'accent' : 'text'}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
         variant="rowTitle"
       >

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createQueueEntry } from '../factories/outbox';
 import { flushUpdates } from '../support/clock';
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressControl, pressDrawerItem, renderApp } from '../support/renderApp';
 
 async function renderPendingItem() {
   const app = await renderApp();
@@ -56,14 +56,8 @@ test('a pending item cannot be discarded', async () => {
 
 test('signing out lists what is still unsent', async () => {
   await renderPendingItem();
-  await pressControl('Open menu');
 
-  // The drawer reveals itself through animated props, which Jest does not apply.
-  await flushUpdates(() =>
-    fireEvent.press(
-      screen.getByLabelText('Sign out', { includeHiddenElements: true }),
-    ),
-  );
+  await pressDrawerItem('Sign out');
 
   expect(screen.getByText(/Test record/)).toBeOnTheScreen();
 });

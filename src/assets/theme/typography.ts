@@ -33,3 +33,19 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Large type grows less than body text, as it does in the system's own styles. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  display: 1.2,
+  title: 1.4,
+  stat: 1.4,
+  header: MAX_LABEL_FONT_SCALE,
+  rowTitle: MAX_LABEL_FONT_SCALE,
+  input: MAX_FONT_SCALE,
+  body: MAX_FONT_SCALE,
+  label: MAX_LABEL_FONT_SCALE,
+  metadata: MAX_FONT_SCALE,
+  section: MAX_LABEL_FONT_SCALE,
+  badge: 1.4,
+  caption: MAX_LABEL_FONT_SCALE,
+};

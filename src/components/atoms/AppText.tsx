@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
-  MAX_FONT_SCALE,
+  MAX_FONT_SCALES,
   typography,
   useTheme,
   type ColorName,
@@ -32,7 +32,7 @@ export function AppText({
   const { colors, tones } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         typography[variant],
         { color: tone ? tones[tone].color : colors[color] },

@@ -28,7 +28,6 @@ export function Badge({
       {icon && <Icon icon={icon} size={13} {...content} />}
       <AppText
         isTabular
-        maxFontSizeMultiplier={1.4}
         style={isFilled && styles.filledLabel}
         variant="badge"
         {...content}

@@ -9,7 +9,6 @@ import {
 
 import {
   BUTTON_HEIGHT,
-  MAX_LABEL_FONT_SCALE,
   radii,
   spacing,
   TOUCH_TARGET_SIZE,
@@ -112,7 +111,6 @@ export function Button({
       )}
       <AppText
         isCentered
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
         variant={TEXT_VARIANTS[size]}
         {...content}

@@ -6,6 +6,7 @@ import { spacing, type Tone } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { IconCircle } from '@/components/atoms/IconCircle';
+import { useIsCompactHeight } from '@/hooks/app/useIsCompactHeight';
 
 export interface EmptyStateProps {
   action?: { icon?: LucideIcon; label: string; onPress: () => void };
@@ -24,9 +25,10 @@ export function EmptyState({
   title,
   tone,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactHeight();
   return (
-    <View style={styles.container}>
-      <IconCircle icon={icon} size={72} tone={tone} />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconCircle icon={icon} size={isCompact ? 48 : 72} tone={tone} />
       <View style={styles.text}>
         <AppText isCentered role="heading" variant="header">
           {title}
@@ -43,6 +45,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   action: { minWidth: 160, paddingHorizontal: spacing.xl },
+  compact: { paddingHorizontal: 0, paddingVertical: spacing.xs },
   container: {
     alignItems: 'center',
     flexGrow: 1,

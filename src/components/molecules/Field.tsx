@@ -47,7 +47,7 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: spacing.sm },
+  error: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   errorText: { flex: 1, fontFamily: fonts.semiBold },
   field: { gap: 6 },
   label: { fontFamily: fonts.semiBold },

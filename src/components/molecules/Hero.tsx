@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { HaloIcon } from '@/components/atoms/HaloIcon';
+import { IconCircle } from '@/components/atoms/IconCircle';
+import { useIsCompactHeight } from '@/hooks/app/useIsCompactHeight';
 
 interface HeroProps extends ComponentProps<typeof HaloIcon> {
   message: string;
@@ -16,9 +18,14 @@ export function Hero({
   title,
   ...haloProps
 }: HeroProps): ReactElement {
+  const isCompact = useIsCompactHeight();
   return (
     <View style={styles.hero}>
-      <HaloIcon {...haloProps} />
+      {isCompact ? (
+        <IconCircle icon={haloProps.icon} size={48} tone={haloProps.tone} />
+      ) : (
+        <HaloIcon {...haloProps} />
+      )}
       <View aria-live="polite" style={styles.text}>
         <AppText isCentered role="heading" variant="title">
           {title}
@@ -32,6 +39,6 @@ export function Hero({
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: 14, paddingBottom: 10, paddingTop: 6 },
-  text: { gap: spacing.xs + 2 },
+  hero: { alignItems: 'center', gap: 14, paddingBottom: 10, paddingTop: 6 },
+  text: { alignSelf: 'stretch', gap: spacing.xs + 2 },
 });

@@ -7,6 +7,7 @@ import {
   MAX_LABEL_FONT_SCALE,
   spacing,
   TOUCH_TARGET_SIZE,
+  typography,
   type Tone,
 } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
@@ -33,6 +34,8 @@ interface ListRowProps {
   trailing?: ReactNode;
 }
 
+/** Beyond it, a long name no longer fits beside an avatar on a narrow phone. */
+const MAX_TITLE_FONT_SIZE = 23;
 /** The share of the row that the text needs at the default text size. */
 const MIN_TEXT_WIDTH_PERCENT = 55;
 
@@ -75,7 +78,9 @@ export function ListRow({
   const text = (
     <>
       <AppText
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={
+          MAX_TITLE_FONT_SIZE / typography[titleVariant].fontSize
+        }
         variant={titleVariant}
       >
         {title}

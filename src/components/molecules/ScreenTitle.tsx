@@ -1,7 +1,7 @@
 import { useContext, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { TOUCH_TARGET_SIZE } from '@/assets/theme';
+import { spacing, TOUCH_TARGET_SIZE } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { ScreenChromeContext } from '@/components/ScreenChromeContext';
 
@@ -33,5 +33,10 @@ export function ScreenTitle({ title }: { title: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  title: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: spacing.xs,
+  },
 });

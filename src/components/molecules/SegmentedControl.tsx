@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  BUTTON_HEIGHT,
-  MAX_LABEL_FONT_SCALE,
-  radii,
-  spacing,
-  useTheme,
-} from '@/assets/theme';
+import { BUTTON_HEIGHT, radii, spacing, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -70,7 +64,6 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 color={color}
                 isCentered
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 style={styles.label}
                 variant={isCompact ? 'label' : 'rowTitle'}
               >

@@ -6,6 +6,7 @@ import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { IconCircle } from '@/components/atoms/IconCircle';
+import { useIsCompactHeight } from '@/hooks/app/useIsCompactHeight';
 
 import type { ConfirmOptions } from './OverlayContext';
 import { SheetSurface } from './SheetSurface';
@@ -25,6 +26,7 @@ export function ConfirmDialog({
   title,
   tone = 'accent',
 }: ConfirmDialogProps): ReactElement {
+  const isCompact = useIsCompactHeight();
   const cancelDialog = (): void => {
     onResult(false);
   };
@@ -53,7 +55,7 @@ export function ConfirmDialog({
       role="alertdialog"
       title={title}
     >
-      <IconCircle icon={icon} size={48} tone={tone} />
+      {!isCompact && <IconCircle icon={icon} size={48} tone={tone} />}
       <View style={styles.text}>
         <AppText role="heading" variant={isTitleLarge ? 'display' : 'header'}>
           {title}

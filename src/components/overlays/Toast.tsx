@@ -40,7 +40,7 @@ export function Toast({ onDismiss, toast }: ToastProps): ReactElement {
     <FadeIn
       offsetY={-spacing.md}
       role="status"
-      style={[styles.toast, { top: top + HEADER_HEIGHT }]}
+      style={[styles.toast, { top: top + HEADER_HEIGHT + spacing.sm }]}
     >
       <Banner icon={TOAST_ICONS[tone]} isFilled message={message} tone={tone} />
     </FadeIn>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { fonts, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
@@ -12,10 +12,14 @@ import { useOpenDestination } from '@/hooks/navigation/useAppNavigation';
 import { QUICK_ACTIONS } from './quickActions';
 
 const MAX_ACTION_COUNT = 4;
+/** The window's width divided by the font scale. Below it, the tiles form two columns. */
+const MIN_SINGLE_ROW_WIDTH = 320;
 
 export function QuickActionsSection(): ReactElement {
   const { role } = useUser();
   const openDestination = useOpenDestination();
+  const { fontScale, width } = useWindowDimensions();
+  const isTwoColumn = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const actions = QUICK_ACTIONS.filter((action) =>
     isAllowedForRole(action, role),
   ).slice(0, MAX_ACTION_COUNT);
@@ -27,7 +31,7 @@ export function QuickActionsSection(): ReactElement {
           key={name}
           label={label}
           onPress={() => openDestination(name)}
-          style={styles.tile}
+          style={[styles.tile, isTwoColumn && styles.wideTile]}
         >
           <IconCircle icon={icon} size={42} />
           <AppText isCentered style={styles.label} variant="caption">
@@ -40,7 +44,7 @@ export function QuickActionsSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Equalises the tiles at the default text size. Larger text wraps the row.
+  // Equalises the tiles of a single row.
   label: { fontFamily: fonts.semiBold, minWidth: 62 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
@@ -49,4 +53,5 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: spacing.md,
   },
+  wideTile: { flexBasis: '40%' },
 });

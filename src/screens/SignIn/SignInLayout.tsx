@@ -19,11 +19,16 @@ export function SignInLayout({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+    <View
+      style={[
+        styles.screen,
+        { backgroundColor: colors.background, paddingTop: insets.top },
+      ]}
+    >
       <ScrollView
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: insets.bottom + spacing.lg, paddingTop: insets.top },
+          { paddingBottom: insets.bottom + spacing.lg },
         ]}
       >
         <View style={styles.brand}>
@@ -49,12 +54,7 @@ export function SignInLayout({
               <AppLogo size={LOGO_SIZE} />
             </View>
           </View>
-          <AppText
-            isCentered
-            maxFontSizeMultiplier={1.4}
-            role="heading"
-            variant="display"
-          >
+          <AppText isCentered role="heading" variant="display">
             Watchpost
           </AppText>
           <AppText color="textSecondary" isCentered>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createUser } from '../../factories/accounts';
 import { createAlert, createNewAlertEvent } from '../../factories/alerts';
@@ -49,6 +50,19 @@ describe('the countdown', () => {
     await pressControl('SOS');
 
     await pressControl('Cancel');
+    await advanceSeconds(4);
+
+    expect(getRaisedTypes(app)).toEqual([]);
+  });
+
+  test('sends nothing after the Android back button', async () => {
+    const app = await renderApp();
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressControl('SOS');
+    const handleBackPress = addEventListener.mock
+      .lastCall?.[1] as () => boolean;
+
+    await flushUpdates(handleBackPress);
     await advanceSeconds(4);
 
     expect(getRaisedTypes(app)).toEqual([]);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '@/assets/theme';
+import { MAX_LABEL_FONT_SCALE, radii, spacing, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Icon } from '@/components/atoms/Icon';
@@ -51,7 +51,10 @@ export function AlertChoiceSheet({
               <AppText color="onFill" variant="stat">
                 Panic
               </AppText>
-              <AppText color="onFill">
+              <AppText
+                color="onFill"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
                 Get help now and see who is coming
               </AppText>
             </View>

@@ -35,16 +35,18 @@ export function EmergencyNotice({
           />
         </ActionRow>
       }
+      illustration={
+        <HaloIcon
+          icon={INSTRUCTION_ICONS[instruction]}
+          isInverse
+          isPulsing
+          tone="danger"
+        />
+      }
       isUrgent
       label="Site emergency"
       onClose={closeNotice}
     >
-      <HaloIcon
-        icon={INSTRUCTION_ICONS[instruction]}
-        isInverse
-        isPulsing
-        tone="danger"
-      />
       <NoticeHeading
         category="SITE EMERGENCY"
         subtitle={joinDetails(siteName, `since ${formatClockTime(startedAt)}`)}

@@ -12,10 +12,13 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { darkTheme, spacing, ThemeProvider } from '@/assets/theme';
 import { Portal } from '@/components/overlays/Portal';
 import { useBackPress } from '@/hooks/app/useBackPress';
+import { useIsCompactHeight } from '@/hooks/app/useIsCompactHeight';
 
 interface FullScreenNoticeProps {
   actions: ReactNode;
   children: ReactNode;
+  /** Drawn above `children`, where the screen has room for it. */
+  illustration?: ReactNode;
   /** Without it the background stays plain, for a notice that must be discreet. */
   isUrgent?: boolean;
   label: string;
@@ -29,12 +32,14 @@ const URGENT_COLOR = '#8E1622';
 export function FullScreenNotice({
   actions,
   children,
+  illustration,
   isUrgent,
   label,
   onClose,
 }: FullScreenNoticeProps): ReactElement {
   const { bottom, top } = useSafeAreaInsets();
   const { background } = darkTheme.colors;
+  const isCompact = useIsCompactHeight();
   useBackPress(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -61,9 +66,13 @@ export function FullScreenNotice({
           )}
           <ScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              isCompact && styles.compactContent,
+            ]}
             style={{ marginTop: top }}
           >
+            {!isCompact && illustration}
             {children}
           </ScrollView>
           <View style={[styles.actions, { paddingBottom: bottom }]}>
@@ -77,6 +86,7 @@ export function FullScreenNotice({
 
 const styles = StyleSheet.create({
   actions: { paddingHorizontal: spacing.lg },
+  compactContent: { gap: spacing.md, paddingVertical: spacing.sm },
   content: {
     flexGrow: 1,
     gap: spacing.xl,

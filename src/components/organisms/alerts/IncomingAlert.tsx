@@ -129,15 +129,17 @@ export function IncomingAlert({
           </ActionRow>
         </>
       }
+      illustration={
+        <HaloIcon
+          {...ALERT_TYPE_APPEARANCES[alert.type]}
+          isInverse={!isDuress}
+          isPulsing={!isDuress}
+        />
+      }
       isUrgent={!isDuress}
       label="Incoming alert"
       onClose={openDetail}
     >
-      <HaloIcon
-        {...ALERT_TYPE_APPEARANCES[alert.type]}
-        isInverse={!isDuress}
-        isPulsing={!isDuress}
-      />
       <NoticeHeading
         category={isDuress ? 'DURESS' : 'PANIC ALERT'}
         subtitle={joinDetails(ROLE_LABELS[alert.raiserRole], alert.siteName)}

@@ -17,18 +17,19 @@ export function NoticeHeading({
 }: NoticeHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <AppText isCentered style={styles.category}>
+      <AppText isCentered maxFontSizeMultiplier={1.4} style={styles.category}>
         {category}
       </AppText>
       <AppText
         isCentered
-        maxFontSizeMultiplier={1.4}
+        // Any larger, and a long name breaks in the middle on a narrow phone.
+        maxFontSizeMultiplier={1}
         role="heading"
         variant="display"
       >
         {title}
       </AppText>
-      <AppText isCentered variant="input">
+      <AppText isCentered maxFontSizeMultiplier={1.4} variant="input">
         {subtitle}
       </AppText>
     </View>

@@ -6,6 +6,7 @@ import { darkTheme, radii, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { usePanicCountdown } from '@/hooks/alerts/usePanicCountdown';
+import { useIsCompactHeight } from '@/hooks/app/useIsCompactHeight';
 import { useDevice } from '@/hooks/app/useRuntime';
 
 import { FullScreenNotice } from './FullScreenNotice';
@@ -21,6 +22,7 @@ export function PanicCountdown({
   onSend,
 }: PanicCountdownProps): ReactElement {
   const { haptics, lifecycle } = useDevice();
+  const isCompact = useIsCompactHeight();
   const remainingSeconds = usePanicCountdown(onSend);
   const sendPanic = useEffectEvent(onSend);
 
@@ -54,8 +56,8 @@ export function PanicCountdown({
       label="Panic countdown"
       onClose={onCancel}
     >
-      <View style={styles.ring}>
-        <View style={styles.disc}>
+      <View style={[styles.ring, isCompact && styles.compactRing]}>
+        <View style={[styles.disc, isCompact && styles.compactDisc]}>
           <AppText
             allowFontScaling={false}
             isTabular
@@ -77,6 +79,8 @@ export function PanicCountdown({
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.xl, paddingBottom: spacing.md },
+  compactDisc: { height: 96, width: 96 },
+  compactRing: { padding: 0 },
   digit: { color: darkTheme.tones.danger.fill, fontSize: 76, lineHeight: 92 },
   disc: {
     alignItems: 'center',
