@@ -1,12 +1,11 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime
-from threading import Barrier
+from functools import partial
 from uuid import uuid4
 
 import pytest
-from django.db import connection
 
 from testing.clients import create_client
+from testing.concurrency import run_concurrently
 from testing.factories import UserFactory
 from watchpost.gate.models import GateEvent, Vehicle
 from watchpost.gate.plates import PLATE_RULE_MESSAGE
@@ -14,18 +13,8 @@ from watchpost.gate.tests.helpers import build_body, get_history, get_past_time,
 
 
 def post_concurrently(requests):
-    barrier = Barrier(len(requests))
-
-    def post_body(client, body):
-        barrier.wait()
-        try:
-            return client.post("/gate-events", body).status_code
-        finally:
-            connection.close()
-
-    clients = [create_client(user) for user, _ in requests]
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return sorted(executor.map(post_body, clients, [body for _, body in requests]))
+    actions = [partial(create_client(user).post, "/gate-events", body) for user, body in requests]
+    return sorted(response.status_code for response in run_concurrently(actions))
 
 
 def test_stores_the_normalised_plate_and_the_raw_text(officer):

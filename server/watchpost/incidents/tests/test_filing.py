@@ -5,6 +5,7 @@ import pytest
 from django.utils import timezone
 
 from testing.clients import create_client
+from testing.concurrency import run_concurrently
 from watchpost.alerts.tests import helpers as alerts
 from watchpost.incidents.models import Incident
 from watchpost.incidents.tests.helpers import (
@@ -12,7 +13,6 @@ from watchpost.incidents.tests.helpers import (
     get_detail,
     post_assignment,
     post_report,
-    run_concurrently,
 )
 
 
@@ -52,7 +52,7 @@ def test_repeat_returns_the_stored_incident(staff):
 def test_concurrent_repeats_file_one_incident(transactional_db, staff):
     incident_id = str(uuid.uuid4())
 
-    responses = run_concurrently(*[lambda: post_report(staff, id=incident_id)] * 4)
+    responses = run_concurrently([lambda: post_report(staff, id=incident_id)] * 4)
 
     assert sorted(response.status_code for response in responses) == [200, 200, 200, 201]
 

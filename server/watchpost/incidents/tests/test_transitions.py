@@ -2,13 +2,13 @@ from functools import partial
 
 import pytest
 
+from testing.concurrency import run_concurrently
 from testing.factories import UserFactory
 from watchpost.incidents.tests.factories import IncidentFactory, NoteFactory
 from watchpost.incidents.tests.helpers import (
     get_detail,
     post_action,
     post_assignment,
-    run_concurrently,
 )
 
 
@@ -91,8 +91,10 @@ def test_concurrent_close_and_escalate_end_closed(staff, supervisor):
         NoteFactory(incident=incident)
 
         closing, escalation = run_concurrently(
-            partial(post_action, supervisor, incident.id, "close"),
-            partial(post_action, staff, incident.id, "escalate"),
+            [
+                partial(post_action, supervisor, incident.id, "close"),
+                partial(post_action, staff, incident.id, "escalate"),
+            ]
         )
 
         incident.refresh_from_db()

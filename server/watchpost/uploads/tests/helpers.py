@@ -1,10 +1,7 @@
-import threading
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 from asgiref.sync import async_to_sync
 from django.core.files.storage import default_storage
-from django.db import connection
 
 from testing.clients import create_client
 from watchpost.uploads import tasks
@@ -75,18 +72,3 @@ def list_stored_names(directory=""):
     return [directory + name for name in names] + [
         name for child in directories for name in list_stored_names(f"{directory}{child}/")
     ]
-
-
-def run_concurrently(actions):
-    """Start every action at the same moment, each on its own connection."""
-    barrier = threading.Barrier(len(actions))
-
-    def run_action(action):
-        barrier.wait()
-        try:
-            return action()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(actions)) as executor:
-        return list(executor.map(run_action, actions))

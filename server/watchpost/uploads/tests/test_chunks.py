@@ -2,6 +2,7 @@ import pytest
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 
+from testing.concurrency import run_concurrently
 from testing.media import create_movie
 from watchpost.uploads import tasks
 from watchpost.uploads.limits import MIN_CHUNK_BYTES
@@ -9,7 +10,6 @@ from watchpost.uploads.tests.helpers import (
     MediaClient,
     list_stored_names,
     read_body,
-    run_concurrently,
 )
 
 VIDEO = create_movie(sample_byte_count=3 * MIN_CHUNK_BYTES + 1000)
