@@ -4742,6 +4742,13 @@ components:
         shouldRestart:
           type: boolean
           description: Starts a failed upload again from offset 0.
+        queuedDurationMs:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          description: The time since the file was attached. A wrong clock does not
+            distort it.
       required:
       - bytes
       - id

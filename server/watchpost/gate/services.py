@@ -60,7 +60,7 @@ def record_event(
     return event, True
 
 
-def check_attachment(user: User, event: GateEvent) -> None:
+def check_attachment(user: User, event: GateEvent, queued_duration: timedelta | None) -> None:
     if event.officer_id != user.id:
         raise PermissionDenied("Only the officer who logged the vehicle can add its photo.")
 

@@ -1,4 +1,4 @@
-"""What phones are told about incidents. Nothing here reaches an incident's `hidden_from`."""
+"""Socket events and notices about incidents. None reaches an incident's `hidden_from`."""
 
 from collections.abc import Iterable
 from uuid import UUID

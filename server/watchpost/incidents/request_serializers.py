@@ -1,4 +1,4 @@
-"""What phones send about incidents."""
+"""Request body and query serializers for incidents."""
 
 from typing import Any
 

@@ -1,4 +1,4 @@
-"""What the server sends about incidents."""
+"""Response serializers for incidents."""
 
 from typing import Any
 

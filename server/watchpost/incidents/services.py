@@ -26,6 +26,8 @@ from watchpost.incidents.rules import check_action
 from watchpost.sites.models import Site
 
 MAX_REPORT_AGE = timedelta(days=365)
+# Covers a video or a recording that was still being made when its incident closed.
+ATTACHMENT_GRACE_PERIOD = timedelta(minutes=10)
 
 
 @transaction.atomic
@@ -116,7 +118,12 @@ def confirm_witness(*, incident_id: UUID, user: User, witness_id: UUID) -> None:
     events.publish_update(incident)
 
 
-def check_attachment(user: User, incident: Incident) -> None:
+def check_attachment(user: User, incident: Incident, queued_duration: timedelta | None) -> None:
+    """Refuse a file for a closed incident, unless it was attached before the incident closed."""
+    if incident.closed_at and queued_duration is not None:
+        closed_duration = timezone.now() - incident.closed_at
+        if closed_duration <= queued_duration + ATTACHMENT_GRACE_PERIOD:
+            return
     check_action(incident, user, IncidentAction.ADD_MEDIA)
 
 

@@ -34,6 +34,7 @@ class MediaItem(OrganisationModel):
 
     class Meta:
         indexes = [
+            models.Index(name="media_by_uploader", fields=["uploader", "created_at"]),
             models.Index(
                 name="media_processing_due",
                 fields=["processing_due_at"],

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -19,8 +20,9 @@ class MediaParent:
     max_item_count: int
     # The records whose media the user may download.
     get_visible_records: Callable[[User], QuerySet[Any]]
-    # Raises an API error to refuse a new item. It runs with the record's row locked.
-    check_attachment: Callable[[User, Any], None]
+    # Raises an API error to refuse a new item. It receives the record, with its row locked, and
+    # how long the file has been queued on the phone, which is None if the phone did not say.
+    check_attachment: Callable[[User, Any, timedelta | None], None]
     # Receives the record's id, in the transaction that adds, finishes or removes an item.
     notify_change: Callable[[UUID], None] = lambda record_id: None
 

@@ -7,6 +7,8 @@ from watchpost.uploads.choices import MediaKind, MediaParentType
 from watchpost.uploads.limits import MAX_SUPPLIED_THUMBNAIL_BYTES, MEDIA_LIMITS
 from watchpost.uploads.models import MediaItem
 
+MAX_SAFE_INTEGER = 2**53 - 1
+
 
 class MediaItemSerializer(serializers.ModelSerializer[MediaItem]):
     bytes = serializers.IntegerField(source="byte_count")
@@ -54,6 +56,12 @@ class CreateUploadSerializer(serializers.Serializer[None]):
     )
     should_restart = serializers.BooleanField(
         required=False, help_text="Starts a failed upload again from offset 0."
+    )
+    queued_duration_ms = serializers.IntegerField(
+        required=False,
+        min_value=0,
+        max_value=MAX_SAFE_INTEGER,
+        help_text="The time since the file was attached. A wrong clock does not distort it.",
     )
 
     def validate_thumbnail(self, value: str) -> Any:

@@ -18,6 +18,7 @@ from watchpost.uploads.choices import MediaKind, MediaParentType, UploadState
 from watchpost.uploads.limits import MIN_CHUNK_BYTES
 from watchpost.uploads.models import MediaChunk, MediaItem
 from watchpost.uploads.parents import PARENTS, notify_parent
+from watchpost.uploads.quota import check_quota
 
 ABANDONMENT_AGE = timedelta(days=7)
 ID_CONFLICT_MESSAGE = "This file couldn't be sent. Remove it and add it again."
@@ -40,6 +41,7 @@ def create_upload(
     byte_count: int,
     thumbnail: bytes = b"",
     should_restart: bool = False,
+    queued_duration_ms: int | None = None,
 ) -> tuple[MediaItem, bool]:
     """Return the item and whether it is new. A repeat by its uploader returns the same item."""
     identity = {
@@ -49,9 +51,7 @@ def create_upload(
         "kind": kind,
         "byte_count": byte_count,
     }
-    parent = PARENTS.get(parent_type)
-    if parent is None:
-        raise ValidationError(MISSING_PARENT_MESSAGE)
+    parent = PARENTS[parent_type]
     visible_record = parent.find_visible_record(user, parent_id)
     # The lock orders this request against other new items, and against closing the record.
     records = visible_record.model._base_manager.filter(id__in=visible_record.values("id"))
@@ -64,13 +64,17 @@ def create_upload(
 
     if record is None:
         raise ValidationError(MISSING_PARENT_MESSAGE)
-    parent.check_attachment(user, record)
+    queued_duration = (
+        None if queued_duration_ms is None else timedelta(milliseconds=queued_duration_ms)
+    )
+    parent.check_attachment(user, record, queued_duration)
     if kind not in parent.kinds:
         raise ValidationError("This kind of file can't be added here.")
     siblings = MediaItem.objects.filter(parent_type=parent_type, parent_id=parent_id)
     if siblings.count() >= parent.max_item_count:
         noun = "file" if parent.max_item_count == 1 else "files"
         raise ConflictError(f"This record can have up to {parent.max_item_count} {noun}.")
+    check_quota(user, byte_count)
     try:
         item = MediaItem.objects.create(
             organisation_id=user.organisation_id,

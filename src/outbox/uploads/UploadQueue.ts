@@ -37,8 +37,8 @@ const UNATTEMPTED = {
 } as const;
 
 /**
- * Every file is announced before any is sent, so that closing the parent cannot
- * refuse the later ones. Then a photo overtakes a long video.
+ * Every file is announced before any is sent, so that other phones list it and
+ * its slot in the parent is reserved. Then a photo overtakes a long video.
  */
 function getPriority({ byteCount, nextRequest, offset }: Upload): number {
   return nextRequest === 'chunk' ? byteCount - offset : 0;

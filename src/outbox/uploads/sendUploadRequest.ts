@@ -78,6 +78,8 @@ async function createUpload(
     kind,
     parentId,
     parentType,
+    // Lets the server accept evidence that was attached before its incident closed.
+    queuedDurationMs: Math.max(0, Date.now() - upload.enqueuedAt),
     shouldRestart: upload.nextRequest === 'restart',
     thumbnail: await readThumbnail(files, upload.thumbnailFileName),
   };

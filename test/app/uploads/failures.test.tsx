@@ -12,6 +12,7 @@ import {
 } from '../../support/renderApp';
 import { startRuntime } from '../../support/startRuntime';
 import {
+  createContent,
   enqueueFile,
   enqueueFiles,
   importFile,
@@ -57,6 +58,18 @@ test('Retry on the outbox screen restarts a failed upload', async () => {
 
   expect(api.getBodies('POST /media').at(-1)?.shouldRestart).toBe(true);
   expect(screen.getByText('Nothing waiting to send')).toBeOnTheScreen();
+});
+
+test('a file that exceeded the quota is sent whole by a retry after a restart', async () => {
+  const firstRun = await startRuntime();
+  firstRun.api.refuseNext('POST /media', 409, { code: 'quota_exceeded' });
+  const content = createContent(100);
+  const { id } = await enqueueFile(firstRun, content);
+  const { api, runtime } = await firstRun.restart();
+
+  await flushUpdates(() => runtime.uploads.retryUpload(id));
+
+  expect(api.records.uploads).toMatchObject([{ content }]);
 });
 
 test('Discard removes an upload from the phone and the server', async () => {

@@ -66,6 +66,19 @@ describe('sending', () => {
     expect(phone.api.getBodies('POST /media')[0]?.thumbnail).toMatch(/^\/9j\//);
   });
 
+  test('an announcement states how long the file was queued, across a restart', async () => {
+    const offlinePhone = await startOffline();
+    await enqueueFile(offlinePhone);
+    await advanceTime(120_000);
+    const phone = await offlinePhone.restart();
+
+    await phone.setOffline(false);
+
+    expect(
+      phone.api.getBodies('POST /media').at(-1)?.queuedDurationMs,
+    ).toBeGreaterThanOrEqual(120_000);
+  });
+
   test('one chunk is in flight at a time', async () => {
     const phone = await startRuntime();
     phone.api.holdNextResponse(CHUNK_ROUTE);

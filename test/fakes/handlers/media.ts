@@ -41,7 +41,7 @@ export const mediaHandlers: Handlers = {
     upload.content = new Uint8Array([...upload.content, ...chunk]);
   },
   'POST /media': ({ body }, { uploads }) => {
-    const { shouldRestart, thumbnail, ...fields } = body;
+    const { queuedDurationMs, shouldRestart, thumbnail, ...fields } = body;
     if (!uploads.some(({ id }) => id === body.id)) {
       uploads.push({ ...fields, content: new Uint8Array() });
     }

@@ -1,8 +1,4 @@
 import uuid
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
-
-from django.db import connection
 
 from testing.clients import create_client
 from testing.media import create_photo
@@ -36,9 +32,9 @@ def post_assignment(user, incident_id, assignee):
     return post_action(user, incident_id, "assign", {"assigneeId": str(assignee.id)})
 
 
-def post_media(user, incident_id):
+def post_media(user, incident_id, **fields):
     body = build_entry(parentType="incident", parentId=str(incident_id), kind="photo", bytes=100)
-    return create_client(user).post("/media", body)
+    return create_client(user).post("/media", body | fields)
 
 
 def import_photo(user, incident_id):
@@ -62,17 +58,3 @@ def list_ids(user, **query):
 
 def get_notice_titles(user):
     return [notice["title"] for notice in create_client(user).get("/alerts/live").json()["notices"]]
-
-
-def run_concurrently(*actions):
-    barrier = Barrier(len(actions))
-
-    def run_action(action):
-        barrier.wait()
-        try:
-            return action()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(actions)) as executor:
-        return list(executor.map(run_action, actions))

@@ -1,6 +1,9 @@
 """Notes, witnesses and media."""
 
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 
 from testing.clients import create_client
 from watchpost.incidents.models import MAX_NOTE_COUNT, MAX_WITNESS_COUNT
@@ -22,12 +25,15 @@ READ_STATUSES = {
     "admin": 404,
     "other_organisation_user": 404,
 }
+MINUTE_MS = 60_000
 ENTRY_FIELDS = {"notes": {"text": "Checked the cameras."}, "witnesses": {"name": "Sade Martins"}}
 
 
 @pytest.fixture
 def closed_incident(staff):
-    return IncidentFactory(reporter=staff, status="closed")
+    """Closed an hour ago."""
+    closed_at = timezone.now() - timedelta(hours=1)
+    return IncidentFactory(reporter=staff, status="closed", closed_at=closed_at)
 
 
 def post_confirmation(user, witness):
@@ -136,6 +142,30 @@ def test_eleventh_media_item_is_refused(incident, staff, officer):
 
 def test_closed_incident_takes_no_media(closed_incident, staff):
     assert post_media(staff, closed_incident.id).status_code == 409
+
+
+@pytest.mark.parametrize("queued_duration_ms", [61 * MINUTE_MS, 2**53 - 1])
+def test_media_attached_before_closing_is_accepted(closed_incident, staff, queued_duration_ms):
+    response = post_media(staff, closed_incident.id, queuedDurationMs=queued_duration_ms)
+
+    assert response.status_code == 201
+
+
+@pytest.mark.parametrize(("queued_minutes", "expected_status"), [(51, 201), (49, 409)])
+def test_media_attached_after_closing_has_a_ten_minute_grace_period(
+    closed_incident, staff, queued_minutes, expected_status
+):
+    response = post_media(staff, closed_incident.id, queuedDurationMs=queued_minutes * MINUTE_MS)
+
+    assert response.status_code == expected_status
+
+
+def test_media_attached_before_closing_counts_towards_the_limit(closed_incident, staff):
+    responses = [
+        post_media(staff, closed_incident.id, queuedDurationMs=61 * MINUTE_MS) for _ in range(11)
+    ]
+
+    assert [response.status_code for response in responses] == [201] * 10 + [409]
 
 
 def test_outsider_cannot_add_media(incident, second_officer):

@@ -93,7 +93,7 @@ def test_update_reaches_only_those_who_see_the_incident(
     assert event_types == [["incident:update"]] * 3 + [[], []]
 
 
-def test_previous_assignee_is_told_to_refetch(
+def test_previous_assignee_receives_the_update(
     sockets, incident, officer, second_officer, supervisor
 ):
     socket = sockets.connect(officer)

@@ -15,7 +15,7 @@ from watchpost.uploads.parents import PARENTS, MediaParent
 from watchpost.uploads.tests.helpers import MediaClient
 
 
-def check_attachment(user, site):
+def check_attachment(user, site, queued_duration):
     if user.role == Role.STAFF:
         raise PermissionDenied("Staff can't attach.")
     if site.archived_at:

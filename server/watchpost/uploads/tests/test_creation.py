@@ -3,11 +3,12 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
+from testing.concurrency import run_concurrently
 from testing.media import create_photo
 from watchpost.uploads.limits import MIB
 from watchpost.uploads.models import MediaItem
 from watchpost.uploads.selectors import get_media_by_parent
-from watchpost.uploads.tests.helpers import MediaClient, run_concurrently
+from watchpost.uploads.tests.helpers import MediaClient
 
 
 def close_record(site):
@@ -109,6 +110,8 @@ def test_an_oversized_file_is_refused_with_its_limit(phone):
         {"id": "1"},
         {"kind": "document"},
         {"parentType": "alert"},
+        {"queuedDurationMs": -1},
+        {"queuedDurationMs": 10**30},
         {"thumbnail": "not Base64"},
         {"thumbnail": "é"},
         {"thumbnail": "\0"},
