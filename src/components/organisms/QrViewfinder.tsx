@@ -1,6 +1,5 @@
-import Flashlight from 'lucide-react-native/icons/flashlight';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -8,7 +7,8 @@ import { darkTheme, radii, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { ViewfinderButton } from '@/components/molecules/ViewfinderButton';
 import { useDevice } from '@/hooks/app/useRuntime';
-import { useIsCameraActive } from '@/hooks/camera/useIsCameraActive';
+
+import { Viewfinder } from './Viewfinder';
 
 const TARGET_SIZE = 136;
 const CORNERS_PATH =
@@ -30,27 +30,26 @@ export function QrViewfinder({
   onTypePress,
 }: QrViewfinderProps): ReactElement {
   const { QrScannerView } = useDevice();
-  const isActive = useIsCameraActive();
-  const [isTorchOn, setIsTorchOn] = useState(false);
-
   return (
-    <View style={styles.viewfinder}>
-      {hasPermission && (
-        <View style={StyleSheet.absoluteFill}>
-          <QrScannerView
-            isActive={isActive}
-            isTorchOn={isTorchOn}
-            onCode={onCode}
-            onError={onError}
-          />
-        </View>
+    <Viewfinder
+      action={
+        <ViewfinderButton
+          icon={Keyboard}
+          label="Type the code"
+          onPress={onTypePress}
+        />
+      }
+      hasCamera={hasPermission}
+      renderCamera={(state) => (
+        <QrScannerView {...state} onCode={onCode} onError={onError} />
       )}
-      <View style={styles.hint}>
-        <AppText color="onFill" isCentered variant="metadata">
-          {hint}
-        </AppText>
-      </View>
-      <View style={styles.target}>
+    >
+      <View style={styles.guide}>
+        <View style={styles.hint}>
+          <AppText color="onFill" isCentered variant="metadata">
+            {hint}
+          </AppText>
+        </View>
         <Svg height={TARGET_SIZE} viewBox="0 0 100 100" width={TARGET_SIZE}>
           <Path
             d={CORNERS_PATH}
@@ -61,44 +60,21 @@ export function QrViewfinder({
           />
         </Svg>
       </View>
-      <View style={styles.controls}>
-        <ViewfinderButton
-          icon={Keyboard}
-          label="Type the code"
-          onPress={onTypePress}
-        />
-        <ViewfinderButton
-          icon={Flashlight}
-          isLabelHidden
-          isOn={isTorchOn}
-          label="Torch"
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      </View>
-    </View>
+    </Viewfinder>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
+  guide: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.md,
+    pointerEvents: 'none',
   },
   hint: {
-    alignSelf: 'center',
     backgroundColor: darkTheme.colors.scrim,
     borderRadius: radii.card,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
-  },
-  target: { alignItems: 'center', pointerEvents: 'none' },
-  viewfinder: {
-    backgroundColor: darkTheme.colors.surface,
-    borderRadius: radii.card,
-    gap: spacing.lg,
-    overflow: 'hidden',
-    padding: spacing.md,
   },
 });

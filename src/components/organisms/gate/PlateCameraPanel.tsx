@@ -1,17 +1,17 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import Flashlight from 'lucide-react-native/icons/flashlight';
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 
-import { darkTheme, radii, spacing } from '@/assets/theme';
+import { darkTheme, radii } from '@/assets/theme';
 import { Banner } from '@/components/molecules/Banner';
 import { ViewfinderButton } from '@/components/molecules/ViewfinderButton';
+import { Viewfinder } from '@/components/organisms/Viewfinder';
 import type { PhotoCameraHandle } from '@/device/camera';
 import { useDevice } from '@/hooks/app/useRuntime';
-import { useIsCameraActive } from '@/hooks/camera/useIsCameraActive';
 import type { PlateCamera, PlateCapture } from '@/hooks/gate/usePlateCapture';
+
+import { CapturedPlate } from './CapturedPlate';
 
 interface PlateCameraPanelProps {
   camera: PlateCamera;
@@ -23,53 +23,6 @@ interface PlateCameraPanelProps {
   onRetake: () => void;
 }
 
-// As fractions of the photo's width.
-const OUTLINE_MARGIN = 0.035;
-const OUTLINE_WIDTH = 0.006;
-
-function CapturedPlate({
-  capture: { photo, reading },
-  isDoubtful,
-}: {
-  capture: PlateCapture;
-  isDoubtful: boolean;
-}): ReactElement {
-  const { MediaImage } = useDevice();
-  const { frame } = reading;
-  const margin = photo.width * OUTLINE_MARGIN;
-  return (
-    <View style={StyleSheet.absoluteFill}>
-      <MediaImage
-        fit="cover"
-        label="Photo of the vehicle"
-        source={{ uri: photo.uri }}
-        style={StyleSheet.absoluteFill}
-      />
-      {frame && (
-        <Svg
-          height="100%"
-          // Crops exactly as the photo's `cover` does.
-          preserveAspectRatio="xMidYMid slice"
-          style={StyleSheet.absoluteFill}
-          viewBox={`0 0 ${photo.width} ${photo.height}`}
-          width="100%"
-        >
-          <Rect
-            fill="none"
-            height={frame.height + 2 * margin}
-            rx={margin}
-            stroke={darkTheme.colors[isDoubtful ? 'warning' : 'success']}
-            strokeWidth={photo.width * OUTLINE_WIDTH}
-            width={frame.width + 2 * margin}
-            x={frame.left - margin}
-            y={frame.top - margin}
-          />
-        </Svg>
-      )}
-    </View>
-  );
-}
-
 export function PlateCameraPanel({
   camera,
   cameraRef,
@@ -79,18 +32,7 @@ export function PlateCameraPanel({
   onRetake,
 }: PlateCameraPanelProps): ReactElement {
   const { PhotoCameraView } = useDevice();
-  const isVisible = useIsCameraActive();
-  const [isTorchOn, setIsTorchOn] = useState(false);
-
-  if (capture) {
-    return (
-      <View style={styles.panel}>
-        <CapturedPlate capture={capture} isDoubtful={isDoubtful} />
-        <ViewfinderButton icon={Camera} label="Retake" onPress={onRetake} />
-      </View>
-    );
-  }
-  if (camera.status === 'denied') {
+  if (!capture && camera.status === 'denied') {
     return (
       <Banner
         icon={CameraOff}
@@ -100,7 +42,7 @@ export function PlateCameraPanel({
       />
     );
   }
-  if (camera.status === 'failed') {
+  if (!capture && camera.status === 'failed') {
     return (
       <Banner
         icon={CameraOff}
@@ -111,35 +53,37 @@ export function PlateCameraPanel({
     );
   }
   return (
-    <View style={styles.panel}>
-      {camera.status === 'ready' && (
-        <View style={StyleSheet.absoluteFill}>
-          <PhotoCameraView
-            isActive={isVisible}
-            isTorchOn={isTorchOn}
-            onError={() => camera.setHasFailed(true)}
-            ref={cameraRef}
-          />
-        </View>
-      )}
-      <View style={[StyleSheet.absoluteFill, styles.guideLayer]}>
-        <View style={styles.guide} />
-      </View>
-      {hasShutterButton && (
-        <ViewfinderButton
-          icon={Camera}
-          label="Add photo"
-          onPress={() => void camera.readPlate()}
+    <Viewfinder
+      action={
+        capture ? (
+          <ViewfinderButton icon={Camera} label="Retake" onPress={onRetake} />
+        ) : (
+          hasShutterButton && (
+            <ViewfinderButton
+              icon={Camera}
+              label="Add photo"
+              onPress={() => void camera.readPlate()}
+            />
+          )
+        )
+      }
+      hasCamera={!capture && camera.status === 'ready'}
+      renderCamera={(state) => (
+        <PhotoCameraView
+          {...state}
+          onError={() => camera.setHasFailed(true)}
+          ref={cameraRef}
         />
       )}
-      <ViewfinderButton
-        icon={Flashlight}
-        isLabelHidden
-        isOn={isTorchOn}
-        label="Torch"
-        onPress={() => setIsTorchOn(!isTorchOn)}
-      />
-    </View>
+    >
+      {capture ? (
+        <CapturedPlate capture={capture} isDoubtful={isDoubtful} />
+      ) : (
+        <View style={[StyleSheet.absoluteFill, styles.guideLayer]}>
+          <View style={styles.guide} />
+        </View>
+      )}
+    </Viewfinder>
   );
 }
 
@@ -156,16 +100,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
-  },
-  panel: {
-    alignItems: 'flex-end',
-    backgroundColor: darkTheme.colors.surface,
-    borderRadius: radii.card,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    height: 192,
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    padding: spacing.sm,
   },
 });
