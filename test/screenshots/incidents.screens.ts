@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { postAlert } from '../e2e/support/alertActions';
 import {
   addEveryMediaKind,
   closeIncident,
   fillReport,
   openIncidentList,
+  postIncident,
 } from '../e2e/support/incidentActions';
 import type { Phone } from '../e2e/support/Phone';
 import { test } from './support/fixtures';
@@ -44,8 +47,7 @@ test('supervising', async ({ capture, openPhone, stack }) => {
   await phone.getText('Not closed').last().waitFor();
   await capture(phone, '06-close-refused');
   await phone.page.getByRole('textbox', { name: 'Note' }).fill('Duplicate.');
-  await phone.getButton('Save note').click();
-  await closeIncident(phone);
+  await phone.getButton('Save and close').click();
   await phone.getButton('Close').waitFor({ state: 'hidden' });
   await capture(phone, '07-detail-closed');
   await phone.getButton('Back').click();
@@ -148,4 +150,61 @@ test('investigating', async ({ capture, openPhone, stack }) => {
   await phone.page.route(isIncidentsUrl, () => undefined);
   await phone.page.getByRole('tab', { name: 'Mine' }).click();
   await capture(phone, '26-loading');
+});
+
+test('long text and failures', async ({ capture, openPhone, organisation }) => {
+  const api = await organisation.createApiClient('staff');
+  const id = await postIncident(
+    { api, user: organisation.getUser('staff') },
+    {
+      category: 'vandalism',
+      description: 'تم كسر القفل في الرصيف 4 🔒\nReference WB-2027-000418-HARBOUR-TERMINAL-NORTH-GATE',
+      severity: 'critical',
+      witnesses: [
+        {
+          contact: 'oluwadamilola.featherstonehaugh@contractors.example',
+          id: randomUUID(),
+          name: 'Oluwadamilola Featherstonehaugh-Adeyinka',
+        },
+      ],
+    },
+  );
+  const phone = await openPhone('supervisor');
+  await openIncidentList(phone, 'All');
+  await phone.getButton(/^Vandalism/).click();
+  await phone.getText('Timeline').waitFor();
+  await capture(phone, '27-detail-long-text');
+  await phone.setAirplaneMode(true);
+  await scrollToText(phone, /^Witnesses/);
+  await capture(phone, '28-witness-long-name');
+  await phone.getButton('Add a note').click();
+  await phone.page.getByRole('textbox', { name: 'Note' }).fill('Lock replaced.');
+  await phone.getButton('Save note').click();
+  await phone.getText(/^Can't reach/).scrollIntoViewIfNeeded();
+  await capture(phone, '29-note-offline');
+
+  const supervisorApi = await organisation.createApiClient('depotSupervisor');
+  const assignTo = (key: 'officer' | 'secondOfficer') =>
+    supervisorApi.post(`/incidents/${id}/assign`, {
+      assigneeId: organisation.getUser(key).id,
+    });
+  await assignTo('officer');
+  const officer = await openPhone('officer');
+  await officer.waitForSocket();
+  await officer.getButton(/^1 open investigation/).click();
+  await officer.getText('Timeline').waitFor();
+  await assignTo('secondOfficer');
+  await officer.getText('Timeline').waitFor({ state: 'hidden' });
+  await capture(officer, '30-detail-reassigned');
+
+  await officer.getButton('Back').first().click();
+  await openIncidentList(officer);
+  await officer.page.route(/\/incidents$/, (route) =>
+    route.continue({ postData: '{}' }),
+  );
+  await officer.getButton('Report an incident').click();
+  await fillReport(officer);
+  await officer.getButton('Send report').click();
+  await officer.getText("This report wasn't accepted").waitFor();
+  await capture(officer, '31-detail-refused');
 });

@@ -23,9 +23,16 @@ interface EntryFormOptions<Values extends TextValues> {
   schema: z.ZodType<Values, Values>;
 }
 
+export interface EntrySubmission {
+  /** A failure that belongs to no field. */
+  errorMessage: string | undefined;
+  isSubmitting: boolean;
+  submitForm: () => void;
+}
+
 interface EntryForm<Values extends TextValues> {
   form: UseFormReturn<Values, unknown, Values>;
-  submitForm: () => void;
+  submission: EntrySubmission;
 }
 
 /** A form that adds a note or a witness. Retrying the same values reuses their id, so they are stored once. */
@@ -41,7 +48,8 @@ export function useEntryForm<Values extends TextValues>({
     resolver: zodResolver(schema),
   });
   const idsByValuesRef = useRef(new Map<string, string>());
-  useDiscardGuard(isGuarded && form.formState.isDirty);
+  const { errors, isDirty, isSubmitting } = form.formState;
+  useDiscardGuard(isGuarded && isDirty);
 
   async function submitValues(values: Values): Promise<void> {
     const key = JSON.stringify(values);
@@ -57,5 +65,12 @@ export function useEntryForm<Values extends TextValues>({
     }
   }
 
-  return { form, submitForm: () => void form.handleSubmit(submitValues)() };
+  return {
+    form,
+    submission: {
+      errorMessage: errors.root?.message,
+      isSubmitting,
+      submitForm: () => void form.handleSubmit(submitValues)(),
+    },
+  };
 }

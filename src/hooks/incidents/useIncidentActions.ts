@@ -18,6 +18,8 @@ export interface IncidentActions {
   escalateIncident: () => Promise<void>;
   /** The path of the request in flight. */
   pendingPath: IncidentChange['path'] | undefined;
+  /** Repeats a close that the user has confirmed and the server has refused. */
+  retryClose: () => Promise<void>;
   startInvestigation: () => Promise<void>;
 }
 
@@ -83,6 +85,7 @@ export function useIncidentActions(
       }
     },
     pendingPath: isLoading ? originalArgs?.path : undefined,
+    retryClose: () => sendChange({ path: 'close' }),
     startInvestigation: () => sendChange({ path: 'investigate' }),
   };
 }

@@ -96,6 +96,12 @@ function IncidentView({ incidentId }: { incidentId: string }): ReactElement {
         incidentId={incidentId}
         isOpen={sheet?.name === 'note'}
         onClose={closeSheet}
+        onSaved={() => {
+          closeSheet();
+          if (sheet?.closeRefusal !== undefined) {
+            void actions.retryClose();
+          }
+        }}
       />
       {sheet?.name === 'assignee' && (
         <AssigneeSheet

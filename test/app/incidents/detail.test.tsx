@@ -77,6 +77,32 @@ describe('status', () => {
     expect(screen.getByLabelText('Note')).toBeOnTheScreen();
   });
 
+  test('saving the note that a close lacked also closes the incident', async () => {
+    const { api } = await renderDetail({ allowedActions: ['close'] });
+    api.refuseNext('POST /incidents/{id}/close', 409, { code: 'note_required' });
+    await pressControl('Close');
+    await pressControl('Close incident');
+    await enterText('Note', 'A duplicate report.');
+
+    await pressControl('Save and close');
+
+    expect(api.records.incidents).toMatchObject([
+      { notes: [{ text: 'A duplicate report.' }], status: 'closed' },
+    ]);
+  });
+
+  test('a note added after an abandoned close leaves the incident open', async () => {
+    const { api } = await renderDetail({ allowedActions: ['add_note', 'close'] });
+    api.refuseNext('POST /incidents/{id}/close', 409, { code: 'note_required' });
+    await pressControl('Close');
+    await pressControl('Close incident');
+    await pressControl('Dismiss');
+
+    await saveNote('Still checking.');
+
+    expect(api.records.incidents).toMatchObject([{ status: 'open' }]);
+  });
+
   test('a conflict shows its reason and the current status', async () => {
     const { api } = await renderDetail({ allowedActions: ['investigate'] });
     api.refuseNext('POST /incidents/{id}/investigate', 409, {

@@ -35,7 +35,7 @@ describe('picking', () => {
     expect(screen.getByText(COUNT_MESSAGE)).toBeOnTheScreen();
   });
 
-  test('the camera stays shut once there are ten items', async () => {
+  test('the camera does not open once there are ten items', async () => {
     const { device } = await renderForm();
     device.mediaPicker.nextItems = Array(10).fill({ kind: 'photo' });
     await pressControl('Choose from library');

@@ -31,7 +31,31 @@ describe('sending', () => {
     ]);
   });
 
-  test('an abandoned witness does not hold the form open', async () => {
+  test("a witness's pasted name loses its control characters", async () => {
+    const { api } = await renderForm();
+    await fillReport();
+    await pressControl('Add a witness');
+    await enterText('Name', ' Sade\u0002\tMartins ');
+    await pressControl('Save witness');
+
+    await pressControl('Send report');
+
+    expect(api.getBodies('POST /incidents')).toMatchObject([
+      { witnesses: [{ name: 'Sade Martins' }] },
+    ]);
+  });
+
+  test('a witness with an invisible name is refused in the form', async () => {
+    await renderForm();
+    await pressControl('Add a witness');
+    await enterText('Name', '\u200f \u200b');
+
+    await pressControl('Save witness');
+
+    expect(screen.getByText("Enter the witness's name.")).toBeOnTheScreen();
+  });
+
+  test('an abandoned witness does not prevent leaving the form', async () => {
     await renderForm();
     await fillReport();
     await pressControl('Add a witness');

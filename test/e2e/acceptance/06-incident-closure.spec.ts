@@ -28,8 +28,7 @@ test('an incident closes only once it has a response note', async ({
   await supervisor.page
     .getByRole('textbox', { name: 'Note' })
     .fill('The pallet had been moved to bay 6.');
-  await supervisor.getButton('Save note').click();
-  await closeIncident(supervisor);
+  await supervisor.getButton('Save and close').click();
 
   await expect(supervisor.getText(/ by Kemi Adeyemi$/)).toBeVisible();
   await expect(supervisor.getButton('Close')).toBeHidden();

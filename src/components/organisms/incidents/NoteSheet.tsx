@@ -2,15 +2,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { Button } from '@/components/atoms/Button';
 import { Banner } from '@/components/molecules/Banner';
 import { FormTextField } from '@/components/molecules/FormTextField';
-import { BottomSheet } from '@/components/organisms/BottomSheet';
 import {
   INCIDENT_LIMITS,
   useChangeIncidentMutation,
 } from '@/data/services/incidents';
 import { useEntryForm } from '@/hooks/incidents/useEntryForm';
+
+import { EntrySheet } from './EntrySheet';
 
 interface NoteSheetProps {
   /** The server's refusal to close the incident, when that opened the sheet. */
@@ -18,48 +18,42 @@ interface NoteSheetProps {
   incidentId: string;
   isOpen: boolean;
   onClose: () => void;
+  onSaved: () => void;
 }
 
 const noteSchema = z.object({
   text: z.string().trim().min(1, 'Write the note first.'),
 });
 
-/** Stays mounted while closed, so that the text survives a stray tap. */
 export function NoteSheet({
   closeRefusal,
   incidentId,
   isOpen,
   onClose,
+  onSaved,
 }: NoteSheetProps): ReactElement {
   const [changeIncident] = useChangeIncidentMutation();
-  const { form, submitForm } = useEntryForm({
+  const { form, submission } = useEntryForm({
     defaultValues: { text: '' },
     isGuarded: true,
-    onSaved: onClose,
+    onSaved,
     saveEntry: (data) =>
       changeIncident({ data, incidentId, path: 'notes' }).unwrap(),
     schema: noteSchema,
   });
-  const { control, formState } = form;
-  const errorMessage = formState.errors.root?.message;
   return (
-    <BottomSheet
-      actions={
-        <Button
-          isLoading={formState.isSubmitting}
-          label="Save note"
-          onPress={submitForm}
-        />
-      }
+    <EntrySheet
       isOpen={isOpen}
       onClose={onClose}
+      submission={submission}
+      submitLabel={closeRefusal === undefined ? 'Save note' : 'Save and close'}
       title="Add a response note"
     >
       {closeRefusal !== undefined && (
         <Banner icon={CircleAlert} message={closeRefusal} title="Not closed" />
       )}
       <FormTextField
-        control={control}
+        control={form.control}
         hint="Notes can't be edited or deleted."
         label="Note"
         maxLength={INCIDENT_LIMITS.noteLength}
@@ -67,9 +61,6 @@ export function NoteSheet({
         name="text"
         placeholder="What was done or found"
       />
-      {errorMessage !== undefined && (
-        <Banner icon={CircleAlert} message={errorMessage} tone="danger" />
-      )}
-    </BottomSheet>
+    </EntrySheet>
   );
 }

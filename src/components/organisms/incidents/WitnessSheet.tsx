@@ -1,13 +1,11 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { Button } from '@/components/atoms/Button';
-import { Banner } from '@/components/molecules/Banner';
 import { FormTextField } from '@/components/molecules/FormTextField';
-import { BottomSheet } from '@/components/organisms/BottomSheet';
 import { INCIDENT_LIMITS, type NewWitness } from '@/data/services/incidents';
 import { useEntryForm } from '@/hooks/incidents/useEntryForm';
+
+import { EntrySheet } from './EntrySheet';
 
 interface WitnessSheetProps {
   isDraft: boolean;
@@ -16,19 +14,23 @@ interface WitnessSheetProps {
   onSave: (witness: NewWitness) => unknown;
 }
 
+// The server refuses control characters and invisible names, and with them a whole queued report.
+const lineSchema = z
+  .string()
+  .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
+
 const witnessSchema = z.object({
-  contact: z.string().trim(),
-  name: z.string().trim().min(1, "Enter the witness's name."),
+  contact: lineSchema,
+  name: lineSchema.regex(/[^\s\p{Cf}]/u, "Enter the witness's name."),
 });
 
-/** Stays mounted while closed, so that the text survives a stray tap. */
 export function WitnessSheet({
   isDraft,
   isOpen,
   onClose,
   onSave,
 }: WitnessSheetProps): ReactElement {
-  const { form, submitForm } = useEntryForm({
+  const { form, submission } = useEntryForm({
     defaultValues: { contact: '', name: '' },
     // Sending or discarding a draft must always leave its screen.
     isGuarded: !isDraft,
@@ -36,19 +38,13 @@ export function WitnessSheet({
     saveEntry: onSave,
     schema: witnessSchema,
   });
-  const { control, formState, setFocus } = form;
-  const errorMessage = formState.errors.root?.message;
+  const { control, setFocus } = form;
   return (
-    <BottomSheet
-      actions={
-        <Button
-          isLoading={formState.isSubmitting}
-          label="Save witness"
-          onPress={submitForm}
-        />
-      }
+    <EntrySheet
       isOpen={isOpen}
       onClose={onClose}
+      submission={submission}
+      submitLabel="Save witness"
       title="Add a witness"
     >
       <FormTextField
@@ -71,9 +67,6 @@ export function WitnessSheet({
         maxLength={INCIDENT_LIMITS.witnessTextLength}
         name="contact"
       />
-      {errorMessage !== undefined && (
-        <Banner icon={CircleAlert} message={errorMessage} tone="danger" />
-      )}
-    </BottomSheet>
+    </EntrySheet>
   );
 }
