@@ -44,12 +44,17 @@ export function getLastMovements(movements: Movement[]): Movement[] {
   return mergeMovements(movements, ({ plate }) => plate);
 }
 
+export function isInsideSite(
+  lastMovement: Movement | null | undefined,
+  siteId: string | undefined,
+): boolean {
+  return lastMovement?.direction === 'entry' && lastMovement.siteId === siteId;
+}
+
 /** A vehicle that is inside another site is arriving at this one. */
 export function getLikelyDirection(
   lastMovement: Movement | null | undefined,
   siteId: string | undefined,
 ): GateDirection {
-  return lastMovement?.direction === 'entry' && lastMovement.siteId === siteId
-    ? 'exit'
-    : 'entry';
+  return isInsideSite(lastMovement, siteId) ? 'exit' : 'entry';
 }

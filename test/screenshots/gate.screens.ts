@@ -35,6 +35,11 @@ test('logging a vehicle', async ({ capture, openPhone, stack }) => {
   });
   await phone.getButton('Scan plate').click();
   await capture(phone, '06-unread');
+
+  await phone.getButton('Retake').click();
+  await scanPlate(phone, 'GGE-651 BC');
+  await phone.getButton('Use GGE551BC').scrollIntoViewIfNeeded();
+  await capture(phone, '13-misread');
 });
 
 test('typing a plate', async ({ capture, openPhone }) => {
@@ -58,6 +63,13 @@ test('finding a vehicle', async ({ capture, openPhone, stack }) => {
   await selectMenuItem(phone, 'Vehicles');
   await expect(phone.getText('LND204GH')).toBeVisible();
   await capture(phone, '09-on-site');
+  await phone.getButton(/^LND204GH/).click();
+  await phone.getButton('Log exit').waitFor();
+  await capture(phone, '14-history-inside');
+  await phone.getButton('Log exit').click();
+  await capture(phone, '15-log-exit');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Back').click();
   await phone.page.getByRole('searchbox').fill('1');
   await expect(phone.getText('APP118YT')).toBeVisible();
   await capture(phone, '10-search');
@@ -73,4 +85,30 @@ test('finding a vehicle', async ({ capture, openPhone, stack }) => {
   releaseReads();
   await expect(phone.getButton(/Retry|Try again/)).toBeVisible();
   await capture(phone, '12-history-error');
+});
+
+test('a failed camera and a refused entry', async ({ capture, openPhone }) => {
+  const phone = await openPhone('officer', {
+    configureDevice: (device) => {
+      device.camera.failure = 'start';
+    },
+  });
+  await openGateTab(phone);
+  await phone.getText("The camera isn't working").waitFor();
+  await capture(phone, '16-camera-failed');
+
+  await phone.page.route(/\/gate-events$/, (route) =>
+    route.continue({ postData: '{}' }),
+  );
+  await phone.page.getByLabel('Plate number').fill(' wm-80 mw 2026 ');
+  await phone.page.getByLabel('Note').fill('شاحنة ديزل، شخصان في المقصورة 🚚');
+  await phone.getButton('Save entry').click();
+  await phone.getText('Not accepted').waitFor();
+  await capture(phone, '17-history-refused');
+
+  await phone.getButton('Next vehicle').click();
+  await phone.setAirplaneMode(true);
+  await phone.getButton('Search vehicles').click();
+  await phone.getText('WM80MW2026').waitFor();
+  await capture(phone, '18-vehicles-offline');
 });

@@ -158,7 +158,8 @@ test('long text and failures', async ({ capture, openPhone, organisation }) => {
     { api, user: organisation.getUser('staff') },
     {
       category: 'vandalism',
-      description: 'تم كسر القفل في الرصيف 4 🔒\nReference WB-2027-000418-HARBOUR-TERMINAL-NORTH-GATE',
+      description:
+        'تم كسر القفل في الرصيف 4 🔒\nReference WB-2027-000418-HARBOUR-TERMINAL-NORTH-GATE',
       severity: 'critical',
       witnesses: [
         {
@@ -178,7 +179,9 @@ test('long text and failures', async ({ capture, openPhone, organisation }) => {
   await scrollToText(phone, /^Witnesses/);
   await capture(phone, '28-witness-long-name');
   await phone.getButton('Add a note').click();
-  await phone.page.getByRole('textbox', { name: 'Note' }).fill('Lock replaced.');
+  await phone.page
+    .getByRole('textbox', { name: 'Note' })
+    .fill('Lock replaced.');
   await phone.getButton('Save note').click();
   await phone.getText(/^Can't reach/).scrollIntoViewIfNeeded();
   await capture(phone, '29-note-offline');

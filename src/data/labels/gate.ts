@@ -1,11 +1,16 @@
 import { formatClockTime, formatDate, type Instant } from '@/utils/time';
 
-import { getLikelyDirection, type Movement } from '../gateMovements';
+import { isInsideSite, type Movement } from '../gateMovements';
 import type { GateDirection } from '../services/gate';
 
 export const DIRECTION_LABELS: Record<GateDirection, string> = {
   entry: 'Entry',
   exit: 'Exit',
+};
+
+export const UNSENT_LABELS = {
+  failed: 'Not accepted',
+  pending: 'Not sent yet',
 };
 
 /** "Entered Head Office today at 09:41" or "Left Head Office on Thu 7 Jan at 17:02". */
@@ -33,8 +38,7 @@ export function getSequenceWarning(
   const isOutOfSequence =
     direction === 'entry'
       ? lastMovement?.direction === 'entry'
-      : lastMovement !== undefined &&
-        getLikelyDirection(lastMovement, siteId) === 'entry';
+      : lastMovement !== undefined && !isInsideSite(lastMovement, siteId);
   if (!isOutOfSequence) {
     return null;
   }

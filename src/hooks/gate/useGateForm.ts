@@ -16,6 +16,7 @@ import { normalizePlate } from '@/utils/plates';
 import { useGateDraft, type GateDraftControls } from './useGateDraft';
 import { useLastMovement } from './useLastMovement';
 import { useSaveGateEvent } from './useSaveGateEvent';
+import { useSimilarPlates } from './useSimilarPlates';
 
 interface GateForm extends GateDraftControls {
   currentSiteName: string | undefined;
@@ -30,6 +31,8 @@ interface GateForm extends GateDraftControls {
     value: string | null;
   };
   submitForm: () => Promise<void>;
+  /** Vehicles inside that the officer may mean, while the plate is not a known one. */
+  suggestedPlates: string[];
   warning: SequenceWarning | null;
 }
 
@@ -49,6 +52,7 @@ export function useGateForm(): GateForm {
   const siteId = currentSite?.id ?? chosenSiteId;
   const lastMovement = useLastMovement(plate);
   const direction = chosenDirection ?? getLikelyDirection(lastMovement, siteId);
+  const similarPlates = useSimilarPlates(plateText, siteId);
   useDiscardGuard(capture !== null || plateText !== '' || note !== '');
 
   async function submitForm(): Promise<void> {
@@ -85,6 +89,7 @@ export function useGateForm(): GateForm {
       value: siteId ?? null,
     },
     submitForm,
+    suggestedPlates: lastMovement ? [] : similarPlates,
     warning: isSaving
       ? null
       : getSequenceWarning({ direction, siteId }, lastMovement, now),

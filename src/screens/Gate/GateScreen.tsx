@@ -2,6 +2,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
@@ -12,6 +13,7 @@ import { TextField } from '@/components/molecules/TextField';
 import { DIRECTION_APPEARANCES } from '@/components/organisms/gate/appearance';
 import { PlateCameraPanel } from '@/components/organisms/gate/PlateCameraPanel';
 import { PlateField } from '@/components/organisms/gate/PlateField';
+import { PlateSuggestions } from '@/components/organisms/gate/PlateSuggestions';
 import { SelectField } from '@/components/organisms/SelectField';
 import { Screen } from '@/components/templates/Screen';
 import { DIRECTION_LABELS } from '@/data/labels/gate';
@@ -38,6 +40,10 @@ export function GateScreen(): ReactElement {
     isPlateEmpty &&
     draft.capture === null &&
     (camera.status === 'ready' || camera.status === 'checking');
+
+  function changePlate(plateText: string): void {
+    updateDraft({ plateText, unconfirmedReading: null });
+  }
 
   return (
     <Screen
@@ -91,11 +97,16 @@ export function GateScreen(): ReactElement {
             : undefined
         }
         onBlur={() => updateDraft({ isPlateTouched: !isPlateEmpty })}
-        onChange={(plateText) =>
-          updateDraft({ plateText, unconfirmedReading: null })
-        }
+        onChange={changePlate}
         unconfirmedReading={draft.unconfirmedReading}
         value={draft.plateText}
+      />
+      <PlateSuggestions
+        onChoose={(plate) => {
+          Keyboard.dismiss();
+          changePlate(plate);
+        }}
+        plates={form.suggestedPlates}
       />
       <SegmentedControl
         label="Direction"

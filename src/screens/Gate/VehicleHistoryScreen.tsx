@@ -8,11 +8,15 @@ import { SectionLabel } from '@/components/atoms/SectionLabel';
 import { Banner } from '@/components/molecules/Banner';
 import { GroupedRow } from '@/components/molecules/GroupedRow';
 import { GateEventRow } from '@/components/organisms/gate/GateEventRow';
+import { LogExitButton } from '@/components/organisms/gate/LogExitButton';
 import { VehicleSummaryCard } from '@/components/organisms/gate/VehicleSummaryCard';
 import { ListScreen } from '@/components/templates/ListScreen';
+import { isInsideSite } from '@/data/gateMovements';
+import { useAppSelector } from '@/hooks/app/useStore';
 import { useVehicleHistory } from '@/hooks/gate/useVehicleHistory';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import type { ScreenProps } from '@/navigation/types';
+import { selectCurrentSite } from '@/store/selectors';
 
 import { LocalDataBanner } from './LocalDataBanner';
 
@@ -22,18 +26,25 @@ export function VehicleHistoryScreen({
   const { isAfterSave, plate } = route.params;
   const navigation = useAppNavigation();
   const { events, state } = useVehicleHistory(plate);
+  const currentSite = useAppSelector(selectCurrentSite);
+  const [lastEvent] = events;
   const hasEvents = events.length > 0;
 
   return (
     <ListScreen
       {...state}
       actions={
-        isAfterSave && (
+        isAfterSave ? (
           <Button
             icon={ScanLine}
             label="Next vehicle"
             onPress={() => navigation.goBack()}
           />
+        ) : (
+          lastEvent &&
+          isInsideSite(lastEvent, currentSite?.id) && (
+            <LogExitButton entry={lastEvent} />
+          )
         )
       }
       empty={{
@@ -55,7 +66,7 @@ export function VehicleHistoryScreen({
               tone="danger"
             />
           )}
-          <VehicleSummaryCard lastMovement={events[0]} plate={plate} />
+          <VehicleSummaryCard lastMovement={lastEvent} plate={plate} />
           {hasEvents && <SectionLabel label="Entries and exits" />}
         </>
       }

@@ -11,24 +11,8 @@ import {
   mountApp,
   pressControl,
   renderApp,
-  type RenderedApp,
 } from '../../support/renderApp';
-import type { StartOptions } from '../../support/startRuntime';
-
-async function openGate(options?: StartOptions): Promise<RenderedApp> {
-  const app = await renderApp(options);
-  await app.navigate('Gate');
-  return app;
-}
-
-async function scanPlate(app: RenderedApp, plateText: string): Promise<void> {
-  app.device.camera.plateText = plateText;
-  await pressControl('Scan plate');
-}
-
-function getSentEvents({ api }: RenderedApp) {
-  return api.getBodies('POST /gate-events');
-}
+import { getSentEvents, openGate, scanPlate } from './support';
 
 describe('reading a plate', () => {
   test('a clean read is saved with a scan and a save', async () => {
@@ -94,6 +78,17 @@ describe('reading a plate', () => {
     await pressControl('Torch', 'switch');
 
     expect(device.camera.isTorchOn).toBe(true);
+  });
+
+  test('the torch stays on for the next vehicle', async () => {
+    const app = await openGate();
+    await pressControl('Torch', 'switch');
+    await scanPlate(app, 'AB-123-CD');
+    await pressControl('Save entry');
+
+    await pressControl('Next vehicle');
+
+    expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
   });
 
   test('with the camera denied, the plate is typed', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createGateEvent } from '../../factories/gate';
 import { createMediaItem } from '../../factories/media';
+import { SITE_ID } from '../../factories/sites';
 import { advanceTime } from '../../support/clock';
 import { enterText, pressControl, renderApp } from '../../support/renderApp';
 
@@ -64,4 +65,46 @@ test("a history's photo opens in the viewer", async () => {
   await pressControl('Photo, Uploaded');
 
   expect(screen.getByLabelText('Full-size photo')).toBeOnTheScreen();
+});
+
+test('the history of a vehicle inside logs its exit', async () => {
+  const { api } = await openVehicles();
+  await pressControl(/^KJA480XA/);
+  await advanceTime(100);
+
+  await pressControl('Log exit');
+  await pressControl('Save exit');
+
+  expect(api.getBodies('POST /gate-events')).toMatchObject([
+    { direction: 'exit', plate: 'KJA480XA', siteId: SITE_ID },
+  ]);
+});
+
+test.each([
+  ['has left', { direction: 'exit' as const }],
+  ['is inside another site', { siteId: 'site-2' }],
+])('the history of a vehicle that %s offers no exit', async (_, fields) => {
+  const event = createGateEvent(fields);
+  const app = await renderApp({ records: { gateEvents: [event] } });
+
+  await app.navigate('VehicleHistory', { plate: event.plate });
+  await advanceTime(100);
+
+  expect(screen.getByText(/Logged by/)).toBeOnTheScreen();
+  expect(screen.queryByText('Log exit')).toBeNull();
+});
+
+test('a refused entry is listed as not accepted', async () => {
+  const app = await renderApp();
+  app.api.refuseAll('POST /gate-events', 400);
+  await app.navigate('Gate');
+  await enterText('Plate number', 'AB123CD');
+  await pressControl('Save entry');
+
+  await app.navigate('VehicleSearch');
+  await advanceTime(100);
+
+  expect(
+    screen.getByRole('button', { name: /^AB123CD.*Not accepted/ }),
+  ).toBeOnTheScreen();
 });

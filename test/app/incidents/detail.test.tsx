@@ -79,7 +79,9 @@ describe('status', () => {
 
   test('saving the note that a close lacked also closes the incident', async () => {
     const { api } = await renderDetail({ allowedActions: ['close'] });
-    api.refuseNext('POST /incidents/{id}/close', 409, { code: 'note_required' });
+    api.refuseNext('POST /incidents/{id}/close', 409, {
+      code: 'note_required',
+    });
     await pressControl('Close');
     await pressControl('Close incident');
     await enterText('Note', 'A duplicate report.');
@@ -92,8 +94,12 @@ describe('status', () => {
   });
 
   test('a note added after an abandoned close leaves the incident open', async () => {
-    const { api } = await renderDetail({ allowedActions: ['add_note', 'close'] });
-    api.refuseNext('POST /incidents/{id}/close', 409, { code: 'note_required' });
+    const { api } = await renderDetail({
+      allowedActions: ['add_note', 'close'],
+    });
+    api.refuseNext('POST /incidents/{id}/close', 409, {
+      code: 'note_required',
+    });
     await pressControl('Close');
     await pressControl('Close incident');
     await pressControl('Dismiss');

@@ -16,10 +16,15 @@ test('a photo attached offline is uploaded after its incident has closed', async
   await staff.getButton('Take a photo').click();
   await staff.getButton('Photo 1, Pending').waitFor();
   const api = await organisation.createApiClient('supervisor');
-  await api.post(`/incidents/${id}/notes`, { id: randomUUID(), text: 'Found.' });
+  await api.post(`/incidents/${id}/notes`, {
+    id: randomUUID(),
+    text: 'Found.',
+  });
   await api.post(`/incidents/${id}/close`, {});
 
   await staff.setAirplaneMode(false);
 
-  await expect(staff.getButton('Photo 1, Uploaded')).toBeVisible({ timeout: 30_000 });
+  await expect(staff.getButton('Photo 1, Uploaded')).toBeVisible({
+    timeout: 30_000,
+  });
 });

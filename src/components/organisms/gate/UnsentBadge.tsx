@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/atoms/Badge';
 import type { Movement } from '@/data/gateMovements';
+import { UNSENT_LABELS } from '@/data/labels/gate';
 
 interface UnsentBadgeProps {
   state: NonNullable<Movement['unsentState']>;
@@ -11,8 +12,8 @@ interface UnsentBadgeProps {
 
 export function UnsentBadge({ state }: UnsentBadgeProps): ReactElement {
   return state === 'failed' ? (
-    <Badge icon={CircleAlert} label="Failed" tone="danger" />
+    <Badge icon={CircleAlert} label={UNSENT_LABELS.failed} tone="danger" />
   ) : (
-    <Badge icon={Clock} label="Not sent yet" tone="warning" />
+    <Badge icon={Clock} label={UNSENT_LABELS.pending} tone="warning" />
   );
 }

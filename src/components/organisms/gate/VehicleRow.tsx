@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/molecules/ListRow';
 import type { Movement } from '@/data/gateMovements';
+import { UNSENT_LABELS } from '@/data/labels/gate';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { joinDetails } from '@/utils/text';
 import { formatRelativeTime } from '@/utils/time';
@@ -25,7 +26,7 @@ export function VehicleRow({
       subtitle={joinDetails(
         `${direction === 'entry' ? 'Inside' : 'Left'} ${siteName}`,
         formatRelativeTime(at, now),
-        unsentState && 'Not sent yet',
+        unsentState && UNSENT_LABELS[unsentState],
       )}
       title={plate}
     />
