@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, useTheme } from '@/assets/theme';
+import { MAX_LABEL_FONT_SCALE, radii, spacing, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -77,6 +77,7 @@ export function TileGrid<Value extends string>({
               />
               <AppText
                 color={isSelected ? 'onFill' : textColor}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 variant="label"
               >
                 {tile.label}
