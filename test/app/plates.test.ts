@@ -1,5 +1,5 @@
-import { getSearchKey } from '@/utils/plateReading/plateText';
-import { extractPlate, normalizePlate } from '@/utils/plates';
+import { extractPlate } from '@/utils/plateReading/extractPlate';
+import { getSearchKey, normalizePlate } from '@/utils/plateReading/plateText';
 
 import cases from '../fixtures/plates.json';
 

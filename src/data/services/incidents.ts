@@ -3,7 +3,6 @@ import type { operations } from '../generated/schema';
 import type { Page, Schemas } from '../types';
 
 export type Incident = Schemas['Incident'];
-export type IncidentAction = Schemas['IncidentAction'];
 export type IncidentCategory = Schemas['IncidentCategory'];
 export type IncidentDetail = Schemas['IncidentDetail'];
 export type IncidentReport = Schemas['FileIncidentRequest'];
@@ -37,7 +36,7 @@ export const INCIDENT_LIMITS = {
   witnessTextLength: 120,
 };
 
-export const incidentsApi = api.injectEndpoints({
+const incidentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     changeIncident: build.mutation<
       IncidentDetail,

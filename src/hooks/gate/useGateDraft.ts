@@ -4,7 +4,7 @@ import type { GateDirection } from '@/data/services/gate';
 import { useDevice } from '@/hooks/app/useRuntime';
 import { ignoreError } from '@/utils/async';
 import type { PlateReading } from '@/utils/plateReading/extractPlate';
-import { normalizePlate } from '@/utils/plates';
+import { normalizePlate } from '@/utils/plateReading/plateText';
 
 import type { PlateCapture } from './usePlateCapture';
 

@@ -10,8 +10,7 @@ import { useAppSelector } from '@/hooks/app/useStore';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { selectCurrentSite, selectSites } from '@/store/selectors';
-import { PLATE_RULE_MESSAGE } from '@/utils/plateReading/plateText';
-import { normalizePlate } from '@/utils/plates';
+import { normalizePlate, PLATE_RULE_MESSAGE } from '@/utils/plateReading/plateText';
 
 import { useGateDraft, type GateDraftControls } from './useGateDraft';
 import { useLastMovement } from './useLastMovement';

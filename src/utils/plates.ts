@@ -1,2 +1,0 @@
-export { extractPlate } from './plateReading/extractPlate';
-export { normalizePlate } from './plateReading/plateText';
