@@ -10,7 +10,10 @@ import { useAppSelector } from '@/hooks/app/useStore';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { selectCurrentSite, selectSites } from '@/store/selectors';
-import { normalizePlate, PLATE_RULE_MESSAGE } from '@/utils/plateReading/plateText';
+import {
+  normalizePlate,
+  PLATE_RULE_MESSAGE,
+} from '@/utils/plateReading/plateText';
 
 import { useGateDraft, type GateDraftControls } from './useGateDraft';
 import { useLastMovement } from './useLastMovement';

@@ -6,7 +6,10 @@ import { MAX_OCR_TEXT_LENGTH } from '@/data/services/gate';
 import type { CapturedPhoto, PhotoCameraHandle } from '@/device/camera';
 import { useDevice } from '@/hooks/app/useRuntime';
 import { useCameraPermission } from '@/hooks/camera/useCameraPermission';
-import { extractPlate, type PlateReading } from '@/utils/plateReading/extractPlate';
+import {
+  extractPlate,
+  type PlateReading,
+} from '@/utils/plateReading/extractPlate';
 
 export interface PlateCapture {
   ocrText: string;

@@ -69,8 +69,8 @@ describe('sending', () => {
   test('an announcement states how long the file was queued, across a restart', async () => {
     const offlinePhone = await startOffline();
     await enqueueFile(offlinePhone);
-    await advanceTime(120_000);
     const phone = await offlinePhone.restart();
+    await advanceTime(121_000);
 
     await phone.setOffline(false);
 
