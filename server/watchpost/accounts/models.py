@@ -9,6 +9,7 @@ from django.db.models.functions import Lower, Upper
 from django.utils import timezone
 from rest_framework_simplejwt.settings import api_settings
 
+from watchpost.accounts.encryption import decrypt_secret, encrypt_secret
 from watchpost.core.models import ArchivableModel, OrganisationModel, UuidModel
 from watchpost.core.roles import Role
 
@@ -96,12 +97,21 @@ class SsoProvider(UuidModel):
     )
     issuer = models.URLField(max_length=MAX_URL_LENGTH)
     client_id = models.CharField(max_length=255)
-    client_secret = models.CharField(max_length=500)
+    encrypted_client_secret = models.TextField(db_column="client_secret")
     authorization_url = models.URLField(max_length=MAX_URL_LENGTH)
     token_url = models.URLField(max_length=MAX_URL_LENGTH)
     userinfo_url = models.URLField(max_length=MAX_URL_LENGTH)
     jwks_url = models.URLField(max_length=MAX_URL_LENGTH)
     token_auth_method = models.CharField(max_length=32, default="client_secret_basic")
+
+    @property
+    def client_secret(self) -> str:
+        """Raises cryptography's InvalidToken after a change of SECRET_KEY."""
+        return decrypt_secret(self.encrypted_client_secret)
+
+    @client_secret.setter
+    def client_secret(self, plaintext: str) -> None:
+        self.encrypted_client_secret = encrypt_secret(plaintext)
 
 
 class SsoIdentity(OrganisationModel):

@@ -1,4 +1,4 @@
-"""The life of a SignInAttempt: started, opened once, given a code, exchanged once."""
+"""The lifecycle of a SignInAttempt: started, opened once, given a code, exchanged once."""
 
 import base64
 import hashlib

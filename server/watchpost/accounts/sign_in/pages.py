@@ -36,7 +36,10 @@ def open_sign_in(request: HttpRequest, attempt_id: UUID) -> HttpResponse:
     request.session[ATTEMPT_SESSION_KEY] = str(attempt.id)
     if attempt.method == SignInMethod.PASSWORD:
         return redirect("password-page")
-    return sso.create_backend(request, attempt.organisation.sso_provider).start()
+    try:
+        return sso.create_backend(request, attempt.organisation.sso_provider).start()
+    except attempts.SignInRefusedError as error:
+        return _redirect_to_app(request, attempt, error=str(error))
 
 
 @require_http_methods(["GET", "POST"])

@@ -1,8 +1,10 @@
 """Single sign-on through python-social-auth, with one provider per organisation."""
 
+import logging
 from collections.abc import Mapping
 from typing import Any
 
+from cryptography.fernet import InvalidToken
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.urls import reverse
@@ -14,6 +16,8 @@ from watchpost.accounts.selectors import find_user_by_email
 from watchpost.accounts.sign_in.attempts import SignInRefusedError, check_user_is_active
 from watchpost.core.database import release_connection
 
+logger = logging.getLogger(__name__)
+
 
 class OrganisationBackend(OpenIdConnectAuth[HttpResponse]):
     name = "organisation-oidc"
@@ -23,11 +27,12 @@ class OrganisationBackend(OpenIdConnectAuth[HttpResponse]):
     JWT_LEEWAY = 60.0
 
     provider: SsoProvider
+    client_secret: str
 
     def setting(self, name: str, default: Any = None) -> Any:
         provider_settings = {
             "KEY": self.provider.client_id,
-            "SECRET": self.provider.client_secret,
+            "SECRET": self.client_secret,
             "ID_TOKEN_ISSUER": self.provider.issuer,
             "AUTHORIZATION_URL": self.provider.authorization_url,
             "ACCESS_TOKEN_URL": self.provider.token_url,
@@ -47,8 +52,19 @@ def get_callback_url() -> str:
 
 
 def create_backend(request: HttpRequest, provider: SsoProvider) -> OrganisationBackend:
+    """Raise SignInRefusedError if the provider's client secret cannot be decrypted."""
     backend = OrganisationBackend(load_strategy(request), redirect_uri=get_callback_url())
     backend.provider = provider
+    try:
+        backend.client_secret = provider.client_secret
+    except InvalidToken as error:
+        logger.error(
+            "SECRET_KEY does not decrypt the client secret. Run reencrypt_sso_secrets.",
+            extra={"organisation_id": provider.organisation_id},
+        )
+        raise SignInRefusedError(
+            "Single sign-on isn't working for your organisation. Ask your admin for help."
+        ) from error
     return backend
 
 

@@ -15,6 +15,7 @@ from watchpost.accounts.sign_in.attempts import calculate_code_challenge
 from watchpost.accounts.tests.sign_in_flow import get_redirect_query, start_sign_in
 
 CLIENT_ID = "watchpost"
+CLIENT_SECRET = "client-secret"
 
 
 class FakeProvider:
@@ -31,7 +32,7 @@ class FakeProvider:
             organisation=organisation,
             issuer=self.issuer,
             client_id=CLIENT_ID,
-            client_secret="client-secret",
+            client_secret=CLIENT_SECRET,
             authorization_url=f"{self.issuer}/authorize",
             token_url=f"{self.issuer}/token",
             userinfo_url=f"{self.issuer}/userinfo",
@@ -51,6 +52,7 @@ class FakeProvider:
         return get_redirect_query(webview.get("/auth/sso/callback", query | (callback_query or {})))
 
     def _respond_with_tokens(self, request):
+        self.token_request = request
         code_verifier = dict(parse_qsl(request.body))["code_verifier"]
         assert calculate_code_challenge(code_verifier) == self.authorization_query["code_challenge"]
         now = int(time.time())

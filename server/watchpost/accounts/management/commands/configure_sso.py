@@ -5,7 +5,7 @@ from django.core.exceptions import ValidationError
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from social_core.exceptions import SocialAuthBaseException
 
-from watchpost.accounts.models import Organisation
+from watchpost.accounts.management.arguments import get_organisation
 from watchpost.accounts.sign_in.providers import IssuerMismatchError, configure_provider
 from watchpost.accounts.sign_in.sso import get_callback_url
 from watchpost.core.commands import format_validation_error
@@ -26,10 +26,7 @@ class Command(BaseCommand):
         parser.add_argument("--client-id", required=True)
 
     def handle(self, *args: Any, **options: Any) -> None:
-        name, issuer = options["organisation"], options["issuer"]
-        organisation = Organisation.objects.filter(name__iexact=name).first()
-        if organisation is None:
-            raise CommandError(f"No organisation is named {name!r}.")
+        organisation, issuer = get_organisation(options["organisation"]), options["issuer"]
         if not issuer.startswith("https://"):
             raise CommandError(f"--issuer must start with https://, got {issuer!r}.")
         if not os.environ.get(SECRET_VARIABLE):
