@@ -1,4 +1,4 @@
-"""What phones are told about visitors."""
+"""Socket events and notices about visitors."""
 
 from rest_framework import serializers
 

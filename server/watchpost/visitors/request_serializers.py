@@ -1,4 +1,4 @@
-"""What phones send about visitors."""
+"""Request bodies and query parameters of the visitor routes."""
 
 from datetime import datetime, timedelta
 from typing import Any

@@ -14,7 +14,8 @@ MAX_FILE_BYTES = 32 * 1024 * 1024
 MAX_HEADER_ROW_NUMBER = 20
 DELIMITERS = ",;\t|"
 
-COLUMNS = ("name", "email", "role", "phone", "site")
+REQUIRED_COLUMNS = ("name", "email", "role")
+COLUMNS = (*REQUIRED_COLUMNS, "phone", "site")
 # Keyed by the letters of the heading, in lower case.
 COLUMNS_BY_HEADING = {
     **{column: column for column in COLUMNS},
@@ -109,17 +110,23 @@ def _find_header(text: str) -> tuple[str, int, list[str]]:
         key=lambda candidate: len(set(_match_columns(candidate[2])) - {None}),
         default=(",", 1, []),
     )
+    _check_header(number, header)
+    return delimiter, number, header
+
+
+def _check_header(row_number: int, header: list[str]) -> None:
     columns = _match_columns(header)
-    messages = [
-        f"Row {number}, column {column}: "
-        + (
-            "the header has this column more than once."
-            if column in columns
-            else f"the header lacks this column. It needs {', '.join(COLUMNS)}."
-        )
-        for column in COLUMNS
-        if columns.count(column) != 1
-    ]
+    # An unknown heading, such as "Mobile", may hold an optional column's values.
+    has_unknown_heading = any(cell and not name for cell, name in zip(header, columns, strict=True))
+    expected_columns = COLUMNS if has_unknown_heading else REQUIRED_COLUMNS
+    messages = []
+    for column in COLUMNS:
+        location = f"Row {row_number}, column {column}"
+        if columns.count(column) > 1:
+            messages.append(f"{location}: the header has this column more than once.")
+        elif column in expected_columns and column not in columns:
+            messages.append(
+                f"{location}: the header lacks this column. It needs {', '.join(expected_columns)}."
+            )
     if messages:
         raise ImportFileError(*messages)
-    return delimiter, number, header

@@ -17,6 +17,8 @@ ROLES_BY_NAME = {**{role.value: role for role in Role}, "security officer": Role
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9][.,]?[0-9]*e\+?[0-9]+", re.IGNORECASE)
 # The two ways in which a spreadsheet is told to keep a number as text.
 TEXT_MARKER_PATTERN = re.compile(r"""^'|^="|"$""")
+# Phone keyboards and word processors replace apostrophes and hyphens with these.
+TYPOGRAPHIC_PUNCTUATION = str.maketrans("\u2018\u2019\u2013\u2014", "''--")
 MAX_QUOTED_LENGTH = 60
 
 
@@ -35,7 +37,9 @@ class RowValidator:
         self._name_field = LineField(max_length=fields.MAX_NAME_LENGTH)
         self._email_field = serializers.EmailField(max_length=fields.MAX_EMAIL_LENGTH)
         self._phone_field = PhoneNumberField(allow_blank=True)
-        self._sites_by_name = {site.name.casefold(): site for site in sites}
+        self._sites_by_key: dict[str, list[Site]] = {}
+        for site in sites:
+            self._sites_by_key.setdefault(_build_site_key(site.name), []).append(site)
         self._row_numbers_by_email: dict[str, int] = {}
 
     def validate_rows(self, rows: Iterable[Row]) -> list[UserRow]:
@@ -65,7 +69,7 @@ class RowValidator:
         }
         values, messages = {}, []
         for column, parse_cell in parsers.items():
-            cell = row.cells[column]
+            cell = row.cells.get(column, "")
             try:
                 values[column] = parse_cell(cell)
             except serializers.ValidationError as error:
@@ -96,9 +100,17 @@ class RowValidator:
     def _parse_site(self, cell: str) -> Site | None:
         if cell == "":
             return None
-        if site := self._sites_by_name.get(self._name_field.run_validation(cell).casefold()):
-            return site
+        name = self._name_field.run_validation(cell)
+        sites = self._sites_by_key.get(_build_site_key(name), [])
+        if len(sites) > 1:
+            sites = [site for site in sites if site.name.casefold() == name.casefold()]
+        if sites:
+            return sites[0]
         raise serializers.ValidationError("No site has this name. Add it in the app first.")
+
+
+def _build_site_key(name: str) -> str:
+    return name.translate(TYPOGRAPHIC_PUNCTUATION).casefold()
 
 
 def _quote_cell(cell: str) -> str:

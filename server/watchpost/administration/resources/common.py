@@ -1,4 +1,4 @@
-"""What the five resources share. Their functions run under `lock_organisation_as(actor)`."""
+"""Helpers shared by the five resources, whose functions run under `lock_organisation_as(actor)`."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
@@ -69,8 +69,8 @@ def resolve_state(record: Site | EmergencyContact, state: str) -> str:
     """Return `state` in the letter case already in use: phones match contacts to sites by it."""
     if state.casefold() == (record.state or "").casefold():
         return state  # A deliberate correction of the case.
-    for model in (Site.objects.unarchived(), EmergencyContact.objects.all()):
-        matches = model.filter(organisation_id=record.organisation_id, state__iexact=state)
+    for records in (Site.objects.unarchived(), EmergencyContact.objects.all()):
+        matches = records.filter(organisation_id=record.organisation_id, state__iexact=state)
         if spelling := matches.values_list("state", flat=True).first():
             return spelling
     return state

@@ -12,15 +12,14 @@ def get_overview(organisation: Organisation) -> dict[str, Any]:
     """Return the settings, and the counts from which the app derives the set-up checklist."""
     users = User.objects.for_organisation(organisation.id).unarchived()
     schedules = PatrolSchedule.objects.for_organisation(organisation.id).unarchived()
+    checkpoints = Checkpoint.objects.for_organisation(organisation.id).unarchived()
     return {
         "acknowledgement_timeout_seconds": organisation.acknowledgement_timeout_seconds,
         "has_sso": organisation.has_sso,
         "site_count": Site.objects.for_organisation(organisation.id).unarchived().count(),
         "user_count": users.count(),
         "supervisor_count": users.filter(role=Role.SUPERVISOR, is_active=True).count(),
-        "checkpoint_count": Checkpoint.objects.for_organisation(organisation.id)
-        .unarchived()
-        .count(),
+        "checkpoint_count": checkpoints.count(),
         "schedule_count": schedules.count(),
         "contact_count": EmergencyContact.objects.for_organisation(organisation.id).count(),
     }

@@ -73,24 +73,24 @@ def test_a_user_cannot_be_assigned_to_another_organisations_site(api):
     assert get_invalid_fields(response) == ["siteId"]
 
 
-def test_a_namesake_accounts_password_leaves_the_other_organisations_account_alone(api):
-    namesake = UserFactory(email=USER_BODY["email"], password=SIGN_IN_PASSWORD)
-    namesake_client = create_client(namesake)
+def test_a_password_reset_does_not_affect_another_organisations_account(api):
+    other_user = UserFactory(email=USER_BODY["email"], password=SIGN_IN_PASSWORD)
+    other_client = create_client(other_user)
 
     user_id = api.post("/admin/users", USER_BODY).json()["id"]
     api.post(f"/admin/users/{user_id}/reset-password", {"password": "second password 2"})
 
-    namesake.refresh_from_db()
-    assert namesake.check_password(SIGN_IN_PASSWORD)
-    assert namesake_client.get("/me").json()["orgIds"] == [str(namesake.organisation_id)]
+    other_user.refresh_from_db()
+    assert other_user.check_password(SIGN_IN_PASSWORD)
+    assert other_client.get("/me").json()["orgIds"] == [str(other_user.organisation_id)]
 
 
-def test_a_password_that_an_admin_sets_opens_only_their_own_organisation(api, organisation):
-    namesake = UserFactory(email=USER_BODY["email"], password=SIGN_IN_PASSWORD)
+def test_a_password_that_an_admin_sets_is_valid_only_in_their_organisation(api, organisation):
+    other_user = UserFactory(email=USER_BODY["email"], password=SIGN_IN_PASSWORD)
     api.post("/admin/users", USER_BODY)
 
-    own_response = submit_password(organisation, namesake.email, PASSWORD)
-    other_response = submit_password(namesake.organisation, namesake.email, PASSWORD)
+    own_response = submit_password(organisation, other_user.email, PASSWORD)
+    other_response = submit_password(other_user.organisation, other_user.email, PASSWORD)
 
     assert "code=" in own_response["Location"]
     assert "Location" not in other_response

@@ -14,7 +14,7 @@ def test_a_number_is_stored_as_typed(api, number):
     assert post_contact(api, number=number).json()["number"] == number
 
 
-def test_a_pasted_number_loses_its_invisible_characters(api):
+def test_invisible_characters_are_removed_from_a_pasted_number(api):
     response = post_contact(api, number="\u202a+234\u00a0801\u2011234\u202c")
 
     assert response.json()["number"] == "+234 801-234"
@@ -35,7 +35,7 @@ def test_a_state_takes_the_letter_case_of_the_sites(api, site):
     assert post_contact(api, scope="state", state="LAGOS").json()["state"] == site.state
 
 
-def test_a_contact_that_becomes_national_loses_its_state(api):
+def test_making_a_contact_national_clears_its_state(api):
     contact_id = post_contact(api, scope="state", state="Kano").json()["id"]
 
     assert api.patch(f"/admin/contacts/{contact_id}", {"scope": "national"}).json()["state"] is None
@@ -54,7 +54,7 @@ def test_the_501st_contact_is_refused(api, organisation):
     assert post_contact(api).status_code == 409
 
 
-def test_a_deleted_contact_leaves_the_phones(sockets, api, staff):
+def test_a_deleted_contact_is_not_listed(sockets, api, staff):
     contact = EmergencyContactFactory(organisation=staff.organisation)
     socket = sockets.connect(staff)
 

@@ -89,7 +89,27 @@ def test_every_error_is_reported_at_once(import_text):
         import_text(HEADER + "A,a,boss,,\nB,b,staff,,")
 
 
-def test_a_missing_column_is_named(import_text):
+def test_the_phone_and_site_columns_are_optional(import_text):
+    assert "1 new" in import_text("name,email,role\nAda Obi,ada@example.com,staff")
+
+
+def test_a_missing_required_column_is_named(import_text):
+    with pytest.raises(CommandError, match="Row 1, column role"):
+        import_text("name,email\nAda Obi,ada@example.com")
+
+
+@pytest.mark.parametrize("stored_names", [["Mary\u2019s"], ["Mary's", "Mary\u2019s"]])
+def test_a_site_matches_with_either_apostrophe_and_prefers_the_same(
+    import_text, organisation, stored_names
+):
+    sites = [SiteFactory(organisation=organisation, name=name) for name in stored_names]
+
+    import_text(HEADER + ROW.replace("Depot", "Mary's"))
+
+    assert User.objects.get().assigned_site == sites[0]
+
+
+def test_an_optional_column_is_required_beside_an_unknown_heading(import_text):
     with pytest.raises(CommandError, match="Row 1, column phone"):
         import_text(HEADER.replace("phone", "fax") + ROW)
 
@@ -125,11 +145,11 @@ def test_an_empty_cell_keeps_the_existing_value(import_text, site):
 
 
 def test_another_organisations_account_is_not_updated(import_text):
-    namesake = UserFactory(email="ada@example.com")
+    other_user = UserFactory(email="ada@example.com")
 
     import_text(HEADER + ROW)
 
-    assert User.objects.get(id=namesake.id).name == namesake.name
+    assert User.objects.get(id=other_user.id).name == other_user.name
 
 
 def test_a_demotion_ends_the_shift(import_text, officer):

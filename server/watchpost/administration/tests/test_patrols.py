@@ -66,7 +66,7 @@ def test_a_replaced_code_reaches_the_scheduled_runs(api, schedule_path, checkpoi
     assert get_next_run_values("qr_value")[0] == code
 
 
-def test_a_deleted_checkpoint_leaves_its_schedules(api, body, schedule_path, checkpoints):
+def test_a_deleted_checkpoint_is_removed_from_its_schedules(api, body, schedule_path, checkpoints):
     api.delete(f"/admin/checkpoints/{checkpoints[0].id}")
 
     assert api.get(schedule_path).json()["checkpointIds"] == body["checkpointIds"][1:]

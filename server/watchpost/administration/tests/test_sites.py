@@ -72,7 +72,7 @@ def test_the_preview_counts_what_a_deletion_affects(api, site, officer):
     ]
 
 
-def test_a_deleted_site_leaves_the_phones_list(api, site):
+def test_a_deleted_site_is_not_listed(api, site):
     api.delete(f"/admin/sites/{site.id}")
 
     assert get_result_ids(api.get("/sites")) == []
@@ -97,7 +97,7 @@ def test_deleting_stops_the_sites_patrols(api, site, officer):
     assert not Checkpoint.objects.unarchived().exists()
 
 
-def test_a_past_alert_outlives_its_site_and_raiser(api, site, staff, supervisor):
+def test_a_past_alert_is_kept_after_its_site_and_raiser_are_deleted(api, site, staff, supervisor):
     alert_id = uuid.uuid4()
     raise_alert(user=staff, id=alert_id, type="panic")
     supervisor_client = create_client(supervisor)

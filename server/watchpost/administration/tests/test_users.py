@@ -67,7 +67,7 @@ def test_a_deleted_users_email_can_be_used_again(api, officer):
     assert api.post("/admin/users", {**USER_BODY, "email": officer.email}).status_code == 201
 
 
-def test_a_change_leaves_the_omitted_fields_alone(api, site):
+def test_a_change_preserves_omitted_fields(api, site):
     user = UserFactory(current_site=site, assigned_site=site, is_active=False)
 
     body = api.patch(f"/admin/users/{user.id}", {"name": "New Name"}).json()
@@ -160,7 +160,7 @@ def test_a_change_of_letter_case_keeps_the_identity(api, officer):
 
 
 @pytest.mark.parametrize("body", [{"role": "supervisor"}, {"isActive": False}])
-def test_the_last_active_admin_stays_one(body, api, admin, site):
+def test_the_last_active_admin_cannot_be_demoted_or_deactivated(body, api, admin, site):
     UserFactory(current_site=site, role="admin", is_active=False)
 
     assert get_invalid_fields(api.patch(f"/admin/users/{admin.id}", body)) == list(body)
@@ -194,13 +194,19 @@ def test_search_matches_every_word_in_any_order(api, site):
     assert get_result_ids(api.get("/admin/users?search=obi+AMA")) == [str(user.id)]
 
 
+def test_search_matches_either_apostrophe(api, site):
+    user = UserFactory(current_site=site, name="Tunde O'Bello")
+
+    assert get_result_ids(api.get("/admin/users", {"search": "O\u2019Bello"})) == [str(user.id)]
+
+
 def test_only_active_responders_can_patrol(api, site, staff, officer):
     UserFactory(current_site=site, role="officer", is_active=False)
 
     assert get_result_ids(api.get("/admin/users?canPatrol=true")) == [str(officer.id)]
 
 
-def test_pages_hold_each_namesake_once(api, site):
+def test_pages_list_users_with_equal_names_once_each(api, site):
     users = UserFactory.create_batch(5, current_site=site, name="Ada Obi")
     query, user_ids = {"search": "Ada", "limit": 2, "cursor": ""}, []
 

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Callable, Sequence
 from contextlib import AbstractContextManager
 from typing import Any
@@ -19,6 +20,8 @@ from watchpost.core.roles import ADMIN_ROLES, Role
 from watchpost.core.views import OrganisationViewSet
 
 MAX_SEARCH_WORD_COUNT = 8
+# An apostrophe separates words, because keyboards differ in which one they type.
+SEARCH_WORD_PATTERN = re.compile(r"[^\s'\u2019]+")
 
 
 class AdminViewSet(OrganisationViewSet):
@@ -43,7 +46,7 @@ class ResourceViewSet(ListModelMixin, RetrieveModelMixin, AdminViewSet):
         if self.action != "list":
             return queryset
         query = self.validate_query(self.query_serializer_class)
-        for word in query.pop("search").split()[:MAX_SEARCH_WORD_COUNT]:
+        for word in SEARCH_WORD_PATTERN.findall(query.pop("search"))[:MAX_SEARCH_WORD_COUNT]:
             queryset = queryset.filter(self.match_word(word))
         return self.apply_filters(queryset, query)
 

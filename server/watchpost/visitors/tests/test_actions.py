@@ -83,7 +83,7 @@ def test_another_organisation_cannot_act(other_organisation_user, site):
     assert post_action(other_organisation_user, visitor.id, "approve").status_code == 404
 
 
-def test_one_of_concurrent_actions_wins_and_the_others_see_who(transactional_db, site):
+def test_one_concurrent_action_succeeds_and_the_conflicts_name_its_actor(transactional_db, site):
     visitor = VisitorFactory(site=site)
     officers = UserFactory.create_batch(4, current_site=site, role="officer")
     barrier = Barrier(len(officers))

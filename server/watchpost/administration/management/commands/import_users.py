@@ -3,7 +3,7 @@ from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
-from watchpost.accounts.models import Organisation
+from watchpost.accounts.management.arguments import get_organisation
 from watchpost.administration.importing.reading import ImportFileError, read_rows
 from watchpost.administration.importing.services import ImportPlan, import_users
 
@@ -28,10 +28,7 @@ class Command(BaseCommand):
         )
 
     def handle(self, *args: Any, **options: Any) -> None:
-        name = options["organisation"].strip()
-        organisation = Organisation.objects.filter(name__iexact=name).first()
-        if organisation is None:
-            raise CommandError(f"No organisation is named {name!r}.")
+        organisation = get_organisation(options["organisation"])
         try:
             plan = import_users(
                 organisation=organisation,
