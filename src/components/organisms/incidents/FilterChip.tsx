@@ -2,10 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/assets/theme';
-import { AppText } from '@/components/atoms/AppText';
-import { Icon } from '@/components/atoms/Icon';
-import { Touchable } from '@/components/atoms/Touchable';
+import { Chip } from '@/components/atoms/Chip';
 import type { Option } from '@/components/molecules/option';
 import { OptionSheet } from '@/components/organisms/OptionSheet';
 
@@ -18,8 +15,6 @@ interface FilterChipProps<Value extends string> {
   value: Value | undefined;
 }
 
-export const FILTER_CHIP_HEIGHT = 36;
-
 /** A chip that shows one filter's value and opens its options in a sheet. */
 export function FilterChip<Value extends string>({
   anyLabel,
@@ -28,37 +23,17 @@ export function FilterChip<Value extends string>({
   options,
   value,
 }: FilterChipProps<Value>): ReactElement {
-  const { colors, tones } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
-  const { fill } = tones.accent;
-  const color = value ? 'onFill' : 'textSecondary';
   return (
-    <>
-      <Touchable
+    <View style={styles.container}>
+      <Chip
+        isSelected={value !== undefined}
         label={`${label}, ${selectedLabel ?? anyLabel}`}
         onPress={() => setIsOpen(true)}
-        style={styles.target}
-      >
-        <View
-          style={[
-            styles.chip,
-            value
-              ? { backgroundColor: fill, borderColor: fill }
-              : { borderColor: colors.border },
-          ]}
-        >
-          <AppText
-            color={color}
-            numberOfLines={1}
-            style={styles.label}
-            variant="label"
-          >
-            {selectedLabel ?? label}
-          </AppText>
-          <Icon color={color} icon={ChevronDown} size={16} />
-        </View>
-      </Touchable>
+        text={selectedLabel ?? label}
+        trailingIcon={ChevronDown}
+      />
       <OptionSheet<Value | ''>
         isOpen={isOpen}
         isSearchable={options.length > 7}
@@ -68,25 +43,10 @@ export function FilterChip<Value extends string>({
         options={[{ label: anyLabel, value: '' }, ...options]}
         value={value ?? ''}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    alignItems: 'center',
-    borderRadius: radii.round,
-    borderWidth: 1,
-    flexDirection: 'row',
-    gap: spacing.xs,
-    minHeight: FILTER_CHIP_HEIGHT,
-    paddingLeft: 14,
-    paddingRight: 10,
-  },
-  label: { flexShrink: 1 },
-  target: {
-    justifyContent: 'center',
-    maxWidth: '100%',
-    minHeight: TOUCH_TARGET_SIZE,
-  },
+  container: { maxWidth: '100%' },
 });

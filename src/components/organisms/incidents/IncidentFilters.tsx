@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, TOUCH_TARGET_SIZE } from '@/assets/theme';
+import { spacing } from '@/assets/theme';
+import { CHIP_ROW_MARGIN } from '@/components/atoms/Chip';
 import { SearchField } from '@/components/molecules/SearchField';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { useAppSelector } from '@/hooks/app/useStore';
 import type { IncidentFilterControl } from '@/hooks/incidents/useIncidentFilter';
 import { selectSites } from '@/store/selectors';
 
-import { FILTER_CHIP_HEIGHT, FilterChip } from './FilterChip';
+import { FilterChip } from './FilterChip';
 import {
   buildSiteOptions,
   SCOPE_OPTIONS,
@@ -73,6 +74,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginVertical: (FILTER_CHIP_HEIGHT - TOUCH_TARGET_SIZE) / 2,
+    marginVertical: CHIP_ROW_MARGIN,
   },
 });
