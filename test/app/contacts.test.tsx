@@ -53,6 +53,15 @@ test('an organisation without contacts shows the empty state', async () => {
   expect(screen.getByText('No emergency numbers yet')).toBeOnTheScreen();
 });
 
+test('an admin without contacts can add one from the empty state', async () => {
+  const app = await renderApp({ records: { contacts: [] }, role: 'admin' });
+  await app.navigate('Contacts');
+
+  await pressControl('Add contact');
+
+  expect(screen.getByText('New contact')).toBeOnTheScreen();
+});
+
 test('contacts that were never opened are readable after an offline restart', async () => {
   const phone = await renderApp({ records: { contacts: CONTACTS } });
   await phone.setOffline(true);

@@ -89,6 +89,24 @@ test('a new organisation', async ({ capture, openPhone, stack }) => {
   await pressButtons(admin, 'Users, to do', 'Add user');
   await fillFields(admin, { 'Initial password': 'harmattan' });
   await capture(admin, '08-new-user');
+  await pressButtons(
+    admin,
+    'Back',
+    'Discard',
+    'Back',
+    'Patrol schedules, to do',
+    'Add schedule',
+    'Save schedule',
+  );
+  await capture(admin, '33-schedule-invalid');
+  await pressButtons(admin, 'Choose checkpoints');
+  await capture(admin, '34-no-checkpoints');
+  await pressButtons(admin, 'Add checkpoint');
+  await fillFields(admin, { Latitude: '3.3745, 6.4433', Name: 'North gate' });
+  await admin.getText(/km from Palmgrove/).scrollIntoViewIfNeeded();
+  await admin.page.route('**/admin/checkpoints', () => {});
+  await pressButtons(admin, 'Save checkpoint');
+  await capture(admin, '35-far-checkpoint-submitting');
 });
 
 test('the resources', async ({ capture, openPhone, organisation, stack }) => {
@@ -177,4 +195,19 @@ test('the states of a list', async ({ capture, openPhone }) => {
   await capture(admin, '31-offline-form');
   await pressButtons(admin, 'Back');
   await capture(admin, '32-offline-list');
+});
+
+test('a record that another admin has deleted', async ({
+  capture,
+  openPhone,
+  stack,
+}) => {
+  const admin = await openPhone('admin');
+  await openAdminTab(admin);
+  await pressButtons(admin, /^Emergency contacts/);
+  await admin.getText('Lagos State emergency line').waitFor();
+  await stack.runQuery('DELETE FROM contacts_emergencycontact');
+  await pressButtons(admin, /^Lagos State emergency line/);
+  await admin.getButton('Go back').waitFor();
+  await capture(admin, '36-not-available');
 });

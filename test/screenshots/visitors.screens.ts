@@ -1,9 +1,26 @@
+import { fillFields } from '../e2e/admin/formActions';
 import { selectMenuItem } from '../e2e/support/accountActions';
 import type { Phone } from '../e2e/support/Phone';
 import { test } from './support/fixtures';
 
+const SERVER_ERROR = 'Something went wrong on the server. Try again.';
+
 function selectTab({ page }: Phone, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
+}
+
+function failRequests(
+  { page }: Phone,
+  url: RegExp | string,
+  status: number,
+  message: string,
+) {
+  return page.route(url, (route) =>
+    route.fulfill({
+      json: { code: 'error', fieldErrors: {}, message },
+      status,
+    }),
+  );
 }
 
 test('an officer at the gate', async ({ capture, openPhone, stack }) => {
@@ -58,16 +75,7 @@ test('a supervisor searches', async ({ capture, openPhone, stack }) => {
   await phone.getButton('History').click();
   await capture(phone, '14-loading');
   await phone.getButton('Back').click();
-  await phone.page.route('**/visitors/mine*', (route) =>
-    route.fulfill({
-      json: {
-        code: 'server_error',
-        fieldErrors: {},
-        message: 'Something went wrong on the server. Try again.',
-      },
-      status: 500,
-    }),
-  );
+  await failRequests(phone, '**/visitors/mine*', 500, SERVER_ERROR);
   await phone.getButton('My requests').click();
   await phone.getButton('Retry').waitFor();
   await capture(phone, '15-error');
@@ -82,6 +90,20 @@ test('a host requests a visit', async ({ capture, openPhone, stack }) => {
   await phone.getButton('Request a visit').click();
   await phone.getButton('Send request').click();
   await capture(phone, '17-request-invalid');
+  await fillFields(phone, { Purpose: 'Audit', "Visitor's name": 'Ife Bello' });
+  await failRequests(phone, '**/visitors', 500, SERVER_ERROR);
+  await phone.getButton('Send request').click();
+  await phone.getText(SERVER_ERROR).waitFor();
+  await capture(phone, '21-request-failed');
+  await phone.page.route('**/visitors', () => undefined);
+  await phone.getButton('Send request').click();
+  await capture(phone, '22-request-submitting');
+  await phone.getButton('Back').click();
+  await phone.getButton('Discard').click();
+  await failRequests(phone, /\/visitors\/[\da-f-]{36}$/, 404, 'Not found.');
+  await phone.getButton(/^Bola Ajayi/).click();
+  await phone.getButton('Go back').waitFor();
+  await capture(phone, '23-not-allowed');
 });
 
 test('emergency contacts', async ({ capture, openPhone }) => {
@@ -97,4 +119,39 @@ test('emergency contacts', async ({ capture, openPhone }) => {
   await depotPhone.setAirplaneMode(true);
   await selectMenuItem(depotPhone, 'Contacts');
   await capture(depotPhone, '20-contacts-offline-no-local');
+});
+
+test('a walk-in with long and right-to-left names', async ({
+  capture,
+  openPhone,
+}) => {
+  const phone = await openPhone('officer');
+  await selectMenuItem(phone, 'Visitors');
+  await phone.getButton('Walk-in').click();
+  await fillFields(phone, {
+    Host: 'محمد عبد الرحمن',
+    Purpose:
+      '2 pallets 📦 for the cold room behind the customs inspection shed',
+    "Visitor's name": 'Oluwadamilare Chukwuemeka-Abdulrahman',
+    "Visitor's phone": '+234 (801) 555-0177',
+  });
+  await capture(phone, '24-walk-in');
+  await phone.getButton('Approve and check in').click();
+  await phone.getText('Timeline').waitFor();
+  await capture(phone, '25-walk-in-detail');
+  await phone.getButton('Back').click();
+  await selectTab(phone, 'On-site');
+  await capture(phone, '26-long-names');
+});
+
+test('an organisation without contacts', async ({
+  capture,
+  openPhone,
+  stack,
+}) => {
+  await stack.runQuery('DELETE FROM contacts_emergencycontact');
+  const phone = await openPhone('admin');
+  await selectMenuItem(phone, 'Contacts');
+  await phone.getButton('Add contact').waitFor();
+  await capture(phone, '27-contacts-empty');
 });

@@ -1,4 +1,4 @@
-import { api, CURSOR_PAGING, type ApiRequest } from '../api';
+import { api, CURSOR_PAGING, type ApiRequest, type CacheTag } from '../api';
 import type { Page, Schemas } from '../types';
 
 export type Visitor = Schemas['Visitor'];
@@ -21,29 +21,51 @@ interface VisitorActionRequest {
   visitorId: string;
 }
 
-export const visitorsApi = api.injectEndpoints({
+/** A walk-in has no `expectedAt`. */
+type NewVisitor =
+  Schemas['RegisterWalkInRequest'] | Schemas['RequestVisitRequest'];
+
+interface ListDefinition {
+  infiniteQueryOptions: typeof CURSOR_PAGING;
+  providesTags: CacheTag[];
+  query: (page: { pageParam: string | null; queryArg: object }) => ApiRequest;
+}
+
+function defineList(url: string): ListDefinition {
+  return {
+    infiniteQueryOptions: CURSOR_PAGING,
+    providesTags: ['Visitor'],
+    query: ({ pageParam, queryArg }) => ({
+      params: { ...queryArg, cursor: pageParam },
+      url,
+    }),
+  };
+}
+
+const visitorsApi = api.injectEndpoints({
   endpoints: (build) => ({
     applyVisitorAction: build.mutation<VisitorDetail, VisitorActionRequest>({
       // A refusal also refetches, which shows what the other officer did.
       invalidatesTags: ['Activity', 'Visitor'],
-      query: ({ action, data, visitorId }): ApiRequest => ({
+      query: ({ action, data, visitorId }) => ({
         data,
         method: 'POST',
         url: `/visitors/${visitorId}/${action.replace('_', '-')}`,
+      }),
+    }),
+    createVisitor: build.mutation<VisitorDetail, NewVisitor>({
+      invalidatesTags: ['Activity', 'Visitor'],
+      query: (data) => ({
+        data,
+        method: 'POST',
+        url: 'expectedAt' in data ? '/visitors' : '/visitors/walk-ins',
       }),
     }),
     getOwnVisitors: build.infiniteQuery<
       Page<Visitor>,
       { search?: string },
       string | null
-    >({
-      infiniteQueryOptions: CURSOR_PAGING,
-      providesTags: ['Visitor'],
-      query: ({ pageParam, queryArg }) => ({
-        params: { ...queryArg, cursor: pageParam },
-        url: '/visitors/mine',
-      }),
-    }),
+    >(defineList('/visitors/mine')),
     getVisitor: build.query<VisitorDetail, string>({
       providesTags: ['Visitor'],
       query: (visitorId) => ({ url: `/visitors/${visitorId}` }),
@@ -56,36 +78,15 @@ export const visitorsApi = api.injectEndpoints({
       Page<Visitor>,
       VisitorFilter,
       string | null
-    >({
-      infiniteQueryOptions: CURSOR_PAGING,
-      providesTags: ['Visitor'],
-      query: ({ pageParam, queryArg }) => ({
-        params: { ...queryArg, cursor: pageParam },
-        url: '/visitors',
-      }),
-    }),
-    registerWalkIn: build.mutation<
-      VisitorDetail,
-      Schemas['RegisterWalkInRequest']
-    >({
-      invalidatesTags: ['Activity', 'Visitor'],
-      query: (data) => ({ data, method: 'POST', url: '/visitors/walk-ins' }),
-    }),
-    requestVisit: build.mutation<VisitorDetail, Schemas['RequestVisitRequest']>(
-      {
-        invalidatesTags: ['Activity', 'Visitor'],
-        query: (data) => ({ data, method: 'POST', url: '/visitors' }),
-      },
-    ),
+    >(defineList('/visitors')),
   }),
 });
 
 export const {
   useApplyVisitorActionMutation,
+  useCreateVisitorMutation,
   useGetOwnVisitorsInfiniteQuery,
   useGetVisitorCountsQuery,
   useGetVisitorQuery,
   useGetVisitorsInfiniteQuery,
-  useRegisterWalkInMutation,
-  useRequestVisitMutation,
 } = visitorsApi;

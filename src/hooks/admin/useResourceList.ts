@@ -1,32 +1,20 @@
-import { useState } from 'react';
-
-import type { ListState } from '@/components/templates/ListScreen';
 import {
   adminApi,
   type AdminRecord,
   type RecordFilter,
   type ResourceName,
 } from '@/data/services/admin';
-import { useDebouncedValue } from '@/hooks/app/useDebouncedValue';
-import { usePagedQuery } from '@/hooks/data/usePagedQuery';
-
-interface ResourceList<Name extends ResourceName> {
-  items: AdminRecord<Name>[];
-  /** The debounced text that `items` match. */
-  search: string;
-  searchText: string;
-  setSearchText: (text: string) => void;
-  state: ListState;
-}
+import { useSearchText, type SearchText } from '@/hooks/app/useSearchText';
+import { usePagedQuery, type PagedQuery } from '@/hooks/data/usePagedQuery';
 
 export function useResourceList<Name extends ResourceName>(
   resource: Name,
   filter: RecordFilter = {},
-): ResourceList<Name> {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const { items, state } = usePagedQuery(
+): PagedQuery<AdminRecord<Name>> & { searchText: SearchText } {
+  const searchText = useSearchText();
+  const { search = '' } = searchText;
+  const query = usePagedQuery(
     adminApi.useGetAdminRecordsInfiniteQuery({ ...filter, resource, search }),
   );
-  return { items, search, searchText, setSearchText, state };
+  return { ...query, searchText };
 }

@@ -10,7 +10,7 @@ import { usePagedQuery, type PagedQuery } from '@/hooks/data/usePagedQuery';
 /** The first page of a list is what stays readable offline. */
 const TAB_PAGE_SIZE = 100;
 
-function useTab(siteId: string, view: VisitorTab): PagedQuery<Visitor> {
+function useTabQuery(siteId: string, view: VisitorTab): PagedQuery<Visitor> {
   return usePagedQuery(
     useGetVisitorsInfiniteQuery({ limit: TAB_PAGE_SIZE, siteId, view }),
   );
@@ -34,9 +34,9 @@ export function useSiteVisitors(
 ): PagedQuery<Visitor> {
   // Every tab is loaded, so that one that was never opened is also cached.
   const tabs = {
-    approved: useTab(siteId, 'approved'),
-    on_site: useTab(siteId, 'on_site'),
-    pending: useTab(siteId, 'pending'),
+    approved: useTabQuery(siteId, 'approved'),
+    on_site: useTabQuery(siteId, 'on_site'),
+    pending: useTabQuery(siteId, 'pending'),
   };
   const { state } = tabs[tab];
   const serverMatches = usePagedQuery(

@@ -7,12 +7,10 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { useToast } from '@/components/overlays/useToast';
-import {
-  useRegisterWalkInMutation,
-  useRequestVisitMutation,
-} from '@/data/services/visitors';
+import { useCreateVisitorMutation } from '@/data/services/visitors';
 import { useUser } from '@/hooks/account/useUser';
 import { setServerErrors } from '@/hooks/forms/setServerErrors';
+import { useDefaultSiteId } from '@/hooks/forms/useDefaultSiteId';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
@@ -44,8 +42,8 @@ export function useVisitorForm(
   const user = useUser();
   const navigation = useAppNavigation();
   const displayToast = useToast();
-  const [registerWalkIn] = useRegisterWalkInMutation();
-  const [requestVisit] = useRequestVisitMutation();
+  const [createVisitor] = useCreateVisitorMutation();
+  const defaultSiteId = useDefaultSiteId(siteId ?? user.currentSiteId);
   // One id per form, so that a retry after a lost response adds no second visitor.
   const [id] = useState(() => createUuid());
   const form = useForm({
@@ -55,18 +53,19 @@ export function useVisitorForm(
       name: '',
       phone: '',
       purpose: '',
-      siteId: siteId ?? user.currentSiteId ?? '',
+      siteId: defaultSiteId,
     },
     resolver: zodResolver(visitorSchema),
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   const submit = form.handleSubmit(async ({ expectedAt, ...details }) => {
-    const request = isWalkIn
-      ? registerWalkIn({ ...details, id })
-      : requestVisit({ ...details, expectedAt, id });
     try {
-      const visitor = await request.unwrap();
+      const visitor = await createVisitor({
+        ...details,
+        id,
+        ...(!isWalkIn && { expectedAt }),
+      }).unwrap();
       allowLeaving();
       displayToast({
         message: isWalkIn ? `${visitor.name} checked in` : 'Visit requested',

@@ -12,10 +12,12 @@ import { SelectField } from '@/components/organisms/SelectField';
 import { Screen } from '@/components/templates/Screen';
 import { useUser } from '@/hooks/account/useUser';
 import { useContacts } from '@/hooks/contacts/useContacts';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
 const MAX_UNSEARCHED_STATE_COUNT = 8;
 
 export function ContactsScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const { role } = useUser();
   const {
     contactCount,
@@ -34,9 +36,17 @@ export function ContactsScreen(): ReactElement {
     if (contactCount === 0) {
       return (
         <EmptyState
+          action={
+            role === 'admin'
+              ? {
+                  label: 'Add contact',
+                  onPress: () => navigation.navigate('AdminContact', {}),
+                }
+              : undefined
+          }
           hint={
             role === 'admin'
-              ? 'Add your emergency numbers under Admin.'
+              ? 'Add the police, fire and medical numbers that everyone can dial.'
               : 'Ask your admin to add them. Press SOS if you need help now.'
           }
           icon={PhoneOff}

@@ -1,19 +1,18 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 
 import { Button } from '@/components/atoms/Button';
 import { Banner } from '@/components/molecules/Banner';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { DateTimeField } from '@/components/organisms/DateTimeField';
-import { SelectField } from '@/components/organisms/SelectField';
+import { SiteField } from '@/components/organisms/SiteField';
 import { Screen } from '@/components/templates/Screen';
 import { useNow } from '@/hooks/app/useNow';
 import { useAppSelector } from '@/hooks/app/useStore';
+import { useField } from '@/hooks/forms/useField';
 import { MAX_LENGTHS, useVisitorForm } from '@/hooks/visitors/useVisitorForm';
 import type { ScreenProps } from '@/navigation/types';
-import { selectSites } from '@/store/selectors';
 import { selectConnectionStatus } from '@/store/slices/connection';
 
 export function NewVisitorScreen({
@@ -22,7 +21,8 @@ export function NewVisitorScreen({
   const { isWalkIn = false, siteId } = route.params ?? {};
   const { form, submitForm } = useVisitorForm(isWalkIn, siteId);
   const { control, formState, setFocus } = form;
-  const sites = useAppSelector(selectSites);
+  const expectedAtField = useField(control, 'expectedAt');
+  const siteIdField = useField(control, 'siteId');
   const isOffline = useAppSelector(selectConnectionStatus) === 'offline';
   const now = useNow();
   const failureMessage = formState.errors.root?.message;
@@ -86,36 +86,14 @@ export function NewVisitorScreen({
         placeholder="Meeting, delivery, repair"
       />
       {!isWalkIn && (
-        <Controller
-          control={control}
-          name="expectedAt"
-          render={({ field, fieldState }) => (
-            <DateTimeField
-              error={fieldState.error?.message}
-              label="Expected"
-              minimum={new Date(now)}
-              mode="datetime"
-              onChange={field.onChange}
-              value={field.value}
-            />
-          )}
+        <DateTimeField
+          label="Expected"
+          minimum={new Date(now)}
+          mode="datetime"
+          {...expectedAtField}
         />
       )}
-      <Controller
-        control={control}
-        name="siteId"
-        render={({ field, fieldState }) => (
-          <SelectField
-            emptyHint="Your admin hasn't added any sites yet."
-            error={fieldState.error?.message}
-            label="Site"
-            onChange={field.onChange}
-            options={sites.map(({ id, name }) => ({ label: name, value: id }))}
-            placeholder="Choose a site"
-            value={field.value}
-          />
-        )}
-      />
+      <SiteField {...siteIdField} />
       <FormTextField
         control={control}
         hint="Used to reach them in an emergency."

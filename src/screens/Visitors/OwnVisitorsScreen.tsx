@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/atoms/Button';
 import { useGetOwnVisitorsInfiniteQuery } from '@/data/services/visitors';
+import { useSearchText } from '@/hooks/app/useSearchText';
 import { usePagedQuery } from '@/hooks/data/usePagedQuery';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { useSearchText } from '@/hooks/visitors/useSearchText';
 
 import { VisitorListLayout } from './VisitorListLayout';
 

@@ -17,10 +17,10 @@ import {
   type VisitorTab,
 } from '@/data/services/visitors';
 import { useUser } from '@/hooks/account/useUser';
+import { useSearchText } from '@/hooks/app/useSearchText';
 import { useAppSelector } from '@/hooks/app/useStore';
 import { useCachedQuery } from '@/hooks/data/useCachedQuery';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
-import { useSearchText } from '@/hooks/visitors/useSearchText';
 import { useSiteVisitors } from '@/hooks/visitors/useSiteVisitors';
 import { useVisitorActions } from '@/hooks/visitors/useVisitorActions';
 import { selectSites } from '@/store/selectors';

@@ -2,8 +2,8 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 
 import { useGetVisitorsInfiniteQuery } from '@/data/services/visitors';
+import { useSearchText } from '@/hooks/app/useSearchText';
 import { usePagedQuery } from '@/hooks/data/usePagedQuery';
-import { useSearchText } from '@/hooks/visitors/useSearchText';
 import type { ScreenProps } from '@/navigation/types';
 
 import { VisitorListLayout } from './VisitorListLayout';

@@ -8,8 +8,8 @@ import { ListScreen } from '@/components/templates/ListScreen';
 import type { ScreenFrameProps } from '@/components/templates/ScreenFrame';
 import type { Visitor } from '@/data/services/visitors';
 import { useNow } from '@/hooks/app/useNow';
+import type { SearchText } from '@/hooks/app/useSearchText';
 import type { PagedQuery } from '@/hooks/data/usePagedQuery';
-import type { SearchText } from '@/hooks/visitors/useSearchText';
 import type { VisitorActions } from '@/hooks/visitors/useVisitorActions';
 
 interface VisitorListLayoutProps extends Omit<ScreenFrameProps, 'children'> {

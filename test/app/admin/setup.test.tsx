@@ -18,14 +18,14 @@ test('the checklist does not count the admin as a user', async () => {
   expect(screen.getByText('4 of 5 done')).toBeOnTheScreen();
 });
 
-test('a finished set-up leaves Home clear', async () => {
+test('Home shows no checklist or warning after set-up', async () => {
   await renderAdminHome();
 
   expect(screen.queryByText('Set up Watchpost')).toBeNull();
   expect(screen.queryByText(/supervisor/)).toBeNull();
 });
 
-test('Home warns of a lone supervisor', async () => {
+test('Home warns when there is only one supervisor', async () => {
   await renderAdminHome({ supervisorCount: 1 });
 
   expect(screen.getByText('Add a second supervisor')).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('the checkpoint list sends an admin without sites to add one', async () => 
   expect(screen.getByText('New site')).toBeOnTheScreen();
 });
 
-test('a search goes to the server', async () => {
+test('a search is sent to the server, trimmed', async () => {
   const app = await renderAdminHome();
   await app.navigate('AdminUsers', {});
 

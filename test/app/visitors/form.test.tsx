@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { SITE_ID } from '../../factories/sites';
+import { createUser } from '../../factories/accounts';
+import { SITE_ID, SITE_NAME } from '../../factories/sites';
 import { enterText, pressControl, renderApp } from '../../support/renderApp';
 
 async function fillRequest() {
@@ -20,6 +21,16 @@ test('a request defaults to the user as host, at the current site', async () => 
   expect(api.getBodies('POST /visitors')).toMatchObject([
     { host: user.name, name: 'Bola Ajayi', siteId: SITE_ID },
   ]);
+});
+
+test('a host without a current site gets the only site', async () => {
+  const app = await renderApp({
+    user: createUser({ currentSiteId: null, role: 'staff' }),
+  });
+
+  await app.navigate('NewVisitor');
+
+  expect(screen.getByLabelText(`Site, ${SITE_NAME}`)).toBeOnTheScreen();
 });
 
 test('a sent request opens its detail', async () => {

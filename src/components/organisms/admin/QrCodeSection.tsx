@@ -6,14 +6,11 @@ import QRCode from 'react-native-qrcode-svg';
 import { radii, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { SectionLabel } from '@/components/atoms/SectionLabel';
-import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
-import { useConfirm } from '@/components/overlays/useConfirm';
-import { useToast } from '@/components/overlays/useToast';
 import { formatQrValue } from '@/data/labels/admin';
 import { adminApi, type RecordKey } from '@/data/services/admin';
-import { useErrorToast } from '@/hooks/data/useErrorToast';
 
+import { ConfirmedActionRow } from './ConfirmedActionRow';
 import { QrSheetRow } from './QrSheetRow';
 
 interface QrCodeSectionProps {
@@ -29,26 +26,7 @@ export function QrCodeSection({
   siteId,
   value,
 }: QrCodeSectionProps): ReactElement {
-  const confirm = useConfirm();
-  const displayToast = useToast();
-  const displayError = useErrorToast();
   const [replaceCode] = adminApi.useReplaceCodeMutation();
-
-  async function confirmAndReplace(): Promise<void> {
-    const isConfirmed = await confirm({
-      confirmLabel: 'Replace',
-      icon: RefreshCw,
-      message:
-        "The printed code stops working. You'll need to print the new one and put it up.",
-      title: 'Replace this code?',
-      tone: 'danger',
-    });
-    if (isConfirmed) {
-      await replaceCode(recordKey).unwrap();
-      displayToast({ message: 'Code replaced. Print the new one.' });
-    }
-  }
-
   return (
     <>
       <SectionLabel label={label} />
@@ -62,11 +40,17 @@ export function QrCodeSection({
           </AppText>
         </View>
         <QrSheetRow siteId={siteId} />
-        <ListRow
-          accessibilityLabel="Replace code"
+        <ConfirmedActionRow
+          confirmation={{
+            confirmLabel: 'Replace',
+            message:
+              "The printed code stops working. You'll need to print the new one and put it up.",
+            title: 'Replace this code?',
+          }}
           icon={RefreshCw}
-          onPress={() => void confirmAndReplace().catch(displayError)}
+          onConfirm={() => replaceCode(recordKey).unwrap()}
           subtitle="If it has been copied or stolen"
+          successMessage="Code replaced. Print the new one."
           title="Replace code"
         />
       </RowGroup>

@@ -1,18 +1,16 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
-import { useTheme } from '@/assets/theme';
-import { ListRow } from '@/components/molecules/ListRow';
 import { OptionSheet } from '@/components/organisms/OptionSheet';
-import { useDefaultSiteId } from '@/hooks/admin/useDefaultSiteId';
 import { useQrSheet } from '@/hooks/admin/useQrSheet';
 import { useAppSelector } from '@/hooks/app/useStore';
+import { useDefaultSiteId } from '@/hooks/forms/useDefaultSiteId';
 import { selectSites } from '@/store/selectors';
+
+import { ProgressRow } from './ProgressRow';
 
 /** Shares a site's printable codes. Without `siteId`, it asks which of several sites. */
 export function QrSheetRow({ siteId }: { siteId?: string }): ReactElement {
-  const { colors } = useTheme();
   const sites = useAppSelector(selectSites);
   const defaultSiteId = useDefaultSiteId(siteId);
   const { isPreparing, shareSheet } = useQrSheet();
@@ -20,26 +18,23 @@ export function QrSheetRow({ siteId }: { siteId?: string }): ReactElement {
 
   function shareOrChoose(id: string): void {
     const site = sites.find((candidate) => candidate.id === id);
-    if (!site) {
-      setIsChoosing(true);
-    } else if (!isPreparing) {
+    if (site) {
       shareSheet(site);
+    } else {
+      setIsChoosing(true);
     }
   }
 
   return (
     <>
-      <ListRow
-        accessibilityLabel="Print QR codes"
+      <ProgressRow
         icon={Printer}
+        isLoading={isPreparing}
         onPress={() => shareOrChoose(defaultSiteId)}
         subtitle={
           isPreparing ? 'Preparing the sheet' : "A site's codes as a PDF"
         }
         title="Print QR codes"
-        trailing={
-          isPreparing ? <ActivityIndicator color={colors.accent} /> : undefined
-        }
       />
       <OptionSheet
         emptyHint="Add a site first."

@@ -1,4 +1,4 @@
-import History from 'lucide-react-native/icons/history';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -71,7 +71,7 @@ export function ResourceFormScreen({
         <Banner icon={WifiOff} message="You're offline. Reconnect to save." />
       ) : (
         state.staleSince !== undefined && (
-          <StaleBanner updatedAt={state.staleSince} />
+          <StaleBanner isOffline={false} updatedAt={state.staleSince} />
         )
       )}
       {children}

@@ -44,11 +44,9 @@ export function ResourceListScreen<Name extends ResourceName>({
   const { formRoute, hint, icon, needsSite, noun, title } = RESOURCES[resource];
   const navigation = useAppNavigation();
   const hasSites = useAppSelector(selectSites).length > 0;
-  const { items, search, searchText, setSearchText, state } = useResourceList(
-    resource,
-    filter,
-  );
-  const isFiltered = search !== '' || Object.values(filter).some(Boolean);
+  const { items, searchText, state } = useResourceList(resource, filter);
+  const isFiltered =
+    searchText.search !== undefined || Object.values(filter).some(Boolean);
   const isEmpty = items.length === 0 && !isFiltered && !state.isLoading;
   const isSiteMissing = Boolean(needsSite) && !hasSites;
   const addedResource = isSiteMissing ? RESOURCES.sites : { formRoute, noun };
@@ -94,8 +92,8 @@ export function ResourceListScreen<Name extends ResourceName>({
           <>
             <SearchField
               label={`Search ${noun}s`}
-              onChangeText={setSearchText}
-              value={searchText}
+              onChangeText={searchText.setText}
+              value={searchText.text}
             />
             {children}
           </>

@@ -4,9 +4,8 @@ import { ChipRow } from '@/components/molecules/ChipRow';
 import { TextField } from '@/components/molecules/TextField';
 import { MAX_STATE_LENGTH } from '@/hooks/admin/forms/fields';
 import { useAppSelector } from '@/hooks/app/useStore';
+import type { ValueProps } from '@/hooks/forms/useField';
 import { selectSites } from '@/store/selectors';
-
-import type { ValueProps } from './bindField';
 
 /** Offers the sites' states, because a contact is matched to a site by this text. */
 export function StateField({

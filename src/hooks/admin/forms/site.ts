@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { FormDefinition } from '../useResourceForm';
-import { getPositionValues, positionShape, requireText } from './fields';
+import { requireText } from './fields';
+import { getPositionValues, positionShape } from './position';
 
 const schema = z.object({
   name: requireText("Enter the site's name."),

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 
 import { FormTextField } from '@/components/molecules/FormTextField';
-import { bindField } from '@/components/organisms/admin/bindField';
 import { PositionFields } from '@/components/organisms/admin/PositionFields';
 import { QrCodeSection } from '@/components/organisms/admin/QrCodeSection';
 import { ResourceFormScreen } from '@/components/organisms/admin/ResourceFormScreen';
-import { SiteField } from '@/components/organisms/admin/SiteField';
+import { SiteField } from '@/components/organisms/SiteField';
 import { CHECKPOINT_FORM } from '@/hooks/admin/forms/checkpoint';
 import { MAX_NAME_LENGTH } from '@/hooks/admin/forms/fields';
-import { useDefaultSiteId } from '@/hooks/admin/useDefaultSiteId';
 import { useResourceForm } from '@/hooks/admin/useResourceForm';
+import { useAppSelector } from '@/hooks/app/useStore';
+import { useDefaultSiteId } from '@/hooks/forms/useDefaultSiteId';
+import { useField } from '@/hooks/forms/useField';
 import type { ScreenProps } from '@/navigation/types';
+import { selectSites } from '@/store/selectors';
 
 export function CheckpointFormScreen({
   route: { params },
@@ -24,6 +25,12 @@ export function CheckpointFormScreen({
     siteId,
   });
   const { control } = form;
+  const latField = useField(control, 'lat');
+  const lngField = useField(control, 'lng');
+  const siteIdField = useField(control, 'siteId');
+  const site = useAppSelector(selectSites).find(
+    ({ id }) => id === siteIdField.value,
+  );
   return (
     <ResourceFormScreen editor={editor}>
       <FormTextField
@@ -37,14 +44,8 @@ export function CheckpointFormScreen({
         maxLength={MAX_NAME_LENGTH}
         name="label"
       />
-      {!record && (
-        <Controller
-          control={control}
-          name="siteId"
-          render={(field) => <SiteField {...bindField(field)} />}
-        />
-      )}
-      <PositionFields control={control} />
+      {!record && <SiteField {...siteIdField} />}
+      <PositionFields lat={latField} lng={lngField} site={site} />
       {record && (
         <QrCodeSection
           label="QR code"

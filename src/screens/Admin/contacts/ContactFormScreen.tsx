@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
 
-import { Field } from '@/components/molecules/Field';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import type { Option } from '@/components/molecules/option';
-import { SegmentedControl } from '@/components/molecules/SegmentedControl';
-import { bindField } from '@/components/organisms/admin/bindField';
 import { ResourceFormScreen } from '@/components/organisms/admin/ResourceFormScreen';
+import { SegmentedField } from '@/components/organisms/admin/SegmentedField';
 import { StateField } from '@/components/organisms/admin/StateField';
 import { SERVICE_APPEARANCES } from '@/components/organisms/contacts/appearance';
 import { SelectField } from '@/components/organisms/SelectField';
@@ -15,6 +12,7 @@ import type { Schemas } from '@/data/types';
 import { CONTACT_FORM } from '@/hooks/admin/forms/contact';
 import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '@/hooks/admin/forms/fields';
 import { useResourceForm } from '@/hooks/admin/useResourceForm';
+import { useField } from '@/hooks/forms/useField';
 import type { ScreenProps } from '@/navigation/types';
 
 const SCOPE_OPTIONS: Option<Schemas['ContactScope']>[] = [
@@ -41,7 +39,9 @@ export function ContactFormScreen({
     state: '',
   });
   const { control } = form;
-  const scope = useWatch({ control, name: 'scope' });
+  const scopeField = useField(control, 'scope');
+  const serviceField = useField(control, 'service');
+  const stateField = useField(control, 'state');
   return (
     <ResourceFormScreen editor={editor}>
       <FormTextField
@@ -59,37 +59,13 @@ export function ContactFormScreen({
         maxLength={MAX_PHONE_LENGTH}
         name="number"
       />
-      <Controller
-        control={control}
-        name="service"
-        render={(field) => (
-          <SelectField
-            label="Service"
-            options={SERVICE_OPTIONS}
-            {...bindField(field)}
-          />
-        )}
+      <SelectField
+        label="Service"
+        options={SERVICE_OPTIONS}
+        {...serviceField}
       />
-      <Field label="Area">
-        <Controller
-          control={control}
-          name="scope"
-          render={(field) => (
-            <SegmentedControl
-              label="Area"
-              options={SCOPE_OPTIONS}
-              {...bindField(field)}
-            />
-          )}
-        />
-      </Field>
-      {scope === 'state' && (
-        <Controller
-          control={control}
-          name="state"
-          render={(field) => <StateField {...bindField(field)} />}
-        />
-      )}
+      <SegmentedField label="Area" options={SCOPE_OPTIONS} {...scopeField} />
+      {scopeField.value === 'state' && <StateField {...stateField} />}
     </ResourceFormScreen>
   );
 }

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import type { ValueProps } from '@/components/organisms/admin/bindField';
 import { SelectField } from '@/components/organisms/SelectField';
 import { ROLE_LABELS } from '@/data/labels/accounts';
 import type { AdminRecord } from '@/data/services/admin';
 import { useResourceList } from '@/hooks/admin/useResourceList';
+import type { ValueProps } from '@/hooks/forms/useField';
 import { joinDetails } from '@/utils/text';
 
 interface AssigneeFieldProps extends ValueProps<string> {
@@ -17,7 +17,7 @@ export function AssigneeField({
   schedule,
   value,
 }: AssigneeFieldProps): ReactElement {
-  const { items, setSearchText, state } = useResourceList('users', {
+  const { items, searchText, state } = useResourceList('users', {
     canPatrol: true,
   });
   // The chosen user leaves `items` when the search changes.
@@ -44,7 +44,7 @@ export function AssigneeField({
         errorMessage: items.length === 0 ? state.errorMessage : undefined,
         isLoading: Boolean(state.isLoading),
         onRetry: state.onRefresh,
-        onSearch: setSearchText,
+        onSearch: searchText.setText,
       }}
       value={value}
       valueText={chosenName ?? schedule?.assigneeName}

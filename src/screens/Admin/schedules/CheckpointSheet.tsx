@@ -7,21 +7,23 @@ import { Divider } from '@/components/atoms/Divider';
 import { Touchable } from '@/components/atoms/Touchable';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
-import type { ValueProps } from '@/components/organisms/admin/bindField';
 import { BottomSheet } from '@/components/organisms/BottomSheet';
 import type { AdminRecord } from '@/data/services/admin';
+import type { ValueProps } from '@/hooks/forms/useField';
 
 import { OrderNumber } from './OrderNumber';
 
 interface CheckpointSheetProps extends ValueProps<string[]> {
   checkpoints: AdminRecord<'checkpoints'>[];
   isOpen: boolean;
+  onAddCheckpoint: () => void;
   onClose: () => void;
 }
 
 export function CheckpointSheet({
   checkpoints,
   isOpen,
+  onAddCheckpoint,
   onChange,
   onClose,
   value,
@@ -41,7 +43,8 @@ export function CheckpointSheet({
         keyExtractor={({ id }) => id}
         ListEmptyComponent={
           <EmptyState
-            hint="Add them under Admin, Checkpoints."
+            action={{ label: 'Add checkpoint', onPress: onAddCheckpoint }}
+            hint="Add one, and come straight back to this schedule."
             icon={QrCode}
             title="This site has no checkpoints"
           />

@@ -11,9 +11,10 @@ import { Field } from '@/components/molecules/Field';
 import { ListRow } from '@/components/molecules/ListRow';
 import { QueryFallback } from '@/components/molecules/QueryFallback';
 import { RowGroup } from '@/components/molecules/RowGroup';
-import type { ValueProps } from '@/components/organisms/admin/bindField';
 import { adminApi } from '@/data/services/admin';
 import { useCachedQuery } from '@/hooks/data/useCachedQuery';
+import type { ValueProps } from '@/hooks/forms/useField';
+import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
 import { CheckpointSheet } from './CheckpointSheet';
 import { OrderNumber } from './OrderNumber';
@@ -24,6 +25,7 @@ export function CheckpointsField({
   siteId,
   value,
 }: ValueProps<string[]> & { siteId: string }): ReactElement {
+  const navigation = useAppNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
   const { data, state } = useCachedQuery(
     adminApi.useGetSiteCheckpointsQuery(siteId),
@@ -79,6 +81,10 @@ export function CheckpointsField({
       <CheckpointSheet
         checkpoints={data.results}
         isOpen={isChoosing}
+        onAddCheckpoint={() => {
+          setIsChoosing(false);
+          navigation.navigate('AdminCheckpoint', { siteId });
+        }}
         onChange={onChange}
         onClose={() => setIsChoosing(false)}
         value={ids}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 
-/** A checkpoint's place in the patrol. An `index` of -1 draws an empty ring. */
+/** A checkpoint's number in the patrol order. An `index` of -1 draws an empty ring. */
 export function OrderNumber({ index }: { index: number }): ReactElement {
   const { colors, tones } = useTheme();
   return index < 0 ? (

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
 
 import { SectionLabel } from '@/components/atoms/SectionLabel';
 import { FormTextField } from '@/components/molecules/FormTextField';
-import { bindField } from '@/components/organisms/admin/bindField';
 import { ResourceFormScreen } from '@/components/organisms/admin/ResourceFormScreen';
-import { SiteField } from '@/components/organisms/admin/SiteField';
 import { DateTimeField } from '@/components/organisms/DateTimeField';
+import { SiteField } from '@/components/organisms/SiteField';
 import { WEEKDAYS } from '@/data/labels/admin';
 import { MAX_NAME_LENGTH } from '@/hooks/admin/forms/fields';
 import { SCHEDULE_FORM } from '@/hooks/admin/forms/schedule';
-import { useDefaultSiteId } from '@/hooks/admin/useDefaultSiteId';
 import { useResourceForm } from '@/hooks/admin/useResourceForm';
+import { useDefaultSiteId } from '@/hooks/forms/useDefaultSiteId';
+import { useField } from '@/hooks/forms/useField';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AssigneeField } from './AssigneeField';
@@ -32,12 +31,16 @@ export function ScheduleFormScreen({
     windowMin: '30',
   });
   const { control } = form;
-  const siteId = useWatch({ control, name: 'siteId' });
+  const assigneeIdField = useField(control, 'assigneeId');
+  const checkpointIdsField = useField(control, 'checkpointIds');
+  const siteIdField = useField(control, 'siteId');
+  const startTimeField = useField(control, 'startTime');
+  const weekdaysField = useField(control, 'weekdays');
+  const siteId = siteIdField.value;
 
   function changeSite(newSiteId: string): void {
     if (newSiteId !== siteId) {
-      const options = { shouldDirty: true, shouldValidate: true };
-      form.setValue('siteId', newSiteId, options);
+      siteIdField.onChange(newSiteId);
       form.setValue('checkpointIds', [], { shouldDirty: true });
     }
   }
@@ -50,47 +53,19 @@ export function ScheduleFormScreen({
         maxLength={MAX_NAME_LENGTH}
         name="name"
       />
-      <Controller
-        control={control}
-        name="siteId"
-        render={(field) => (
-          <SiteField {...bindField(field)} onChange={changeSite} />
-        )}
-      />
+      <SiteField {...siteIdField} onChange={changeSite} />
       {siteId !== '' && (
-        <Controller
-          control={control}
-          name="checkpointIds"
-          render={(field) => (
-            <CheckpointsField siteId={siteId} {...bindField(field)} />
-          )}
-        />
+        <CheckpointsField siteId={siteId} {...checkpointIdsField} />
       )}
-      <Controller
-        control={control}
-        name="assigneeId"
-        render={(field) => (
-          <AssigneeField schedule={record} {...bindField(field)} />
-        )}
-      />
+      <AssigneeField schedule={record} {...assigneeIdField} />
       <SectionLabel label="When" />
-      <Controller
-        control={control}
-        name="startTime"
-        render={(field) => (
-          <DateTimeField
-            hint="In the site's time zone."
-            label="Start time"
-            mode="time"
-            {...bindField(field)}
-          />
-        )}
+      <DateTimeField
+        hint="In the site's time zone."
+        label="Start time"
+        mode="time"
+        {...startTimeField}
       />
-      <Controller
-        control={control}
-        name="weekdays"
-        render={(field) => <WeekdaysField {...bindField(field)} />}
-      />
+      <WeekdaysField {...weekdaysField} />
       <FormTextField
         control={control}
         hint="A patrol that hasn't started by then is missed."

@@ -5,8 +5,8 @@ import { radii, spacing, TOUCH_TARGET_SIZE, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Touchable } from '@/components/atoms/Touchable';
 import { Field } from '@/components/molecules/Field';
-import type { ValueProps } from '@/components/organisms/admin/bindField';
 import { formatWeekday, formatWeekdays, WEEKDAYS } from '@/data/labels/admin';
+import type { ValueProps } from '@/hooks/forms/useField';
 
 const MIN_SINGLE_ROW_WIDTH =
   WEEKDAYS.length * TOUCH_TARGET_SIZE + 2 * spacing.lg;
@@ -23,10 +23,10 @@ export function WeekdaysField({
     borderColor: tones.accent.fill,
   };
 
-  function toggleWeekday(toggled: number): void {
+  function toggleWeekday(toggledWeekday: number): void {
     onChange(
       WEEKDAYS.filter(
-        (weekday) => value.includes(weekday) !== (weekday === toggled),
+        (weekday) => value.includes(weekday) !== (weekday === toggledWeekday),
       ),
     );
   }

@@ -1,9 +1,7 @@
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 
 import { FormTextField } from '@/components/molecules/FormTextField';
-import { bindField } from '@/components/organisms/admin/bindField';
 import { PositionFields } from '@/components/organisms/admin/PositionFields';
 import { QrCodeSection } from '@/components/organisms/admin/QrCodeSection';
 import { ResourceFormScreen } from '@/components/organisms/admin/ResourceFormScreen';
@@ -11,6 +9,7 @@ import { StateField } from '@/components/organisms/admin/StateField';
 import { MAX_NAME_LENGTH } from '@/hooks/admin/forms/fields';
 import { SITE_FORM } from '@/hooks/admin/forms/site';
 import { useResourceForm } from '@/hooks/admin/useResourceForm';
+import { useField } from '@/hooks/forms/useField';
 import type { ScreenProps } from '@/navigation/types';
 
 import { TimeZoneField } from './TimeZoneField';
@@ -26,6 +25,10 @@ export function SiteFormScreen({
     timeZone: DateTime.local().zoneName,
   });
   const { control } = form;
+  const latField = useField(control, 'lat');
+  const lngField = useField(control, 'lng');
+  const stateField = useField(control, 'state');
+  const timeZoneField = useField(control, 'timeZone');
   return (
     <ResourceFormScreen editor={editor}>
       <FormTextField
@@ -35,17 +38,9 @@ export function SiteFormScreen({
         maxLength={MAX_NAME_LENGTH}
         name="name"
       />
-      <Controller
-        control={control}
-        name="state"
-        render={(field) => <StateField {...bindField(field)} />}
-      />
-      <Controller
-        control={control}
-        name="timeZone"
-        render={(field) => <TimeZoneField {...bindField(field)} />}
-      />
-      <PositionFields control={control} />
+      <StateField {...stateField} />
+      <TimeZoneField {...timeZoneField} />
+      <PositionFields lat={latField} lng={lngField} />
       {record && (
         <QrCodeSection
           label="Assembly point"

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import type { ValueProps } from '@/components/organisms/admin/bindField';
 import { SelectField } from '@/components/organisms/SelectField';
 import { formatTimeZone } from '@/data/labels/admin';
 import { adminApi } from '@/data/services/admin';
 import { useCachedQuery } from '@/hooks/data/useCachedQuery';
+import type { ValueProps } from '@/hooks/forms/useField';
 
 /** The names come from the server, because Hermes cannot list time zones. */
 export function TimeZoneField(props: ValueProps<string>): ReactElement {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { Banner } from '@/components/molecules/Banner';
 import { ToggleRow } from '@/components/molecules/ToggleRow';
-import type { ValueProps } from '@/components/organisms/admin/bindField';
+import type { ValueProps } from '@/hooks/forms/useField';
 
 export function ActiveField({
   error,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TextField } from '@/components/molecules/TextField';
-import type { ValueProps } from '@/components/organisms/admin/bindField';
+import type { ValueProps } from '@/hooks/forms/useField';
 import { PasswordChecklist } from '@/screens/Account/PasswordChecklist';
 import { MAX_PASSWORD_LENGTH } from '@/utils/passwordPolicy';
 

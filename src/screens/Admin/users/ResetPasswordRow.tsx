@@ -1,12 +1,8 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/atoms/AppText';
-import { Button } from '@/components/atoms/Button';
-import { ListRow } from '@/components/molecules/ListRow';
-import { BottomSheet } from '@/components/organisms/BottomSheet';
-import { useToast } from '@/components/overlays/useToast';
-import { toRequestError } from '@/data/errors';
+import { SheetEditorRow } from '@/components/organisms/admin/SheetEditorRow';
 import { adminApi, type AdminRecord } from '@/data/services/admin';
 import {
   isPasswordValid,
@@ -27,56 +23,28 @@ export function ResetPasswordRow({
 }: {
   user: AdminRecord<'users'>;
 }): ReactElement {
-  const displayToast = useToast();
-  const [resetPassword, { isLoading }] = adminApi.useResetPasswordMutation();
-  const [isOpen, setIsOpen] = useState(false);
-  const [password, setPassword] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const title = user.hasPassword ? 'Reset password' : 'Set a password';
-
-  async function savePassword(): Promise<void> {
-    if (!isPasswordValid(password)) {
-      setErrorMessage(PASSWORD_POLICY_MESSAGE);
-      return;
-    }
-    const { error } = await resetPassword({ password, userId: user.id });
-    setErrorMessage(error && toRequestError(error).message);
-    if (!error) {
-      setIsOpen(false);
-      setPassword('');
-      displayToast({ message: `${user.name} has a new password` });
-    }
-  }
-
+  const [resetPassword] = adminApi.useResetPasswordMutation();
   return (
-    <>
-      <ListRow
-        icon={KeyRound}
-        onPress={() => setIsOpen(true)}
-        subtitle={describePassword(user)}
-        title={title}
-      />
-      <BottomSheet
-        actions={
-          <Button
-            isLoading={isLoading}
-            label="Save password"
-            onPress={() => void savePassword()}
-          />
-        }
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={title}
-      >
-        <AppText color="textSecondary">
-          {`This signs ${user.name} out on every phone.`}
-        </AppText>
-        <InitialPasswordField
-          error={errorMessage}
-          onChange={setPassword}
-          value={password}
-        />
-      </BottomSheet>
-    </>
+    <SheetEditorRow
+      icon={KeyRound}
+      invalidMessage={PASSWORD_POLICY_MESSAGE}
+      isValid={isPasswordValid}
+      onSave={(password) =>
+        resetPassword({ password, userId: user.id }).unwrap()
+      }
+      saveLabel="Save password"
+      subtitle={describePassword(user)}
+      successMessage={`${user.name} has a new password`}
+      title={user.hasPassword ? 'Reset password' : 'Set a password'}
+    >
+      {(field) => (
+        <>
+          <AppText color="textSecondary">
+            {`This signs ${user.name} out on every phone.`}
+          </AppText>
+          <InitialPasswordField {...field} />
+        </>
+      )}
+    </SheetEditorRow>
   );
 }

@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { SectionLabel } from '@/components/atoms/SectionLabel';
-import { Field } from '@/components/molecules/Field';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import type { Option } from '@/components/molecules/option';
 import { RowGroup } from '@/components/molecules/RowGroup';
-import { SegmentedControl } from '@/components/molecules/SegmentedControl';
-import { bindField } from '@/components/organisms/admin/bindField';
 import { ResourceFormScreen } from '@/components/organisms/admin/ResourceFormScreen';
-import { SiteField } from '@/components/organisms/admin/SiteField';
+import { SegmentedField } from '@/components/organisms/admin/SegmentedField';
 import { SelectField } from '@/components/organisms/SelectField';
+import { SiteField } from '@/components/organisms/SiteField';
 import type { Schemas } from '@/data/types';
 import { MAX_NAME_LENGTH, MAX_PHONE_LENGTH } from '@/hooks/admin/forms/fields';
 import { MAX_EMAIL_LENGTH, USER_FORM } from '@/hooks/admin/forms/user';
-import { useDefaultSiteId } from '@/hooks/admin/useDefaultSiteId';
 import { useOverview } from '@/hooks/admin/useOverview';
 import { useResourceForm } from '@/hooks/admin/useResourceForm';
+import { useDefaultSiteId } from '@/hooks/forms/useDefaultSiteId';
+import { useField } from '@/hooks/forms/useField';
 import type { ScreenProps } from '@/navigation/types';
 
 import { ActiveField } from './ActiveField';
@@ -46,11 +45,12 @@ export function UserFormScreen({
     siteId,
   });
   const { control } = form;
-  const [email, signInMethod] = useWatch({
-    control,
-    name: ['email', 'signInMethod'],
-  });
-  const isEmailNew = email !== record?.email;
+  const initialPasswordField = useField(control, 'initialPassword');
+  const isActiveField = useField(control, 'isActive');
+  const roleField = useField(control, 'role');
+  const signInMethodField = useField(control, 'signInMethod');
+  const siteIdField = useField(control, 'siteId');
+  const isEmailNew = useWatch({ control, name: 'email' }) !== record?.email;
   return (
     <ResourceFormScreen editor={editor}>
       <FormTextField
@@ -85,54 +85,23 @@ export function UserFormScreen({
         maxLength={MAX_PHONE_LENGTH}
         name="phone"
       />
-      <Controller
-        control={control}
-        name="role"
-        render={(field) => (
-          <SelectField
-            label="Role"
-            options={ROLE_OPTIONS}
-            {...bindField(field)}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="siteId"
-        render={(field) => <SiteField isOptional {...bindField(field)} />}
-      />
+      <SelectField label="Role" options={ROLE_OPTIONS} {...roleField} />
+      <SiteField isOptional {...siteIdField} />
       {!record && hasSso && (
-        <Field label="Signs in with">
-          <Controller
-            control={control}
-            name="signInMethod"
-            render={({ field }) => (
-              <SegmentedControl
-                label="Signs in with"
-                onChange={field.onChange}
-                options={METHOD_OPTIONS}
-                value={field.value}
-              />
-            )}
-          />
-        </Field>
-      )}
-      {signInMethod === 'password' && (
-        <Controller
-          control={control}
-          name="initialPassword"
-          render={(field) => <InitialPasswordField {...bindField(field)} />}
+        <SegmentedField
+          label="Signs in with"
+          options={METHOD_OPTIONS}
+          {...signInMethodField}
         />
+      )}
+      {signInMethodField.value === 'password' && (
+        <InitialPasswordField {...initialPasswordField} />
       )}
       {record && (
         <>
           <SectionLabel label="Access" />
           <RowGroup>
-            <Controller
-              control={control}
-              name="isActive"
-              render={(field) => <ActiveField {...bindField(field)} />}
-            />
+            <ActiveField {...isActiveField} />
             {record.allowedActions.includes('reset_password') && (
               <ResetPasswordRow user={record} />
             )}

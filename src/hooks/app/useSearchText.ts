@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useDebouncedValue } from '@/hooks/app/useDebouncedValue';
+import { useDebouncedValue } from './useDebouncedValue';
 
 export interface SearchText {
   /** The debounced query parameter, or undefined while the field is blank. */
@@ -9,10 +9,8 @@ export interface SearchText {
   text: string;
 }
 
-const MAX_SEARCH_LENGTH = 100;
-
 export function useSearchText(): SearchText {
   const [text, setText] = useState('');
-  const search = useDebouncedValue(text.trim().slice(0, MAX_SEARCH_LENGTH));
+  const search = useDebouncedValue(text.trim());
   return { search: (text && search) || undefined, setText, text };
 }

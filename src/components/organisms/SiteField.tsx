@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { SelectField } from '@/components/organisms/SelectField';
 import { useAppSelector } from '@/hooks/app/useStore';
+import type { ValueProps } from '@/hooks/forms/useField';
 import { selectSites } from '@/store/selectors';
 
-import type { ValueProps } from './bindField';
+import { SelectField } from './SelectField';
 
 const NO_SITE = { label: 'No site', value: '' };
 
@@ -18,10 +18,11 @@ export function SiteField({
   }));
   return (
     <SelectField
-      emptyHint="Add a site first."
+      emptyHint="An admin needs to add a site first."
       isOptional={isOptional}
       label="Site"
       options={isOptional ? [NO_SITE, ...options] : options}
+      placeholder="Choose a site"
       {...valueProps}
     />
   );
