@@ -1,5 +1,6 @@
 """Draws a site's QR codes as an A4 PDF of cards to cut out."""
 
+import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
@@ -50,9 +51,20 @@ class QrSheet(FPDF):
         self.set_font("main")
         self.set_fallback_fonts(fallback_names)
 
-    def can_print(self, text: str) -> bool:
+    def make_printable(self, text: str) -> str | None:
+        """Remove the emoji that no font has. Return None if any other character is missing."""
         fonts = [cast(TTFFont, font) for font in self.fonts.values()]
-        return all(any(ord(character) in font.cmap for font in fonts) for character in text)
+        missing_characters = {
+            character
+            for character in text
+            if all(ord(character) not in font.cmap for font in fonts)
+        }
+        if not all(map(_is_emoji_part, missing_characters)):
+            return None
+        printable_text = "".join(
+            character for character in text if character not in missing_characters
+        )
+        return " ".join(printable_text.split()) or None
 
     def draw_card(self, index: int, card: Card, site_name: str) -> None:
         row, column = divmod(index % (COLUMN_COUNT * ROW_COUNT), COLUMN_COUNT)
@@ -104,20 +116,23 @@ class QrSheet(FPDF):
                     self.rect(x, y, module_size, module_size, style="DF")
 
 
+def _is_emoji_part(character: str) -> bool:
+    # Pictographs, skin tones, joiners, keycaps and the emoji variation selector.
+    return unicodedata.category(character) in {"So", "Sk", "Cf", "Me"} or character == "\ufe0f"
+
+
 def render_qr_sheet(site: Site, checkpoints: Iterable[Checkpoint]) -> bytes:
-    """Return the PDF. A name with a character that no font has is replaced, never garbled."""
+    """Return the PDF. A name with a letter that no font has is replaced, never garbled."""
     sheet = QrSheet()
     sheet.set_title(f"{site.name}: QR codes")
     sheet.set_line_width(0.05)
     cards = [Card("Assembly point", site.assembly_qr_value, "Scan in Watchpost during a muster.")]
     for number, checkpoint in enumerate(checkpoints, start=1):
-        if sheet.can_print(checkpoint.label):
-            cards.append(
-                Card(checkpoint.label, checkpoint.qr_value, "Scan in Watchpost on patrol.")
-            )
+        if label := sheet.make_printable(checkpoint.label):
+            cards.append(Card(label, checkpoint.qr_value, "Scan in Watchpost on patrol."))
         else:
             cards.append(Card(f"Checkpoint {number}", checkpoint.qr_value, UNPRINTABLE_NOTE))
-    site_name = site.name if sheet.can_print(site.name) else "Watchpost"
+    site_name = sheet.make_printable(site.name) or "Watchpost"
     for index, card in enumerate(cards):
         sheet.draw_card(index, card, site_name)
     return bytes(sheet.output())

@@ -1,6 +1,7 @@
 from django.db.models import F, QuerySet
 
 from watchpost.accounts.models import User
+from watchpost.accounts.services import set_current_site
 from watchpost.administration.auditing import Description, audit_changes
 from watchpost.administration.resources import common, schedules
 from watchpost.alerts.choices import AlertType
@@ -17,12 +18,15 @@ from watchpost.sites.models import Site
 def save_site(actor: User, site: Site, values: common.Values) -> None:
     sites = Site.objects.for_organisation(actor.organisation_id).unarchived()
     common.check_record_count(site, sites, "sites")
+    is_first_site = not sites.exists()
     old_time_zone = site.time_zone
     with audit_changes(actor, site, _describe_site):
         state = common.resolve_state(site, values.get("state", site.state))
         common.assign_values(site, {**values, "state": state})
         common.check_unique(site, sites, "name", "Another site already has this name.")
         site.save()
+    if is_first_site:
+        set_current_site(user=actor, site_id=site.id)
     if site.time_zone != old_time_zone:
         synchronise_schedules(_get_schedules(site))
     common.refresh_phones(actor)

@@ -48,6 +48,13 @@ def test_a_label_that_no_font_has_is_replaced_with_a_note(api, site):
     assert UNPRINTABLE_NOTE in extract_text(download_sheet(api, site))
 
 
+@pytest.mark.parametrize("emoji", ["🚧", "👷🏾\u200d♀\ufe0f", "🇳🇬"])
+def test_a_label_is_printed_without_its_emoji(api, site, emoji):
+    CheckpointFactory(site=site, label=f"North {emoji} gate")
+
+    assert "North gate" in extract_text(download_sheet(api, site))
+
+
 def test_a_fallback_font_prints_what_the_main_one_lacks(api, site, settings, tmp_path):
     font = TTFont(FONT_PATH)
     for table in font["cmap"].tables:

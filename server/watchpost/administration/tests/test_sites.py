@@ -25,6 +25,20 @@ def test_an_invalid_value_is_reported_under_its_field(api, name, value):
     assert get_invalid_fields(api.post("/admin/sites", {**SITE_BODY, name: value})) == [name]
 
 
+def test_the_first_site_becomes_the_admins_current_site(organisation):
+    api = create_client(UserFactory(organisation=organisation, current_site=None, role="admin"))
+
+    site_id = api.post("/admin/sites", SITE_BODY).json()["id"]
+
+    assert api.get("/me").json()["currentSiteId"] == site_id
+
+
+def test_a_later_site_does_not_change_the_admins_current_site(api, site):
+    api.post("/admin/sites", SITE_BODY)
+
+    assert api.get("/me").json()["currentSiteId"] == str(site.id)
+
+
 def test_a_name_is_unique_in_any_letter_case(api, site):
     response = api.post("/admin/sites", {**SITE_BODY, "name": site.name.upper()})
 
