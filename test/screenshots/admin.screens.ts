@@ -83,7 +83,9 @@ test('a new organisation', async ({ capture, openPhone, stack }) => {
   });
   await pressButtons(admin, 'Type them', 'Use my location');
   await capture(admin, '06-new-site');
-  await pressButtons(admin, 'Save site', 'Back');
+  await pressButtons(admin, 'Save site');
+  await admin.getButton(/^Palmgrove Estate,/).waitFor();
+  await pressButtons(admin, 'Back');
   await admin.getText('1 of 5 done').waitFor();
   await capture(admin, '07-checklist-progress');
   await pressButtons(admin, 'Users, to do', 'Add user');

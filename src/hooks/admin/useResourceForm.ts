@@ -6,6 +6,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { useToast } from '@/components/overlays/useToast';
@@ -17,7 +18,6 @@ import {
   type ResourceName,
 } from '@/data/services/admin';
 import { useCachedQuery } from '@/hooks/data/useCachedQuery';
-import { useErrorToast } from '@/hooks/data/useErrorToast';
 import { setServerErrors } from '@/hooks/forms/setServerErrors';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
@@ -34,6 +34,8 @@ export interface FormDefinition<Name extends ResourceName, Values> {
 export interface ResourceEditor {
   /** Leaves the screen without asking about unsaved changes. */
   closeForm: () => void;
+  /** Why the last save failed. */
+  errorMessage: string | undefined;
   id: string | undefined;
   isSubmitting: boolean;
   /** Undefined until an existing record has loaded. */
@@ -60,7 +62,6 @@ export function useResourceForm<
   const { resource } = definition;
   const navigation = useAppNavigation();
   const displayToast = useToast();
-  const displayError = useErrorToast();
   const [createRecord] = adminApi.useCreateAdminRecordMutation();
   const [updateRecord] = adminApi.useUpdateAdminRecordMutation();
   const { data: record, state } = useCachedQuery<AdminRecord<Name>>(
@@ -73,7 +74,7 @@ export function useResourceForm<
     resolver: zodResolver(definition.schema),
     values: savedValues,
   });
-  const { dirtyFields, isSubmitting } = form.formState;
+  const { dirtyFields, errors, isSubmitting } = form.formState;
   const allowLeaving = useDiscardGuard(Object.keys(dirtyFields).length > 0);
 
   function closeForm(): void {
@@ -106,24 +107,29 @@ export function useResourceForm<
       closeForm();
     } catch (error) {
       setServerErrors(form, error);
-      displayError(error);
     }
   }
 
-  const submit = form.handleSubmit(saveRecord, () =>
-    // The invalid field may be out of view.
-    displayToast({ message: 'Some details need correcting.', tone: 'danger' }),
-  );
+  const submit = form.handleSubmit(saveRecord);
+  // The invalid field may be out of view.
+  const invalidMessage =
+    Object.keys(errors).length > 0
+      ? 'Some details need correcting.'
+      : undefined;
 
   return {
     editor: {
       closeForm,
+      errorMessage: errors.root?.message ?? invalidMessage,
       id,
       isSubmitting,
       recordName: record && definition.getRecordName(record),
       resource,
       state,
-      submitForm: () => void submit(),
+      submitForm: () => {
+        Keyboard.dismiss();
+        void submit();
+      },
     },
     form,
     record,

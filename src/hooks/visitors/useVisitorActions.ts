@@ -1,3 +1,5 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useRef, useState } from 'react';
 
 import { useConfirm } from '@/components/overlays/useConfirm';
@@ -98,7 +100,11 @@ export function useVisitorActions(): VisitorActions {
     const message = getConfirmMessage(visitor, action);
     const label = ACTION_LABELS[action];
     const title = `${label} ${visitor.name}?`;
-    if (!message || (await confirm({ confirmLabel: label, message, title }))) {
+    const icon = action === 'check_out' ? LogOut : CalendarClock;
+    if (
+      !message ||
+      (await confirm({ confirmLabel: label, icon, message, title }))
+    ) {
       await sendAction(visitor, action);
     }
   }

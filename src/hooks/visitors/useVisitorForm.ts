@@ -3,6 +3,7 @@ import { StackActions } from '@react-navigation/native';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
@@ -81,5 +82,10 @@ export function useVisitorForm(
     }
   });
 
-  return { form, submitForm: () => void submit() };
+  function submitForm(): void {
+    Keyboard.dismiss();
+    void submit();
+  }
+
+  return { form, submitForm };
 }

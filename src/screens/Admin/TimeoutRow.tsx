@@ -39,10 +39,6 @@ export function TimeoutRow({ seconds }: { seconds: number }): ReactElement {
     >
       {({ error, onChange, value }) => (
         <>
-          <AppText color="textSecondary">
-            If nobody acknowledges an alert in this time, it also goes to every
-            supervisor, in the app and by email.
-          </AppText>
           <TextField
             error={error}
             hint={RANGE_TEXT}
@@ -52,6 +48,10 @@ export function TimeoutRow({ seconds }: { seconds: number }): ReactElement {
             onChangeText={onChange}
             value={value}
           />
+          <AppText color="textSecondary">
+            If nobody acknowledges an alert in this time, it also goes to every
+            supervisor, in the app and by email.
+          </AppText>
         </>
       )}
     </SheetEditorRow>

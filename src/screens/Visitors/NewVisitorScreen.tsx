@@ -1,9 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/atoms/Button';
-import { Banner } from '@/components/molecules/Banner';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { DateTimeField } from '@/components/organisms/DateTimeField';
 import { SiteField } from '@/components/organisms/SiteField';
@@ -11,6 +8,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useNow } from '@/hooks/app/useNow';
 import { useAppSelector } from '@/hooks/app/useStore';
 import { useField } from '@/hooks/forms/useField';
+import { useFormNotice } from '@/hooks/forms/useFormNotice';
 import { MAX_LENGTHS, useVisitorForm } from '@/hooks/visitors/useVisitorForm';
 import type { ScreenProps } from '@/navigation/types';
 import { selectConnectionStatus } from '@/store/slices/connection';
@@ -24,24 +22,11 @@ export function NewVisitorScreen({
   const expectedAtField = useField(control, 'expectedAt');
   const siteIdField = useField(control, 'siteId');
   const isOffline = useAppSelector(selectConnectionStatus) === 'offline';
+  const notice = useFormNotice({
+    errorMessage: formState.errors.root?.message,
+    isOffline,
+  });
   const now = useNow();
-  const failureMessage = formState.errors.root?.message;
-
-  /** Sits above the button, where it stays visible however far the form has scrolled. */
-  function renderNotice(): ReactElement | undefined {
-    if (isOffline) {
-      return (
-        <Banner
-          icon={WifiOff}
-          message="You're offline. You need a connection to send this."
-        />
-      );
-    }
-    return failureMessage === undefined ? undefined : (
-      <Banner icon={CircleAlert} message={failureMessage} tone="danger" />
-    );
-  }
-
   return (
     <Screen
       actions={
@@ -52,7 +37,7 @@ export function NewVisitorScreen({
           onPress={submitForm}
         />
       }
-      leadAction={renderNotice()}
+      leadAction={notice}
       title={isWalkIn ? 'Register a walk-in' : 'Request a visit'}
     >
       <FormTextField

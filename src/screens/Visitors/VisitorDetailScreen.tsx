@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/atoms/Badge';
 import { SectionLabel } from '@/components/atoms/SectionLabel';
+import { NotAllowedState } from '@/components/molecules/NotAllowedState';
 import { QueryFallback } from '@/components/molecules/QueryFallback';
 import { StaleBanner } from '@/components/molecules/StaleBanner';
 import { ActionsBlockedBanner } from '@/components/organisms/visitors/ActionsBlockedBanner';
@@ -27,10 +28,17 @@ export function VisitorDetailScreen({
   const isOutdated =
     data && summary && getElapsedMs(data.actedAt, summary.actedAt) > 0;
   const detail = isOutdated ? undefined : data;
-  const visitor = state.isForbidden ? undefined : (detail ?? summary);
+  const visitor = detail ?? summary;
   const buttons = visitor ? renderActionButtons({ actions, visitor }) : [];
   const hasButtons = buttons.length > 0;
 
+  if (state.isForbidden) {
+    return (
+      <Screen title="Visitor">
+        <NotAllowedState message="Only the security team and the person who asked for this visit can see it." />
+      </Screen>
+    );
+  }
   return (
     <Screen
       actions={hasButtons && buttons}

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createUser } from '../../factories/accounts';
 import { SITE_ID, SITE_NAME } from '../../factories/sites';
 import { enterText, pressControl, renderApp } from '../../support/renderApp';
+
+beforeEach(() => {
+  jest.mocked(useKeyboardState).mockReturnValue(false);
+});
 
 async function fillRequest() {
   const app = await renderApp({ role: 'staff' });
@@ -79,6 +84,15 @@ test('the form cannot be sent offline', async () => {
   await app.setOffline(true);
 
   expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
+});
+
+test('the offline notice is hidden while the keyboard is open', async () => {
+  const app = await fillRequest();
+  jest.mocked(useKeyboardState).mockReturnValue(true);
+
+  await app.setOffline(true);
+
+  expect(screen.queryByText(/Reconnect to save/)).toBeNull();
 });
 
 test('an officer registers a walk-in', async () => {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { VisitorDetail } from '@/data/services/visitors';
 import { formatClockTime } from '@/utils/time';
 
+import { SITE_NAME } from '../../factories/sites';
 import { createVisitor } from '../../factories/visitors';
 import { advanceTime, flushUpdates } from '../../support/clock';
 import { enterText, pressControl, renderApp } from '../../support/renderApp';
@@ -163,6 +164,24 @@ test('search finds a visitor of another tab', async () => {
 
   expect(screen.getByText('Rita Etim')).toBeOnTheScreen();
   expect(screen.queryByText('Bola Ajayi')).not.toBeOnTheScreen();
+});
+
+test('the history names its site', async () => {
+  await openVisitors();
+
+  await pressControl('History');
+
+  expect(screen.getByRole('heading', { name: SITE_NAME })).toBeOnTheScreen();
+});
+
+test("a refused visitor's page hides the listed details and says who can see them", async () => {
+  const { api } = await openVisitors(createVisitor());
+  api.refuseAll('GET /visitors/{id}', 404);
+
+  await pressControl(/^Bola Ajayi/);
+
+  expect(screen.getByText(/Only the security team/)).toBeOnTheScreen();
+  expect(screen.queryByText('Host')).toBeNull();
 });
 
 describe('offline', () => {

@@ -1,17 +1,16 @@
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
-import { Banner } from '@/components/molecules/Banner';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { QueryFallback } from '@/components/molecules/QueryFallback';
 import { StaleBanner } from '@/components/molecules/StaleBanner';
 import { Screen } from '@/components/templates/Screen';
 import { RESOURCES } from '@/hooks/admin/resources';
 import type { ResourceEditor } from '@/hooks/admin/useResourceForm';
+import { useFormNotice } from '@/hooks/forms/useFormNotice';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
 import { DeleteButton } from './DeleteButton';
@@ -25,9 +24,11 @@ export function ResourceFormScreen({
   children,
   editor,
 }: ResourceFormScreenProps): ReactElement {
-  const { closeForm, id, recordName, resource, state } = editor;
+  const { closeForm, errorMessage, id, recordName, resource, state } = editor;
+  const { isOffline = false, staleSince } = state;
   const { noun } = RESOURCES[resource];
   const navigation = useAppNavigation();
+  const notice = useFormNotice({ errorMessage, isOffline });
   const title = `${id ? 'Edit' : 'New'} ${noun}`;
 
   if (id && recordName === undefined) {
@@ -51,6 +52,7 @@ export function ResourceFormScreen({
     <Screen
       actions={
         <Button
+          isDisabled={isOffline}
           isLoading={editor.isSubmitting}
           label={`Save ${noun}`}
           onPress={editor.submitForm}
@@ -65,14 +67,11 @@ export function ResourceFormScreen({
           />
         )
       }
+      leadAction={notice}
       title={title}
     >
-      {state.isOffline ? (
-        <Banner icon={WifiOff} message="You're offline. Reconnect to save." />
-      ) : (
-        state.staleSince !== undefined && (
-          <StaleBanner isOffline={false} updatedAt={state.staleSince} />
-        )
+      {!isOffline && staleSince !== undefined && (
+        <StaleBanner isOffline={false} updatedAt={staleSince} />
       )}
       {children}
       {id !== undefined && recordName !== undefined && (

@@ -93,6 +93,7 @@ export function ResourceListScreen<Name extends ResourceName>({
             <SearchField
               label={`Search ${noun}s`}
               onChangeText={searchText.setText}
+              placeholder="Search"
               value={searchText.text}
             />
             {children}

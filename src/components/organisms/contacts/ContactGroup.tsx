@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { MAX_LABEL_FONT_SCALE, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { IconCircle } from '@/components/atoms/IconCircle';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -30,11 +30,21 @@ export function ContactGroup({
         >
           <IconCircle {...SERVICE_APPEARANCES[service]} size={44} />
           <View style={styles.text}>
-            <AppText isTabular variant="header">
+            <AppText
+              isTabular
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              variant="header"
+            >
               {number}
             </AppText>
-            <AppText>{label}</AppText>
-            <AppText color="textSecondary" variant="metadata">
+            <AppText maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+              {label}
+            </AppText>
+            <AppText
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              variant="metadata"
+            >
               {SERVICE_LABELS[service]}
             </AppText>
           </View>

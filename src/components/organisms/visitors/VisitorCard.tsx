@@ -2,22 +2,20 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { MAX_LABEL_FONT_SCALE, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
-import { Avatar } from '@/components/atoms/Avatar';
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
 import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
-import { ListRow } from '@/components/molecules/ListRow';
 import { describeVisitTime } from '@/data/labels/visitors';
 import type { Visitor } from '@/data/services/visitors';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import type { VisitorActions } from '@/hooks/visitors/useVisitorActions';
-import { joinDetails } from '@/utils/text';
 
 import { getVisitorBadge } from './appearance';
 import { renderActionButtons } from './renderActionButtons';
+import { VisitorHeading } from './VisitorHeading';
 
 interface VisitorCardProps {
   /** Adds the visitor's allowed actions as buttons. */
@@ -33,7 +31,8 @@ export function VisitorCard({
 }: VisitorCardProps): ReactElement {
   const navigation = useAppNavigation();
   const badge = getVisitorBadge(visitor);
-  const subtitle = joinDetails(`Visiting ${visitor.host}`, visitor.purpose);
+  // On one line, a right-to-left host name would absorb a number that starts the purpose.
+  const details = [`Visiting ${visitor.host}`, visitor.purpose];
   const timeText = describeVisitTime(visitor, now);
   const buttons = actions
     ? renderActionButtons({ actions, isInCard: true, visitor })
@@ -41,7 +40,7 @@ export function VisitorCard({
   return (
     <Card>
       <Touchable
-        label={[visitor.name, subtitle, badge.label, timeText].join(', ')}
+        label={[visitor.name, ...details, badge.label, timeText].join(', ')}
         onPress={() =>
           navigation.navigate('VisitorDetail', {
             summary: visitor,
@@ -50,18 +49,21 @@ export function VisitorCard({
         }
         style={styles.summary}
       >
-        <ListRow
-          isFlush
-          leading={<Avatar name={visitor.name} size={44} />}
-          subtitle={subtitle}
-          title={visitor.name}
+        <VisitorHeading
+          name={visitor.name}
+          subtitle={details.join('\n')}
           trailing={
             <Icon color="textSecondary" icon={ChevronRight} size={18} />
           }
         />
         <View style={styles.row}>
           <Badge {...badge} />
-          <AppText color="textSecondary" style={styles.time} variant="metadata">
+          <AppText
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            style={styles.time}
+            variant="metadata"
+          >
             {timeText}
           </AppText>
         </View>

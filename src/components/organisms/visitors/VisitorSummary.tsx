@@ -5,7 +5,6 @@ import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 
-import { Avatar } from '@/components/atoms/Avatar';
 import { Card } from '@/components/atoms/Card';
 import { Banner } from '@/components/molecules/Banner';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -17,6 +16,7 @@ import { useNow } from '@/hooks/app/useNow';
 import { formatClockTime, formatDate } from '@/utils/time';
 
 import { STATUS_BADGES } from './appearance';
+import { VisitorHeading } from './VisitorHeading';
 
 export function VisitorSummary({
   visitor,
@@ -32,11 +32,9 @@ export function VisitorSummary({
   return (
     <>
       <Card>
-        <ListRow
-          isFlush
-          leading={<Avatar name={visitor.name} size={48} />}
+        <VisitorHeading
+          name={visitor.name}
           subtitle={describeVisitTime(visitor, now)}
-          title={visitor.name}
           titleVariant="header"
         />
         {visitor.rejectReason !== null && (

@@ -34,7 +34,7 @@ export function CheckpointSheet({
       isOpen={isOpen}
       isScrollable={false}
       onClose={onClose}
-      title="Tap in patrol order"
+      title={checkpoints.length > 0 ? 'Tap in patrol order' : 'Checkpoints'}
     >
       <FlatList
         data={checkpoints}
