@@ -90,12 +90,12 @@ class UploadViewSet(OrganisationViewSet):
         item = get_object_or_404(selectors.get_own_uploads(self.user), id=pk)
         if request.content_type != CHUNK_CONTENT_TYPE:
             raise UnsupportedMediaType(request.content_type)
-        headers = self._validate(
-            serializers.ChunkHeadersSerializer,
-            {"upload_offset": request.headers.get("Upload-Offset")},
+        headers = serializers.ChunkHeadersSerializer(
+            data={"upload_offset": request.headers.get("Upload-Offset")}
         )
+        headers.is_valid(raise_exception=True)
         offset = services.append_chunk(
-            item=item, offset=headers["upload_offset"], content=request.read()
+            item=item, offset=headers.validated_data["upload_offset"], content=request.read()
         )
         return Response(status=status.HTTP_204_NO_CONTENT, headers={"Upload-Offset": str(offset)})
 
