@@ -40,6 +40,7 @@ export class Outbox {
   dependentQueue?: { retryNow(): void; sendDueItems(): void };
   items: OutboxItem[] = [];
 
+  /** The latest request in flight for each item id. */
   private readonly attempts = new Map<string, Promise<void>>();
   private lastSequence = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -116,9 +117,16 @@ export class Outbox {
     this.dependentQueue?.sendDueItems();
   }
 
-  /** Makes every pending item due. One in flight is repeated at once if it fails. */
+  /**
+   * Makes every pending item due. An item in flight is repeated as soon as it
+   * fails, and an alert in flight without waiting for that.
+   */
   retryNow(): void {
     this.setItems(this.items.map((item) => ({ ...item, nextAttemptAt: 0 })));
+    // The earlier request is not aborted, because it may be slow and not hanging.
+    this.items
+      .filter((item) => isAlertItem(item) && this.attempts.has(item.id))
+      .forEach((item) => this.startAttempt(item));
     this.sendDueItems();
     this.dependentQueue?.retryNow();
   }
@@ -184,16 +192,21 @@ export class Outbox {
   }
 
   private startAttempt(item: OutboxItem): void {
-    const attempt = this.options
+    const isLatest = (): boolean => this.attempts.get(item.id) === attempt;
+    const attempt: Promise<void> = this.options
       .send(item)
       .then(
-        (response) => this.completeItem(item, response),
-        (error: unknown) => this.recordFailure(item, error),
+        (response) => {
+          if (isLatest() || this.findItem(item.id)) {
+            this.completeItem(item, response);
+          }
+        },
+        (error: unknown) =>
+          isLatest()
+            ? this.recordFailure(item, error)
+            : this.incrementAttemptCount(item.id),
       )
-      .finally(() => {
-        this.attempts.delete(item.id);
-        this.sendDueItems();
-      });
+      .finally(() => this.sendDueItems());
     this.attempts.set(item.id, attempt);
     this.updateItem(item.id, {
       isSending: true,
@@ -202,21 +215,23 @@ export class Outbox {
   }
 
   private completeItem(item: OutboxItem, response: unknown): void {
+    this.attempts.delete(item.id);
     this.options.onSent(item, response);
     // If the removal fails, the next start repeats an idempotent request.
     this.removeItems(({ id }) => id === item.id).catch(ignoreError);
   }
 
   private recordFailure(item: OutboxItem, error: unknown): void {
+    this.attempts.delete(item.id);
     const requestError = toRequestError(error);
-    const attemptCount = item.attemptCount + 1;
-    const isRetryRequested = this.findItem(item.id)?.nextAttemptAt === 0;
+    const { attemptCount, nextAttemptAt } = this.findItem(item.id) ?? item;
+    const isRetryRequested = nextAttemptAt === 0;
     this.updateItem(item.id, {
-      attemptCount,
+      attemptCount: attemptCount + 1,
       isSending: false,
       nextAttemptAt: isRetryRequested
         ? 0
-        : Date.now() + getRetryDelayMs(attemptCount),
+        : Date.now() + getRetryDelayMs(attemptCount + 1),
     });
     if (isPermanentError(requestError)) {
       this.updateItem(item.id, { failureReason: requestError.message });
@@ -225,6 +240,11 @@ export class Outbox {
     } else if (this.unwrittenIds.has(item.id)) {
       this.persistItem(item.id);
     }
+  }
+
+  private incrementAttemptCount(id: string): void {
+    const attemptCount = (this.findItem(id)?.attemptCount ?? 0) + 1;
+    this.updateItem(id, { attemptCount });
   }
 
   private async writeItem(item: OutboxItem): Promise<void> {

@@ -113,14 +113,20 @@ export class FakeApi {
     });
   }
 
-  /** Handles the next request to `route` at once. The returned function releases its response. */
-  holdNextResponse(route: Route): () => void {
+  /**
+   * Handles the next request to `route` at once, or refuses it with
+   * `refusalStatus`. The returned function releases the response.
+   */
+  holdNextResponse(route: Route, refusalStatus?: number): () => void {
     let releaseResponse: () => void;
     const release = new Promise<void>((resolve) => {
       releaseResponse = resolve;
     });
     this.interceptNext(route, async (respond) => {
       try {
+        if (refusalStatus !== undefined) {
+          throw new Refusal(refusalStatus);
+        }
         return cloneJson(respond());
       } finally {
         await release;
