@@ -15,6 +15,12 @@ test('dials only the digits and plus sign of a number', async () => {
   expect(linking.openURL).toHaveBeenCalledWith('tel:+2348035550100');
 });
 
+test('drops a bracketed zero after a country code', async () => {
+  await links.dialNumber('+44 (0)20 7946 0000');
+
+  expect(linking.openURL).toHaveBeenLastCalledWith('tel:+442079460000');
+});
+
 test('reports a device that cannot place calls', async () => {
   linking.canOpenURL.mockResolvedValue(false);
 
