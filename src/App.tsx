@@ -1,18 +1,20 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ThemeProvider } from '@/assets/theme';
-import { AppRuntimeContext } from '@/hooks/app/useRuntime';
+import { AppRuntimeContext, useDevice } from '@/hooks/app/useRuntime';
 import { useAppSelector } from '@/hooks/app/useStore';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Runtime } from '@/runtime/createRuntime';
 import { selectThemePreference } from '@/store/slices/preferences';
 
 function ThemedApp(): ReactElement {
+  const { appearance } = useDevice();
   const preference = useAppSelector(selectThemePreference);
+  useEffect(() => appearance.setColorScheme(preference), [appearance, preference]);
   return (
     <ThemeProvider preference={preference}>
       <RootNavigator />

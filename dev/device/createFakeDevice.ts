@@ -1,6 +1,7 @@
 import type { Device } from '@/device';
 
 import { createFakeCameraViews } from './createFakeCameraViews';
+import { FakeAppearance } from './FakeAppearance';
 import { FakeAudioRecorder } from './FakeAudioRecorder';
 import { FakeBackgroundService } from './FakeBackgroundService';
 import { FakeCamera } from './FakeCamera';
@@ -11,6 +12,7 @@ import { FakeHaptics } from './FakeHaptics';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocation } from './FakeLocation';
+import { FakeLockScreen } from './FakeLockScreen';
 import { FakeMapView } from './FakeMapView';
 import { FakeMediaPicker } from './FakeMediaPicker';
 import {
@@ -26,6 +28,7 @@ import { FakeSignInWebView } from './FakeSignInWebView';
 import { FakeStorage } from './FakeStorage';
 
 export interface FakeDevice extends Device {
+  appearance: FakeAppearance;
   audioRecorder: FakeAudioRecorder;
   backgroundService: FakeBackgroundService;
   camera: FakeCamera;
@@ -36,6 +39,7 @@ export interface FakeDevice extends Device {
   lifecycle: FakeLifecycle;
   links: FakeLinks;
   location: FakeLocation;
+  lockScreen: FakeLockScreen;
   mediaPicker: FakeMediaPicker;
   notifier: FakeNotifier;
   permissions: FakePermissions;
@@ -54,6 +58,7 @@ export function createFakeDevice(
   const camera = overrides.camera ?? new FakeCamera();
   return {
     ...createFakeCameraViews(camera),
+    appearance: new FakeAppearance(),
     AudioPlayer: FakeAudioPlayer,
     audioRecorder: new FakeAudioRecorder(),
     backgroundService: new FakeBackgroundService(),
@@ -72,6 +77,7 @@ export function createFakeDevice(
     lifecycle: new FakeLifecycle(),
     links: new FakeLinks(),
     location: new FakeLocation(prompts),
+    lockScreen: new FakeLockScreen(),
     MapView: FakeMapView,
     MediaImage: FakeMediaImage,
     mediaPicker: new FakeMediaPicker(),

@@ -126,6 +126,22 @@ test('Kotlin creates the channels that the adapter uses', () => {
   assert.deepEqual(createdIds.sort(), Object.values(CHANNEL_IDS).sort());
 });
 
+test('only JavaScript can show the activity over the lock screen', () => {
+  assert.equal(application.activity.showWhenLocked, undefined);
+});
+
+test('Kotlin exports the lock screen method that the adapter calls', () => {
+  const kotlin = readText(`${KOTLIN_DIRECTORY}/LockScreenModule.kt`);
+
+  assert.deepEqual(
+    findCaptures(kotlin, /(?:NAME = "|@ReactMethod\s+fun )(\w+)/g).sort(),
+    findCaptures(
+      readText('src/device/native/lockScreen.ts'),
+      /(?:NativeModules|\))\.(\w+)/g,
+    ),
+  );
+});
+
 test('the bundled fonts and siren equal their originals', () => {
   const copies = readdirSync(resolvePath('src/assets/fonts'))
     .filter((fileName) => fileName.endsWith('.ttf'))

@@ -24,7 +24,9 @@ import type {
   Haptics,
   Lifecycle,
   Links,
+  LockScreen,
   Permissions,
+  SystemAppearance,
 } from './system';
 import type {
   DateTimePickerProps,
@@ -34,6 +36,7 @@ import type {
 
 /** Every phone capability that the app uses. The entry point supplies it. */
 export interface Device {
+  appearance: SystemAppearance;
   AudioPlayer: ComponentType<AudioPlayerProps>;
   audioRecorder: AudioRecorder;
   backgroundService: BackgroundService;
@@ -46,6 +49,7 @@ export interface Device {
   lifecycle: Lifecycle;
   links: Links;
   location: LocationProvider;
+  lockScreen: LockScreen;
   MapView: ComponentType<MapViewProps>;
   MediaImage: ComponentType<MediaImageProps>;
   mediaPicker: MediaPicker;

@@ -21,6 +21,17 @@ export interface Lifecycle {
   onChange(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+/** Does nothing on iOS, where no app can cover the lock screen. */
+export interface LockScreen {
+  /** While `isVisible` is true, the app is usable without unlocking the phone. */
+  setAppVisible(isVisible: boolean): void;
+}
+
+export interface SystemAppearance {
+  /** Applies to the webview, the date picker and the system's dialogs. */
+  setColorScheme(scheme: 'dark' | 'light' | 'system'): void;
+}
+
 export interface Haptics {
   trigger(pattern: 'error' | 'impact' | 'success'): void;
 }

@@ -5,6 +5,7 @@ import { createAlertRaising, type AlertRaising } from './alertRaising';
 import { createConnection, type Connection } from './connection';
 import { createContext, type RuntimeOptions } from './createContext';
 import { createLocationService, type LocationService } from './location';
+import { createLockScreenAccess, type LockScreenAccess } from './lockScreenAccess';
 import { listenForNotificationActions } from './notificationActions';
 import { createQueue, type Queue } from './queue';
 import { createSession, type Session } from './session';
@@ -16,6 +17,7 @@ export interface Runtime {
   connection: Connection;
   device: Device;
   location: LocationService;
+  lockScreenAccess: LockScreenAccess;
   queue: Queue;
   session: Session;
   /** Restores the session and resumes the outbox. Call it once. */
@@ -38,6 +40,7 @@ export function createRuntime(options: RuntimeOptions): Runtime {
     connection: createConnection(context),
     device: context.device,
     location,
+    lockScreenAccess: createLockScreenAccess(context),
     queue: createQueue(context),
     session,
     async start() {

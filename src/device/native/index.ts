@@ -1,4 +1,5 @@
 import type { Device } from '..';
+import { appearance } from './appearance';
 import { PhotoCameraView } from './camera/PhotoCameraView';
 import { QrScannerView } from './camera/QrScannerView';
 import { textRecognizer } from './camera/textRecognizer';
@@ -12,6 +13,7 @@ import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { location } from './location';
+import { lockScreen } from './lockScreen';
 import { createAudioRecorder } from './media/audioRecorder';
 import { MediaImage } from './media/MediaImage';
 import { mediaPicker } from './media/mediaPicker';
@@ -27,6 +29,7 @@ import { createStorage } from './storage';
 /** Call once, at module level: it registers the process-wide headless tasks. */
 export function createNativeDevice(): Device {
   return {
+    appearance,
     AudioPlayer,
     audioRecorder: createAudioRecorder(),
     backgroundService: createBackgroundService({ lifecycle, location }),
@@ -39,6 +42,7 @@ export function createNativeDevice(): Device {
     lifecycle,
     links,
     location,
+    lockScreen,
     MapView: GoogleMapView,
     MediaImage,
     mediaPicker,
