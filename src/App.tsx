@@ -10,14 +10,17 @@ import { useAppSelector } from '@/hooks/app/useStore';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Runtime } from '@/runtime/createRuntime';
 import { selectThemePreference } from '@/store/slices/preferences';
+import { selectHasRestoreFailed } from '@/store/slices/session';
+import { UnreadableSessionScreen } from '@/screens/Startup/UnreadableSessionScreen';
 
 function ThemedApp(): ReactElement {
   const { appearance } = useDevice();
+  const hasRestoreFailed = useAppSelector(selectHasRestoreFailed);
   const preference = useAppSelector(selectThemePreference);
   useEffect(() => appearance.setColorScheme(preference), [appearance, preference]);
   return (
     <ThemeProvider preference={preference}>
-      <RootNavigator />
+      {hasRestoreFailed ? <UnreadableSessionScreen /> : <RootNavigator />}
     </ThemeProvider>
   );
 }

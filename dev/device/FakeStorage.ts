@@ -4,6 +4,7 @@ export type StorageEntries = Record<string, string>;
 
 /** Stands in for both the key-value storage and the keychain. */
 export class FakeStorage implements KeyValueStorage {
+  isReadFailing = false;
   isWriteFailing = false;
 
   constructor(
@@ -16,6 +17,9 @@ export class FakeStorage implements KeyValueStorage {
   }
 
   async getItem(key: string): Promise<string | null> {
+    if (this.isReadFailing) {
+      throw new Error(`Cannot read key "${key}": isReadFailing is true.`);
+    }
     return this.entries[key] ?? null;
   }
 

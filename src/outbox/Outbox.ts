@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { isPermanentError, toRequestError } from '@/data/errors';
 import { ignoreError, waitAtMost } from '@/utils/async';
 
+import { getGroupHeads, isAlertItem } from './items';
 import type { OutboxStorage } from './OutboxStorage';
 import { getRetryDelayMs, isDue, scheduleNextAttempt } from './retrySchedule';
 import type { OutboxEntry, OutboxItem, OutboxOwner } from './types';
@@ -20,15 +21,6 @@ export interface OutboxOptions {
 
 const ALERT_WRITE_TIMEOUT_MS = 1_000;
 const UNATTEMPTED = { attemptCount: 0, isSending: false, nextAttemptAt: 0 };
-
-export function isAlertItem(item: OutboxItem): boolean {
-  return item.alertToken !== null;
-}
-
-/** The device-generated id of the record that `entry` creates, if it creates one. */
-export function getCreatedRecordId({ request }: OutboxEntry): unknown {
-  return (request.data as { id?: unknown } | undefined)?.id;
-}
 
 /**
  * The durable send queue. Every alert group sends on its own, even after its
@@ -49,10 +41,15 @@ export class Outbox {
 
   constructor(private readonly options: OutboxOptions) {}
 
-  async load(): Promise<void> {
-    const storedItems = await this.options.storage.readAll();
-    this.lastSequence = storedItems.at(-1)?.sequence ?? 0;
-    this.setItems(storedItems.map((item) => ({ ...item, ...UNATTEMPTED })));
+  /** Adds the stored items that are not in memory. Resolves to false if a read failed. */
+  async load(): Promise<boolean> {
+    const { isComplete, items } = await this.options.storage.readAll();
+    const addedItems = items
+      .filter(({ id }) => !this.findItem(id))
+      .map((item) => ({ ...item, ...UNATTEMPTED }));
+    this.lastSequence = Math.max(this.lastSequence, items.at(-1)?.sequence ?? 0);
+    this.setItems([...addedItems, ...this.items]);
+    return isComplete;
   }
 
   /**
@@ -165,20 +162,13 @@ export class Outbox {
     );
   }
 
-  /** The first pending item of each group, unless something holds it back. */
+  /** The first pending item of each group, unless it is waiting for a request or its owner. */
   private getCandidates(): OutboxItem[] {
-    const groupHeads = new Map<string, OutboxItem>();
-    for (const item of this.items) {
-      const groupKey = `${item.userId}/${item.groupId}`;
-      if (item.failureReason === null && !groupHeads.has(groupKey)) {
-        groupHeads.set(groupKey, item);
-      }
-    }
     const userId = this.options.getSignedInUserId();
     const isBusy = this.items.some(
       (item) => !isAlertItem(item) && this.attempts.has(item.id),
     );
-    return [...groupHeads.values()].filter(
+    return getGroupHeads(this.items).filter(
       (item) =>
         !item.isSending &&
         (isAlertItem(item) || (!isBusy && item.userId === userId)),

@@ -1,19 +1,24 @@
 import type { Keychain, KeyValueStorage } from '@/device/storage';
+import { ignoreError } from '@/utils/async';
 
 import type { OutboxItem, StoredOutboxItem } from './types';
 
 const KEY_PREFIX = 'outbox.';
 
+/** Skips an item that cannot be read or parsed. `onReadError` reports the former. */
 export async function readItems<Item>(
   store: KeyValueStorage,
   keyPrefix: string,
+  onReadError: () => void = ignoreError,
 ): Promise<Item[]> {
   const keys = await store.getAllKeys();
-  // An unreadable item stays in storage and must not hold back the others.
   const results = await Promise.allSettled(
     keys
       .filter((key) => key.startsWith(keyPrefix))
-      .map(async (key) => JSON.parse((await store.getItem(key)) ?? '') as Item),
+      .map(async (key) => {
+        const json = await store.getItem(key).catch(onReadError);
+        return JSON.parse(json ?? '') as Item;
+      }),
   );
   return results.flatMap((result) =>
     result.status === 'fulfilled' ? [result.value] : [],
@@ -27,14 +32,20 @@ export class OutboxStorage {
     private readonly keychain: Keychain,
   ) {}
 
-  async readAll(): Promise<StoredOutboxItem[]> {
+  /** `isComplete` is false if a read failed, so that a later one may find more. */
+  async readAll(): Promise<{ isComplete: boolean; items: StoredOutboxItem[] }> {
+    let isComplete = true;
+    const recordReadError = (): void => {
+      isComplete = false;
+    };
     // A failure of one store must not hold back the other's items.
-    const items = await Promise.all(
+    const itemLists = await Promise.all(
       [this.keychain, this.storage].map((store) =>
-        readItems<StoredOutboxItem>(store, KEY_PREFIX).catch(() => []),
+        readItems<StoredOutboxItem>(store, KEY_PREFIX, recordReadError).catch(recordReadError),
       ),
     );
-    return items.flat().sort((a, b) => a.sequence - b.sequence);
+    const items = itemLists.flatMap((list) => list ?? []);
+    return { isComplete, items: items.sort((a, b) => a.sequence - b.sequence) };
   }
 
   write(item: OutboxItem): Promise<void> {

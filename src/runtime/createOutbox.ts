@@ -1,8 +1,9 @@
 import { shallowEqual } from 'react-redux';
 
 import { api, type CacheTag } from '@/data/api';
-import { formatBearer, type ApiClient } from '@/data/client';
-import { isAlertItem, Outbox } from '@/outbox/Outbox';
+import { formatBearer } from '@/data/client';
+import { isAlertItem } from '@/outbox/items';
+import { Outbox } from '@/outbox/Outbox';
 import { OutboxStorage } from '@/outbox/OutboxStorage';
 import type { OutboxItem } from '@/outbox/types';
 import { completeOutboxItem } from '@/store/actions';
@@ -10,6 +11,7 @@ import { selectQueuedItems, setQueuedItems } from '@/store/slices/outbox';
 import { ignoreError } from '@/utils/async';
 
 import type { RuntimeContext } from './context';
+import { revokeUnusedAlertToken } from './revocation';
 
 type Dependencies = Pick<
   RuntimeContext,
@@ -17,24 +19,6 @@ type Dependencies = Pick<
 >;
 
 const MIN_BACKLOG_COUNT = 10;
-
-/** Revokes `alertToken`, unless one of `items` is still waiting to use it. */
-export function revokeUnusedAlertToken(
-  client: ApiClient,
-  alertToken: string,
-  items: OutboxItem[],
-): void {
-  const isNeeded = items.some(
-    (item) => item.alertToken === alertToken && item.failureReason === null,
-  );
-  if (!isNeeded) {
-    client.anonymous
-      .post('/auth/alert-token/revoke', undefined, {
-        headers: { Authorization: formatBearer(alertToken) },
-      })
-      .catch(ignoreError);
-  }
-}
 
 /** Connects the outbox to the HTTP client and mirrors it into the store. */
 export function createOutbox({
@@ -107,7 +91,7 @@ export function createOutbox({
   function releaseAlertToken({ alertToken, id }: OutboxItem): void {
     if (alertToken !== null && alertToken !== credentials.current?.alertToken) {
       const otherItems = outbox.items.filter((item) => item.id !== id);
-      revokeUnusedAlertToken(client, alertToken, otherItems);
+      revokeUnusedAlertToken({ client, device }, alertToken, otherItems);
     }
   }
 

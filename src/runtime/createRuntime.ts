@@ -1,13 +1,16 @@
 import type { Device } from '@/device';
 import type { AppStore } from '@/store/createStore';
+import { selectIsSessionLoaded } from '@/store/slices/session';
 
 import { createAlertRaising, type AlertRaising } from './alertRaising';
 import { createConnection, type Connection } from './connection';
+import { watchState } from './context';
 import { createContext, type RuntimeOptions } from './createContext';
 import { createLocationService, type LocationService } from './location';
 import { createLockScreenAccess, type LockScreenAccess } from './lockScreenAccess';
 import { listenForNotificationActions } from './notificationActions';
 import { createQueue, type Queue } from './queue';
+import { createRestoration, type Restoration } from './restoration';
 import { createSession, type Session } from './session';
 import { createUploads, type Uploads } from './uploads';
 
@@ -19,6 +22,7 @@ export interface Runtime {
   location: LocationService;
   lockScreenAccess: LockScreenAccess;
   queue: Queue;
+  restoration: Restoration;
   session: Session;
   /** Restores the session and resumes the outbox. Call it once. */
   start(): Promise<void>;
@@ -34,6 +38,11 @@ export function createRuntime(options: RuntimeOptions): Runtime {
   const session = createSession(context);
   const location = createLocationService(context);
   const alerts = createAlertRaising(context, location);
+  const restoration = createRestoration(context);
+  // The notifier holds a press that started the process until it has a handler.
+  watchState(context, selectIsSessionLoaded, () =>
+    listenForNotificationActions(context),
+  );
 
   return {
     alerts,
@@ -42,11 +51,9 @@ export function createRuntime(options: RuntimeOptions): Runtime {
     location,
     lockScreenAccess: createLockScreenAccess(context),
     queue: createQueue(context),
+    restoration,
     session,
-    async start() {
-      await session.restore();
-      listenForNotificationActions(context);
-    },
+    start: restoration.restore,
     store: context.store,
     uploads: createUploads(context, session),
   };

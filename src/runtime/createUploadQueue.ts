@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
 import { api, type CacheTag } from '@/data/api';
-import { getCreatedRecordId, isAlertItem } from '@/outbox/Outbox';
+import { getCreatedRecordId, isAlertItem } from '@/outbox/items';
 import type { MediaItem } from '@/outbox/uploads/types';
 import { UploadQueue } from '@/outbox/uploads/UploadQueue';
 import {

@@ -1,5 +1,5 @@
 import type { CacheTag } from '@/data/api';
-import { getCreatedRecordId } from '@/outbox/Outbox';
+import { getCreatedRecordId } from '@/outbox/items';
 import type { OutboxEntry } from '@/outbox/types';
 import { discardOutboxItem } from '@/store/actions';
 

@@ -2,8 +2,9 @@ import { api } from '@/data/api';
 import type { Credentials } from '@/data/credentials';
 import type { Organisation } from '@/data/services/accounts';
 import type { Schemas } from '@/data/types';
-import { isAlertItem } from '@/outbox/Outbox';
+import { isAlertItem } from '@/outbox/items';
 import { clearAccountState } from '@/store/actions';
+import type { AppStore } from '@/store/createStore';
 import { clearIncidentDrafts } from '@/store/slices/incidentDraft';
 import { setLastOrganisation } from '@/store/slices/preferences';
 import { endSession, selectUser, startSession } from '@/store/slices/session';
@@ -11,7 +12,7 @@ import { ignoreError, waitAtMost } from '@/utils/async';
 import { createCodeVerifier, hashText } from '@/utils/pkce';
 
 import { watchState, type RuntimeContext } from './context';
-import { revokeUnusedAlertToken } from './createOutbox';
+import { revokeSession, revokeUnusedAlertToken } from './revocation';
 
 export type SignInMethod = 'password' | 'sso';
 
@@ -33,12 +34,16 @@ export interface Session {
   flushOutbox(): Promise<void>;
   /** Registers the removal of data that a feature stores outside the store. */
   onSignOut(wipe: (userId: string) => Promise<void>): void;
-  restore(): Promise<void>;
   /** Wipes the account from the phone, except for its unsent alerts. */
   signOut(options: { isSwitchingOrganisation: boolean }): Promise<void>;
 }
 
 const FLUSH_TIMEOUT_MS = 10_000;
+
+export function clearStore(store: AppStore): void {
+  store.dispatch(api.util.resetApiState());
+  store.dispatch(clearAccountState());
+}
 
 export function createSession(context: RuntimeContext): Session {
   const { client, credentials, device, outbox, persistor, store } = context;
@@ -57,11 +62,6 @@ export function createSession(context: RuntimeContext): Session {
     }
   });
 
-  function clearStore(): void {
-    store.dispatch(api.util.resetApiState());
-    store.dispatch(clearAccountState());
-  }
-
   /** Every step runs, even when another one fails. */
   async function closeSession(
     { alertToken }: Credentials,
@@ -69,8 +69,8 @@ export function createSession(context: RuntimeContext): Session {
   ): Promise<void> {
     const credentialRemoval = credentials.clear();
     store.dispatch(endSession({ hasExpired }));
-    clearStore();
-    revokeUnusedAlertToken(client, alertToken, outbox.items);
+    clearStore(store);
+    revokeUnusedAlertToken(context, alertToken, outbox.items);
     await Promise.allSettled([
       credentialRemoval,
       device.notifier.cancelAll(),
@@ -98,7 +98,7 @@ export function createSession(context: RuntimeContext): Session {
             { code, codeVerifier },
           );
           await credentials.save(response.data);
-          clearStore();
+          clearStore(store);
           store.dispatch(startSession(response.data.user));
           outbox.retryNow();
         },
@@ -118,21 +118,6 @@ export function createSession(context: RuntimeContext): Session {
       wipeHandlers.push(wipe);
     },
 
-    async restore() {
-      await Promise.allSettled([credentials.load(), context.rehydration]);
-      await outbox.load();
-      // After the outbox, in which an upload's parent may be waiting.
-      await context.uploadQueue.load().catch(ignoreError);
-      if (credentials.current) {
-        store.dispatch(startSession(credentials.current.user));
-      } else {
-        // The process may have died between clearing the keychain and the store.
-        clearStore();
-        store.dispatch(endSession({ hasExpired: false }));
-      }
-      outbox.sendDueItems();
-    },
-
     async signOut({ isSwitchingOrganisation }) {
       const { current } = credentials;
       if (!current) {
@@ -143,9 +128,7 @@ export function createSession(context: RuntimeContext): Session {
       if (isSwitchingOrganisation) {
         store.dispatch(setLastOrganisation(null));
       }
-      client.anonymous
-        .post('/auth/sign-out', { refreshToken })
-        .catch(ignoreError);
+      revokeSession(context, refreshToken);
       await Promise.allSettled([
         outbox.removeItems(
           (item) =>

@@ -5,12 +5,15 @@ import { accountsApi, type Me } from '@/data/services/accounts';
 interface SessionState {
   /** True when the server, and not the user, ended the last session. */
   hasExpired: boolean;
+  /** True while the keychain cannot be read, so the session is unknown. */
+  hasRestoreFailed: boolean;
   isLoaded: boolean;
   user: Me | null;
 }
 
 const initialState: SessionState = {
   hasExpired: false,
+  hasRestoreFailed: false,
   isLoaded: false,
   user: null,
 };
@@ -22,12 +25,16 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     endSession: (_, { payload }: PayloadAction<{ hasExpired: boolean }>) => ({
+      ...initialState,
       ...payload,
       isLoaded: true,
       user: null,
     }),
+    recordRestoreFailure: (state) => {
+      state.hasRestoreFailed = true;
+    },
     startSession: (_, { payload }: PayloadAction<Me>) => ({
-      hasExpired: false,
+      ...initialState,
       isLoaded: true,
       user: payload,
     }),
@@ -47,12 +54,13 @@ export const sessionSlice = createSlice({
     );
   },
   selectors: {
+    selectHasRestoreFailed: (state) => state.hasRestoreFailed,
     selectHasSessionExpired: (state) => state.hasExpired,
     selectIsSessionLoaded: (state) => state.isLoaded,
     selectUser: (state) => state.user,
   },
 });
 
-export const { endSession, startSession } = sessionSlice.actions;
-export const { selectHasSessionExpired, selectIsSessionLoaded, selectUser } =
+export const { endSession, recordRestoreFailure, startSession } = sessionSlice.actions;
+export const { selectHasRestoreFailed, selectHasSessionExpired, selectIsSessionLoaded, selectUser } =
   sessionSlice.selectors;

@@ -122,6 +122,44 @@ describe('signing out with nothing pending', () => {
   );
 });
 
+describe('signing out offline', () => {
+  async function signOutOffline() {
+    const phone = await startRuntime();
+    await phone.setOffline(true);
+    await signOut(phone);
+    phone.api.requests.length = 0;
+    return phone;
+  }
+
+  test('leaves no token stored', async () => {
+    const { device } = await signOutOffline();
+
+    expect(device.keychain.entries).toEqual({});
+  });
+
+  test('revokes the session and the alert token once, after a reconnect', async () => {
+    const phone = await signOutOffline();
+
+    await phone.setOffline(false);
+    await advanceTime(120_000);
+
+    expect(phone.api.requests.map(({ route }) => route)).toEqual([
+      'POST /auth/sign-out',
+      'POST /auth/alert-token/revoke',
+    ]);
+  });
+
+  test('does not repeat a revocation that the server refuses', async () => {
+    const phone = await signOutOffline();
+    phone.api.refuseAll('POST /auth/alert-token/revoke', 401);
+
+    await phone.setOffline(false);
+    await advanceTime(120_000);
+
+    expect(getRevokedTokens(phone)).toHaveLength(1);
+  });
+});
+
 describe('signing out with an unsent alert', () => {
   async function signOutWithUnsentDuress() {
     const phone = await startRuntime();
