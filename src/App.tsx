@@ -9,15 +9,18 @@ import { AppRuntimeContext, useDevice } from '@/hooks/app/useRuntime';
 import { useAppSelector } from '@/hooks/app/useStore';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Runtime } from '@/runtime/createRuntime';
+import { UnreadableSessionScreen } from '@/screens/Startup/UnreadableSessionScreen';
 import { selectThemePreference } from '@/store/slices/preferences';
 import { selectHasRestoreFailed } from '@/store/slices/session';
-import { UnreadableSessionScreen } from '@/screens/Startup/UnreadableSessionScreen';
 
 function ThemedApp(): ReactElement {
   const { appearance } = useDevice();
   const hasRestoreFailed = useAppSelector(selectHasRestoreFailed);
   const preference = useAppSelector(selectThemePreference);
-  useEffect(() => appearance.setColorScheme(preference), [appearance, preference]);
+  useEffect(
+    () => appearance.setColorScheme(preference),
+    [appearance, preference],
+  );
   return (
     <ThemeProvider preference={preference}>
       {hasRestoreFailed ? <UnreadableSessionScreen /> : <RootNavigator />}

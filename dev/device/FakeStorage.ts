@@ -1,16 +1,11 @@
 import type { KeyValueStorage } from '@/device/storage';
 
-export type StorageEntries = Record<string, string>;
-
 /** Stands in for both the key-value storage and the keychain. */
 export class FakeStorage implements KeyValueStorage {
   isReadFailing = false;
   isWriteFailing = false;
 
-  constructor(
-    readonly entries: StorageEntries = {},
-    private readonly onChange?: (entries: StorageEntries) => void,
-  ) {}
+  constructor(readonly entries: Record<string, string> = {}) {}
 
   async getAllKeys(): Promise<readonly string[]> {
     return Object.keys(this.entries);
@@ -25,7 +20,6 @@ export class FakeStorage implements KeyValueStorage {
 
   async removeItem(key: string): Promise<void> {
     Reflect.deleteProperty(this.entries, key);
-    this.onChange?.(this.entries);
   }
 
   async setItem(key: string, value: string): Promise<void> {
@@ -33,6 +27,5 @@ export class FakeStorage implements KeyValueStorage {
       throw new Error(`Cannot write key "${key}": isWriteFailing is true.`);
     }
     this.entries[key] = value;
-    this.onChange?.(this.entries);
   }
 }

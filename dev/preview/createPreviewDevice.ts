@@ -13,10 +13,14 @@ import { SignInFrame } from './SignInFrame';
 
 /** sessionStorage survives a reload and makes each tab a separate phone. */
 function createTabStorage(name: string): FakeStorage {
-  return new FakeStorage(
+  const storage = new FakeStorage(
     JSON.parse(sessionStorage.getItem(name) ?? '{}'),
-    (entries) => sessionStorage.setItem(name, JSON.stringify(entries)),
   );
+  // Not on each write, which would serialise every entry, unlike a phone's storage.
+  window.addEventListener('pagehide', () =>
+    sessionStorage.setItem(name, JSON.stringify(storage.entries)),
+  );
+  return storage;
 }
 
 export function createPreviewDevice(): FakeDevice {

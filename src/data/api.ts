@@ -56,6 +56,8 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
 export const api = createApi({
   baseQuery: sendRequest,
   endpoints: () => ({}),
+  // The default defers every refetch until no request at all is in flight.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   tagTypes: CACHE_TAGS,
 });

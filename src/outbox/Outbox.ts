@@ -47,7 +47,10 @@ export class Outbox {
     const addedItems = items
       .filter(({ id }) => !this.findItem(id))
       .map((item) => ({ ...item, ...UNATTEMPTED }));
-    this.lastSequence = Math.max(this.lastSequence, items.at(-1)?.sequence ?? 0);
+    this.lastSequence = Math.max(
+      this.lastSequence,
+      items.at(-1)?.sequence ?? 0,
+    );
     this.setItems([...addedItems, ...this.items]);
     return isComplete;
   }

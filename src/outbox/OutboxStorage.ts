@@ -38,10 +38,12 @@ export class OutboxStorage {
     const recordReadError = (): void => {
       isComplete = false;
     };
-    // A failure of one store must not hold back the other's items.
+    // A failure of one store must not block the other's items.
     const itemLists = await Promise.all(
       [this.keychain, this.storage].map((store) =>
-        readItems<StoredOutboxItem>(store, KEY_PREFIX, recordReadError).catch(recordReadError),
+        readItems<StoredOutboxItem>(store, KEY_PREFIX, recordReadError).catch(
+          recordReadError,
+        ),
       ),
     );
     const items = itemLists.flatMap((list) => list ?? []);

@@ -29,7 +29,7 @@ function selectUnrestrictedUserId(state: RootState): string | undefined {
   return user && !user.mustChangePassword ? user.id : undefined;
 }
 
-/** Keeps the phone in step with the server for as long as a user is signed in. */
+/** Synchronises the phone with the server for as long as a user is signed in. */
 export function createConnection(context: RuntimeContext): Connection {
   const { device, outbox, pushGateway, socket, store } = context;
   const inbox = createInbox(context);
@@ -50,7 +50,7 @@ export function createConnection(context: RuntimeContext): Connection {
   function refetchEverything(): void {
     store.dispatch(api.util.invalidateTags([...CACHE_TAGS]));
     prefetchOnSiteVehicles();
-    liveState.synchronize();
+    liveState.restartSynchronization();
   }
 
   function handleEvent(event: ServerEvent): void {
@@ -85,10 +85,7 @@ export function createConnection(context: RuntimeContext): Connection {
         refetchEverything();
         break;
     }
-    const outdatedTags = EVENT_TAGS[event.type];
-    if (outdatedTags) {
-      store.dispatch(api.util.invalidateTags(outdatedTags));
-    }
+    context.invalidateThrottled(EVENT_TAGS[event.type] ?? []);
     store.dispatch(receiveServerEvent(event));
     outbox.sendDueItems();
   }
@@ -135,11 +132,12 @@ export function createConnection(context: RuntimeContext): Connection {
   device.connectivity.onChange((isConnected) => {
     if (isConnected) {
       outbox.retryNow();
+      liveState.restartSynchronization();
     } else {
       outbox.sendDueItems();
+      liveState.synchronize();
     }
     socket.checkConnection();
-    liveState.synchronize();
   });
 
   device.lifecycle.onChange((isForeground) => {

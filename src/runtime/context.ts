@@ -8,11 +8,14 @@ import type { PushGateway } from '@/sockets/PushGateway';
 import type { StoreBundle } from '@/store/createStore';
 import type { RootState } from '@/store/reducer';
 
+import type { InvalidateThrottled } from './throttledInvalidation';
+
 /** The services that every part of the runtime builds on. */
 export interface RuntimeContext extends StoreBundle {
   client: ApiClient;
   credentials: CredentialStore;
   device: Device;
+  invalidateThrottled: InvalidateThrottled;
   outbox: Outbox;
   pushGateway: PushGateway;
   socket: LiveSocket;

@@ -14,6 +14,8 @@ import { setSocketReady } from '@/store/slices/connection';
 import type { RuntimeContext } from './context';
 import { createOutbox } from './createOutbox';
 import { createUploadQueue } from './createUploadQueue';
+import { createOutboxMirror } from './outboxMirror';
+import { createThrottledInvalidation } from './throttledInvalidation';
 
 export interface RuntimeOptions {
   createConnection?: (url: string) => SocketConnection;
@@ -48,12 +50,17 @@ export function createContext(
     refreshTokens: client.refreshTokens,
     url: `${apiUrl.replace(/^http/, 'ws')}/ws`,
   });
-  const outbox = createOutbox({ client, credentials, device, store });
+  const invalidateThrottled = createThrottledInvalidation(store);
+  const outbox = createOutbox(
+    { client, credentials, device },
+    createOutboxMirror({ credentials, invalidateThrottled, store }),
+  );
   return {
     ...storeBundle,
     client,
     credentials,
     device,
+    invalidateThrottled,
     outbox,
     pushGateway: pushGateway ?? createSocketPushGateway(socket),
     socket,

@@ -1,33 +1,21 @@
-import { shallowEqual } from 'react-redux';
-
-import { api, type CacheTag } from '@/data/api';
 import { formatBearer } from '@/data/client';
 import { isAlertItem } from '@/outbox/items';
 import { Outbox } from '@/outbox/Outbox';
 import { OutboxStorage } from '@/outbox/OutboxStorage';
 import type { OutboxItem } from '@/outbox/types';
-import { completeOutboxItem } from '@/store/actions';
-import { selectQueuedItems, setQueuedItems } from '@/store/slices/outbox';
 import { ignoreError } from '@/utils/async';
 
 import type { RuntimeContext } from './context';
+import type { OutboxMirror } from './outboxMirror';
 import { revokeUnusedAlertToken } from './revocation';
 
-type Dependencies = Pick<
-  RuntimeContext,
-  'client' | 'credentials' | 'device' | 'store'
->;
+type Dependencies = Pick<RuntimeContext, 'client' | 'credentials' | 'device'>;
 
-const MIN_BACKLOG_COUNT = 10;
-
-/** Connects the outbox to the HTTP client and mirrors it into the store. */
-export function createOutbox({
-  client,
-  credentials,
-  device,
-  store,
-}: Dependencies): Outbox {
-  const outdatedTags = new Set<CacheTag>();
+/** Connects the outbox to the HTTP client and the tokens. */
+export function createOutbox(
+  { client, credentials, device }: Dependencies,
+  mirror: OutboxMirror,
+): Outbox {
   const getSignedInUserId = (): string | undefined =>
     credentials.current?.user.id;
 
@@ -43,39 +31,8 @@ export function createOutbox({
     return (await client.anonymous.request({ ...request, headers })).data;
   }
 
-  function onChange(items: OutboxItem[]): void {
-    const visibleItems = items
-      .filter((item) => item.userId === getSignedInUserId() && !item.isHidden)
-      .map(({ alertToken, ...item }) => item);
-    const mirroredItems = selectQueuedItems(store.getState());
-    const isUnchanged =
-      visibleItems.length === mirroredItems.length &&
-      visibleItems.every((item, index) =>
-        shallowEqual(item, mirroredItems[index]),
-      );
-    if (!isUnchanged) {
-      store.dispatch(setQueuedItems(visibleItems));
-    }
-  }
-
-  /** A backlog refetches once, near its end: a refetch per item slows the whole app. */
-  function invalidateQueries(item: OutboxItem): void {
-    item.invalidatedTags.forEach((tag) => outdatedTags.add(tag as CacheTag));
-    const pendingCount = selectQueuedItems(store.getState()).filter(
-      ({ failureReason }) => failureReason === null,
-    ).length;
-    if (isAlertItem(item) || pendingCount < MIN_BACKLOG_COUNT) {
-      store.dispatch(api.util.invalidateTags([...outdatedTags]));
-      outdatedTags.clear();
-    }
-  }
-
   function onSent(item: OutboxItem, response: unknown): void {
-    const { groupId, kind } = item;
-    if (item.userId === getSignedInUserId()) {
-      store.dispatch(completeOutboxItem({ groupId, kind, response }));
-      invalidateQueries(item);
-    }
+    mirror.recordSentItem(item, response);
     releaseAlertToken(item);
   }
 
@@ -97,7 +54,7 @@ export function createOutbox({
 
   const outbox = new Outbox({
     getSignedInUserId,
-    onChange,
+    onChange: mirror.setItems,
     onRefused,
     onSent,
     send,

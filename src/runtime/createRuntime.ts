@@ -7,7 +7,10 @@ import { createConnection, type Connection } from './connection';
 import { watchState } from './context';
 import { createContext, type RuntimeOptions } from './createContext';
 import { createLocationService, type LocationService } from './location';
-import { createLockScreenAccess, type LockScreenAccess } from './lockScreenAccess';
+import {
+  createLockScreenAccess,
+  type LockScreenAccess,
+} from './lockScreenAccess';
 import { listenForNotificationActions } from './notificationActions';
 import { createQueue, type Queue } from './queue';
 import { createRestoration, type Restoration } from './restoration';

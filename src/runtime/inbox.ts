@@ -98,7 +98,7 @@ export function createInbox(context: RuntimeContext): Inbox {
     }
   }
 
-  // A siren never outlasts its incoming screen.
+  // Closing an incoming screen stops its siren.
   watchState(context, selectIncomingDeliveries, (current, previous) => {
     previous
       .filter(
@@ -107,7 +107,7 @@ export function createInbox(context: RuntimeContext): Inbox {
       .forEach(({ alertId }) => cancelNotification(alertId));
   });
 
-  // Before the session starts, a change comes from rehydration and is not news.
+  // Before the session starts, a change comes from rehydration and must not notify.
   const isSignedIn = (): boolean => selectUser(store.getState()) !== null;
 
   watchState(context, selectEmergency, (emergency, previous) => {

@@ -18,13 +18,15 @@ export interface LiveState {
   confirmDeliveries(receipts: DeliveryReceipt[]): void;
   /** Applies a pushed emergency, which a snapshot in flight must not overwrite. */
   receiveEmergency(event: Parameters<typeof setSiteEmergency>[0]): void;
+  /** Like `synchronize`, without waiting for a request in flight, which may be hanging. */
+  restartSynchronization(): void;
   /** Fetches the snapshot now, and keeps polling while the socket is down. */
   synchronize(): void;
 }
 
 const POLL_INTERVAL_MS = 3_000;
 
-/** Brings sirens and banners in line with the server's snapshot. */
+/** Reconciles sirens and banners with the server's snapshot. */
 export function createLiveState(
   { client, socket, store }: RuntimeContext,
   inbox: Inbox,
@@ -32,6 +34,7 @@ export function createLiveState(
   let emergencyEventCount = 0;
   let isFetching = false;
   let isRefetchRequested = false;
+  let latestFetchId = 0;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
 
   const isSignedIn = (): boolean => selectUser(store.getState()) !== null;
@@ -48,12 +51,15 @@ export function createLiveState(
     }
   }
 
-  async function applySnapshot(): Promise<void> {
+  async function applySnapshot(fetchId: number): Promise<void> {
     // An alert that is pushed during the request may be newer than the snapshot.
     const knownIds = Object.keys(selectLiveAlertsById(store.getState()));
     const knownEventCount = emergencyEventCount;
     const { data } =
       await client.authorized.get<Schemas['LiveState']>('/alerts/live');
+    if (fetchId !== latestFetchId) {
+      return;
+    }
 
     data.alerts.forEach((liveAlert) => inbox.receiveAlert(liveAlert));
     data.notices.forEach((notice) => inbox.receiveNotice(notice));
@@ -86,7 +92,14 @@ export function createLiveState(
 
   async function fetchSnapshot(): Promise<void> {
     isFetching = true;
-    const failure = await applySnapshot().then(() => null, toRequestError);
+    const fetchId = ++latestFetchId;
+    const failure = await applySnapshot(fetchId).then(
+      () => null,
+      toRequestError,
+    );
+    if (fetchId !== latestFetchId) {
+      return;
+    }
     isFetching = false;
     // A failure may predate the reconnect or sign-in that requested the refetch.
     if (isSignedIn() && !(failure && isRefetchRequested)) {
@@ -113,6 +126,10 @@ export function createLiveState(
     receiveEmergency(event) {
       emergencyEventCount += 1;
       store.dispatch(setSiteEmergency(event));
+    },
+    restartSynchronization() {
+      isFetching = false;
+      synchronize();
     },
     synchronize,
   };

@@ -5,7 +5,7 @@ import type { Schemas } from '@/data/types';
 import type { LocalNotification } from '@/device/notifier';
 
 export const ALERT_TOPIC = 'alert';
-export const EMERGENCY_TOPIC = 'emergency';
+const EMERGENCY_TOPIC = 'emergency';
 
 export function buildAlertNotification(
   alert: Alert,

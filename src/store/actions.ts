@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, prepareAutoBatched } from '@reduxjs/toolkit';
 
 import type { ServerEvent } from '@/sockets/events';
 
@@ -10,11 +10,10 @@ export const receiveServerEvent =
   createAction<ServerEvent>('receiveServerEvent');
 
 /** Dispatched when the server accepts an outbox item of the signed-in user. */
-export const completeOutboxItem = createAction<{
-  groupId: string;
-  kind: string;
-  response: unknown;
-}>('completeOutboxItem');
+export const completeOutboxItem = createAction(
+  'completeOutboxItem',
+  prepareAutoBatched<{ groupId: string; kind: string; response: unknown }>(),
+);
 
 /** Dispatched when the user discards an outbox item without sending it. */
 export const discardOutboxItem = createAction<{

@@ -14,7 +14,8 @@ import { api } from '@/data/api';
 import type { ApiClient } from '@/data/client';
 import type { KeyValueStorage } from '@/device/storage';
 
-import { PERSISTED_SLICES, reduceRootState, type RootState } from './reducer';
+import { createPersistConfig } from './persistence';
+import { reduceRootState, type RootState } from './reducer';
 
 type ThunkAwareDispatch = ThunkDispatch<RootState, ApiClient, UnknownAction>;
 
@@ -36,8 +37,6 @@ export interface StoreBundle {
   store: AppStore;
 }
 
-const PERSIST_THROTTLE_MS = 50;
-
 export function createStore(
   storage: KeyValueStorage,
   client: ApiClient,
@@ -53,18 +52,7 @@ export function createStore(
       })
         .prepend(listeners.middleware)
         .concat(api.middleware),
-    reducer: persistReducer(
-      {
-        key: 'root',
-        storage,
-        throttle: PERSIST_THROTTLE_MS,
-        // The default gives up after 5 s and then overwrites the stored state.
-        timeout: 0,
-        version: 1,
-        whitelist: PERSISTED_SLICES,
-      },
-      reduceRootState,
-    ),
+    reducer: persistReducer(createPersistConfig(storage), reduceRootState),
   });
   let onRehydrated: () => void;
   const rehydration = new Promise<void>((resolve) => {

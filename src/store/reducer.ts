@@ -67,5 +67,10 @@ export function reduceRootState(
       action,
     );
   }
-  return combinedReducer(state, action);
+  const nextState = combinedReducer(state, action);
+  // Nothing is cached while signed out, because sign-out must leave no data.
+  return state?.session.user === null &&
+    nextState.responseCache !== state.responseCache
+    ? { ...nextState, responseCache: state.responseCache }
+    : nextState;
 }

@@ -29,7 +29,7 @@ export function selectCurrentSite(state: RootState): Site | undefined {
   return selectSites(state).find(({ id }) => id === siteId);
 }
 
-export function selectContacts(state: RootState): EmergencyContact[] {
+function selectContacts(state: RootState): EmergencyContact[] {
   return selectCachedResults(state, 'getContacts');
 }
 

@@ -21,6 +21,7 @@ export const accountsApi = api.injectEndpoints({
       query: (params) => ({ isAnonymous: true, params, url: '/organisations' }),
     }),
     setCurrentSite: build.mutation<Me, string>({
+      invalidatesTags: ['Account'],
       query: (currentSiteId) => ({
         data: { currentSiteId },
         method: 'PATCH',

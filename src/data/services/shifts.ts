@@ -7,7 +7,7 @@ export type Shift = Schemas['Shift'];
 export const shiftsApi = api.injectEndpoints({
   endpoints: (build) => ({
     endShift: build.mutation<CurrentShift, void>({
-      invalidatesTags: ['Activity'],
+      invalidatesTags: ['Activity', 'Shift'],
       query: () => ({ method: 'POST', url: '/shifts/current/end' }),
     }),
     getCurrentShift: build.query<CurrentShift, void>({
@@ -20,6 +20,8 @@ export const shiftsApi = api.injectEndpoints({
       query: (data) => ({ data, method: 'POST', url: '/location-pings' }),
     }),
     setLocationSharing: build.mutation<CurrentShift, boolean>({
+      // Not after a failure: each refetch repeats an unsent opt-out.
+      invalidatesTags: (result) => (result ? ['Shift'] : []),
       query: (shareLocation) => ({
         data: { shareLocation },
         method: 'PATCH',
@@ -27,7 +29,7 @@ export const shiftsApi = api.injectEndpoints({
       }),
     }),
     startShift: build.mutation<CurrentShift, string>({
-      invalidatesTags: ['Account', 'Activity'],
+      invalidatesTags: ['Account', 'Activity', 'Shift'],
       query: (siteId) => ({ data: { siteId }, method: 'POST', url: '/shifts' }),
     }),
   }),

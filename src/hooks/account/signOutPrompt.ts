@@ -35,7 +35,9 @@ function selectUnsentLabels(state: RootState): string[] {
   return [
     ...selectUnsentItems(state).map(({ label }) => label),
     ...selectIncidentDrafts(state)
-      .filter(({ description, files }) => description !== '' || files.length > 0)
+      .filter(
+        ({ description, files }) => description !== '' || files.length > 0,
+      )
       .map(() => 'Draft incident report'),
   ];
 }

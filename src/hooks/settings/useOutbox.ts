@@ -1,7 +1,7 @@
 import { useRuntime } from '@/hooks/app/useRuntime';
 import { useAppSelector } from '@/hooks/app/useStore';
 import { useUploadActions } from '@/hooks/media/useUploadActions';
-import { getCreatedRecordId } from '@/outbox/Outbox';
+import { getCreatedRecordId } from '@/outbox/items';
 import { selectUnsentItems, type UnsentItem } from '@/store/unsentItems';
 
 import { useConfirmedDiscard } from './useConfirmedDiscard';

@@ -14,7 +14,9 @@ export function UnreadableSessionScreen(): ReactElement {
   const { device, restoration } = useRuntime();
   useEffect(() => device.lifecycle.hideSplash(), [device]);
   return (
-    <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
+    <SafeAreaView
+      style={[styles.screen, { backgroundColor: colors.background }]}
+    >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ScrollView contentContainerStyle={styles.content}>
         <Hero

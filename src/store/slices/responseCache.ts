@@ -3,7 +3,6 @@ import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
 import { api } from '@/data/api';
 import { isAccessError, toRequestError } from '@/data/errors';
-import { accountsApi } from '@/data/services/accounts';
 
 export interface CachedResponse<Data = unknown> {
   data: Data;
@@ -28,7 +27,7 @@ interface SettledQueryAction extends UnknownAction {
 
 type ResponseCacheState = Record<string, CacheEntry>;
 
-/** The persisted state is one row, and an Android row holds about 2 MB. */
+/** The cache is stored as one row, and an Android row holds about 2 MB. */
 export const MAX_TOTAL_JSON_LENGTH = 750_000;
 
 function getCacheKey({ endpointName, originalArgs }: QueryIdentity): string {
@@ -83,10 +82,7 @@ export const responseCacheSlice = createSlice({
   reducers: {},
   extraReducers: (builder) => {
     builder.addMatcher(matchQuery('fulfilled'), (state, { meta, payload }) => {
-      // Sign-in lists the organisations right after a wipe, which must leave nothing.
-      const isDirectory =
-        meta.arg.endpointName === accountsApi.endpoints.getOrganisations.name;
-      if (isDirectory || isSearch(meta.arg.originalArgs)) {
+      if (isSearch(meta.arg.originalArgs)) {
         return;
       }
       const data = keepFirstPage(payload);

@@ -61,6 +61,11 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { endSession, recordRestoreFailure, startSession } = sessionSlice.actions;
-export const { selectHasRestoreFailed, selectHasSessionExpired, selectIsSessionLoaded, selectUser } =
-  sessionSlice.selectors;
+export const { endSession, recordRestoreFailure, startSession } =
+  sessionSlice.actions;
+export const {
+  selectHasRestoreFailed,
+  selectHasSessionExpired,
+  selectIsSessionLoaded,
+  selectUser,
+} = sessionSlice.selectors;

@@ -232,8 +232,10 @@ describe('a second raise', () => {
 describe('discarding', () => {
   function discardItems({ runtime, store }: TestPhone) {
     return flushUpdates(() =>
-      selectQueuedItems(store.getState()).forEach(({ id }) =>
-        runtime.queue.discardItem(id),
+      Promise.all(
+        selectQueuedItems(store.getState()).map(({ id }) =>
+          runtime.queue.discardItem(id),
+        ),
       ),
     );
   }

@@ -89,6 +89,16 @@ test('only the first page of a list is kept', async () => {
   ).toHaveProperty('pages.length', 1);
 });
 
+test('nothing is kept while signed out', async () => {
+  const { store } = await startRuntime({ isSignedIn: false });
+
+  await store.dispatch(
+    accountsApi.endpoints.getOrganisations.initiate({ search: '' }),
+  );
+
+  expect(store.getState().responseCache).toEqual({});
+});
+
 test('a search is not kept', async () => {
   const { store } = await startRuntime();
   const originalArgs = { search: 'marina' };

@@ -10,7 +10,7 @@ import { startRuntime } from '../../support/startRuntime';
 async function renderIncomingAlert(alert = createAlert()) {
   const app = await renderApp();
   app.api.records.alerts.push(alert);
-  await app.emitEvent(createNewAlertEvent(alert));
+  await app.emitEvent(createNewAlertEvent({ alert }));
   return app;
 }
 
