@@ -2,23 +2,24 @@ import { v4 as createUuid } from 'uuid';
 
 import { isPermanentError, toRequestError } from '@/data/errors';
 import { ignoreError, waitAtMost } from '@/utils/async';
+import { getElapsedMs } from '@/utils/time';
 
 import { getGroupHeads, isAlertItem } from './items';
-import type { OutboxStorage } from './OutboxStorage';
 import { getRetryDelayMs, isDue, scheduleNextAttempt } from './retrySchedule';
-import type { OutboxEntry, OutboxItem, OutboxOwner } from './types';
+import type {
+  OutboxEntry,
+  OutboxItem,
+  OutboxOptions,
+  OutboxOwner,
+} from './types';
 
-export interface OutboxOptions {
-  getSignedInUserId(): string | undefined;
-  onChange(items: OutboxItem[]): void;
-  /** Runs after `item` has been marked as failed. */
-  onRefused(item: OutboxItem): void;
-  /** Runs before `item` leaves the list that `onChange` reports. */
-  onSent(item: OutboxItem, response: unknown): void;
-  send(item: OutboxItem): Promise<unknown>;
-  storage: OutboxStorage;
+interface Attempt {
+  completion: Promise<void>;
+  startedAt: number;
 }
 
+/** One reconnect calls `retryNow` several times, and must not repeat an alert for each. */
+const MIN_REPEAT_INTERVAL_MS = 1_000;
 const ALERT_WRITE_TIMEOUT_MS = 1_000;
 const UNATTEMPTED = { attemptCount: 0, isSending: false, nextAttemptAt: 0 };
 
@@ -33,7 +34,7 @@ export class Outbox {
   items: OutboxItem[] = [];
 
   /** The latest request in flight for each item id. */
-  private readonly attempts = new Map<string, Promise<void>>();
+  private readonly attempts = new Map<string, Attempt>();
   private lastSequence = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
   /** Items whose last write failed. Each failed attempt repeats the write. */
@@ -123,10 +124,7 @@ export class Outbox {
    */
   retryNow(): void {
     this.setItems(this.items.map((item) => ({ ...item, nextAttemptAt: 0 })));
-    // The earlier request is not aborted, because it may be slow and not hanging.
-    this.items
-      .filter((item) => isAlertItem(item) && this.attempts.has(item.id))
-      .forEach((item) => this.startAttempt(item));
+    this.items.filter(isAlertItem).forEach((item) => this.repeatAttempt(item));
     this.sendDueItems();
     this.dependentQueue?.retryNow();
   }
@@ -148,7 +146,7 @@ export class Outbox {
     for (;;) {
       const visibleAttempts = this.items
         .filter((item) => !item.isHidden)
-        .flatMap((item) => this.attempts.get(item.id) ?? []);
+        .flatMap((item) => this.attempts.get(item.id)?.completion ?? []);
       if (visibleAttempts.length === 0) {
         return;
       }
@@ -184,9 +182,29 @@ export class Outbox {
     this.sendDueItems();
   }
 
+  /** The request in flight is not aborted, because it may be slow and not hanging. */
+  private repeatAttempt(item: OutboxItem): void {
+    const attempt = this.attempts.get(item.id);
+    if (attempt) {
+      const ageMs = getElapsedMs(attempt.startedAt, Date.now());
+      setTimeout(
+        () => {
+          if (
+            this.attempts.get(item.id) === attempt &&
+            this.findItem(item.id)
+          ) {
+            this.startAttempt(item);
+          }
+        },
+        Math.max(0, MIN_REPEAT_INTERVAL_MS - ageMs),
+      );
+    }
+  }
+
   private startAttempt(item: OutboxItem): void {
-    const isLatest = (): boolean => this.attempts.get(item.id) === attempt;
-    const attempt: Promise<void> = this.options
+    const isLatest = (): boolean =>
+      this.attempts.get(item.id)?.completion === completion;
+    const completion: Promise<void> = this.options
       .send(item)
       .then(
         (response) => {
@@ -200,7 +218,7 @@ export class Outbox {
             : this.incrementAttemptCount(item.id),
       )
       .finally(() => this.sendDueItems());
-    this.attempts.set(item.id, attempt);
+    this.attempts.set(item.id, { completion, startedAt: Date.now() });
     this.updateItem(item.id, {
       isSending: true,
       nextAttemptAt: Number.MAX_SAFE_INTEGER,

@@ -1,3 +1,5 @@
+import type { OutboxStorage } from './OutboxStorage';
+
 export interface OutboxRequest<Data = unknown> {
   data: Data;
   method: 'DELETE' | 'PATCH' | 'POST' | 'PUT';
@@ -43,3 +45,14 @@ export type OutboxOwner = Pick<
   StoredOutboxItem,
   'alertToken' | 'organisationId' | 'userId'
 >;
+
+export interface OutboxOptions {
+  getSignedInUserId(): string | undefined;
+  onChange(items: OutboxItem[]): void;
+  /** Runs after `item` has been marked as failed. */
+  onRefused(item: OutboxItem): void;
+  /** Runs before `item` leaves the list that `onChange` reports. */
+  onSent(item: OutboxItem, response: unknown): void;
+  send(item: OutboxItem): Promise<unknown>;
+  storage: OutboxStorage;
+}

@@ -60,7 +60,7 @@ export function createAlertRaising(
     return credentials.current;
   }
 
-  function enqueue(
+  function enqueueAlertItem(
     { alertToken, user }: Credentials,
     alert: { id: string; type: AlertType },
     entry: Pick<OutboxEntry, 'kind' | 'label' | 'request'>,
@@ -78,7 +78,7 @@ export function createAlertRaising(
   }
 
   function enqueueRaise(owner: Credentials, data: RaiseRequest): void {
-    enqueue(owner, data, {
+    enqueueAlertItem(owner, data, {
       kind: RAISE_KIND,
       label: 'Panic alert',
       request: { data, method: 'POST', url: '/alerts' },
@@ -168,7 +168,7 @@ export function createAlertRaising(
   const alertRaising: AlertRaising = {
     markSafe(id, type) {
       store.dispatch(recordMarkSafe(id));
-      enqueue(
+      enqueueAlertItem(
         requireCredentials(),
         { id, type },
         {
@@ -201,7 +201,7 @@ export function createAlertRaising(
         .getFreshFix()
         .then((fix) => {
           if (fix && isAlertTokenInUse(owner.alertToken)) {
-            enqueue(owner, data, {
+            enqueueAlertItem(owner, data, {
               kind: 'alert.location',
               label: 'Your location for the alert',
               request: {

@@ -19,7 +19,7 @@ export function createOutbox(
   const getSignedInUserId = (): string | undefined =>
     credentials.current?.user.id;
 
-  async function send(item: OutboxItem): Promise<unknown> {
+  async function sendItem(item: OutboxItem): Promise<unknown> {
     const { alertToken, request, userId } = item;
     if (alertToken === null) {
       return (await client.authorized.request({ ...request, userId })).data;
@@ -57,7 +57,7 @@ export function createOutbox(
     onChange: mirror.setItems,
     onRefused,
     onSent,
-    send,
+    send: sendItem,
     storage: new OutboxStorage(device.storage, device.keychain),
   });
   return outbox;

@@ -14,12 +14,18 @@ export interface Sos {
 }
 
 export function useSos(): Sos {
-  const { alerts, device, store } = useRuntime();
+  const { alerts, device, lockScreenAccess, store } = useRuntime();
   const navigation = useAppNavigation();
   const [mode, setMode] = useState<Sos['mode']>('idle');
 
   // A change of role remounts the tree, and must not lose a countdown's alert.
   useEffect(() => alerts.raisePendingPanic, [alerts]);
+
+  // The sheet replaces an incoming alert, and does not cover the screen below it.
+  useEffect(
+    () => (mode === 'choice' ? lockScreenAccess.suspend() : undefined),
+    [lockScreenAccess, mode],
+  );
 
   return {
     cancelAlert() {

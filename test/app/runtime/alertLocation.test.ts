@@ -24,7 +24,7 @@ test('a fix under 2 minutes old goes with the alert', async () => {
   ]);
 });
 
-test('a fix of 2 minutes is left out', async () => {
+test('a fix of 2 minutes is omitted', async () => {
   const { phone } = await startWithCachedFix(120_000);
 
   await raiseAlert(phone, 'panic');

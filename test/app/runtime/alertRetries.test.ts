@@ -1,7 +1,7 @@
 import { selectQueuedItems } from '@/store/slices/outbox';
 
 import { enqueueEntry, raiseAlert } from '../../support/actions';
-import { flushUpdates } from '../../support/clock';
+import { advanceTime, flushUpdates } from '../../support/clock';
 import { startRuntime, type TestPhone } from '../../support/startRuntime';
 
 const ROUTE = 'POST /alerts';
@@ -15,6 +15,7 @@ async function startWithPanicInFlight(firstStatus?: number) {
   phone.device.location.permission = 'denied';
   const releaseFirstResponse = phone.api.holdNextResponse(ROUTE, firstStatus);
   await raiseAlert(phone, 'panic');
+  await advanceTime(2_000);
   return { phone, releaseFirstResponse };
 }
 
@@ -30,6 +31,19 @@ describe('an alert in flight', () => {
     const bodies = phone.api.getBodies(ROUTE);
     expect(bodies).toEqual([bodies[0], bodies[0]]);
     expect(selectQueuedItems(phone.store.getState())).toEqual([]);
+  });
+
+  test('is repeated at most once a second', async () => {
+    const { phone } = await startWithPanicInFlight();
+    phone.api.holdNextResponse(ROUTE);
+
+    await reportReconnect(phone);
+    await reportReconnect(phone);
+    await reportReconnect(phone);
+    expect(phone.api.getRequests(ROUTE)).toHaveLength(2);
+
+    await advanceTime(1_000);
+    expect(phone.api.getRequests(ROUTE)).toHaveLength(3);
   });
 
   test('is completed by the first response while the repeat hangs', async () => {

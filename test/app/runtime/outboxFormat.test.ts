@@ -47,7 +47,7 @@ test('a failed item of format 1 keeps its reason', async () => {
   ]);
 });
 
-test('an unreadable item stays stored and holds back no other', async () => {
+test('an unreadable item stays stored and blocks no other', async () => {
   const { api, device } = await startWithFixture(({ keychain }) => {
     keychain.entries['outbox.truncated'] = '{"alertTok';
   });

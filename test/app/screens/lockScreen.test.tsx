@@ -1,10 +1,14 @@
+import { fireEvent } from '@testing-library/react-native';
+
 import {
   createAlert,
   createEmergency,
   createNewAlertEvent,
 } from '../../factories/alerts';
 import { signOut } from '../../support/actions';
+import { flushUpdates } from '../../support/clock';
 import { pressControl, renderApp } from '../../support/renderApp';
+import { getSosButton } from '../../support/sosGestures';
 import { startRuntime } from '../../support/startRuntime';
 
 async function renderIncomingAlert(alert = createAlert()) {
@@ -32,6 +36,17 @@ test.each(['Acknowledge', 'View details'])(
     expect(device.lockScreen.isAppVisible).toBe(false);
   },
 );
+
+test('the lock screen is back for as long as the SOS sheet is open', async () => {
+  const { device } = await renderIncomingAlert();
+
+  fireEvent(getSosButton(), 'longPress');
+  await flushUpdates();
+  expect(device.lockScreen.isAppVisible).toBe(false);
+
+  await pressControl('Cancel');
+  expect(device.lockScreen.isAppVisible).toBe(true);
+});
 
 test('sign-out brings the lock screen back', async () => {
   const app = await renderIncomingAlert();
