@@ -25,9 +25,9 @@ class Muster(OrganisationModel):
     missing_count = models.PositiveIntegerField(default=0)
     version = models.PositiveIntegerField(default=1)
 
-    # The annotations of selectors.MUSTERS_SQL, for one viewer.
+    # Set by the selectors, for one viewer.
     site_name: str
-    is_viewer_supervisor: bool
+    is_viewer_supervisor = False
     is_on_roll: bool
     checked_in_at: datetime | None
     check_in_method: str | None

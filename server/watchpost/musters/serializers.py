@@ -11,7 +11,7 @@ from watchpost.musters.models import Muster, RollEntry
 from watchpost.visitors.choices import VisitorStatus
 
 
-# Reads the annotations of selectors.MUSTERS_SQL.
+# Reads selectors.ANNOTATIONS.
 class MusterSerializer(serializers.Serializer[Muster]):
     id = serializers.UUIDField()
     version = serializers.IntegerField()
@@ -40,10 +40,6 @@ class MusterSerializer(serializers.Serializer[Muster]):
         if muster.is_viewer_supervisor:
             actions += [MusterAction.MARK_PRESENT, MusterAction.CLOSE]
         return actions
-
-
-# One instance serves every request: building its fields costs several times as much as using them.
-serialize_muster = MusterSerializer().to_representation
 
 
 class OpenMustersSerializer(serializers.Serializer[Any]):

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.db.models import F
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -12,6 +12,7 @@ from rest_framework.exceptions import ValidationError
 from watchpost.accounts.models import User
 from watchpost.core.codes import normalise_qr_value
 from watchpost.core.errors import ConflictError
+from watchpost.core.prepared_queries import execute_prepared
 from watchpost.musters import events, selectors
 from watchpost.musters.choices import MusterCheckInMethod
 from watchpost.musters.models import Muster, RollEntry
@@ -93,14 +94,12 @@ def check_in(*, user: User, muster_id: UUID, at: datetime, code: str | None = No
     now = timezone.now()
     at = _clamp_time(muster, at, now)
     method = MusterCheckInMethod.BUTTON if code is None else MusterCheckInMethod.CODE
-    with connection.cursor() as cursor:
-        cursor.execute(
-            CHECK_IN_SQL, [muster.id, user.id, user.name, user.role, at, now, method, muster.id]
-        )
-        row = cursor.fetchone()
-    if row is None:  # A concurrent request checked the user in first.
+    rows = execute_prepared(
+        CHECK_IN_SQL, [muster.id, user.id, user.name, user.role, at, now, method.value, muster.id]
+    )
+    if not rows:  # A concurrent request checked the user in first.
         return selectors.get_muster(user, muster_id)
-    muster.present_count, muster.missing_count, muster.version = row
+    muster.present_count, muster.missing_count, muster.version = rows[0]
     muster.is_on_roll, muster.checked_in_at, muster.check_in_method = True, at, method
     events.publish_progress(muster)
     return muster

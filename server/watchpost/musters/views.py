@@ -7,6 +7,7 @@ from rest_framework.response import Response
 
 from watchpost.alerts.selectors import get_duress_raiser_ids
 from watchpost.core.roles import ALL_ROLES, SUPERVISOR_ROLES
+from watchpost.core.shared_serializers import serialize_instance, validate_data
 from watchpost.core.views import OrganisationViewSet
 from watchpost.musters import selectors, services
 from watchpost.musters.models import Muster
@@ -22,7 +23,6 @@ from watchpost.musters.serializers import (
     MusterSerializer,
     OpenMustersSerializer,
     RollEntrySerializer,
-    serialize_muster,
 )
 
 
@@ -43,14 +43,13 @@ class MusterViewSet(OrganisationViewSet):
     def list(self, request: Request) -> Response:
         """Closed musters: all of them for a supervisor, else those with the caller on the roll."""
         query = self.validate_query(MusterQuerySerializer)
-        page = self.paginate_queryset(selectors.filter_closed_musters(self.user, **query))
-        musters = selectors.list_musters(self.user, [muster.id for muster in page or []])
-        return self.get_paginated_response([serialize_muster(muster) for muster in musters])
+        page = self.paginate_queryset(selectors.list_closed_musters(self.user, **query))
+        return self.get_paginated_response(self.get_serializer(page, many=True).data)
 
     @extend_schema(responses=OpenMustersSerializer)
     def list_open(self, request: Request) -> Response:
         musters = selectors.list_open_musters(self.user)
-        return Response({"results": [serialize_muster(muster) for muster in musters]})
+        return Response(serialize_instance(OpenMustersSerializer, {"results": musters}))
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return self._build_response(pk)
@@ -72,19 +71,20 @@ class MusterViewSet(OrganisationViewSet):
 
     @extend_schema(request=MusterCheckInSerializer)
     def check_in(self, request: Request, pk: UUID) -> Response:
-        body = self.validate_body(MusterCheckInSerializer)
+        body = validate_data(MusterCheckInSerializer, request.data)
         muster = services.check_in(user=self.user, muster_id=pk, **body)
-        return Response(serialize_muster(muster))
+        return Response(serialize_instance(MusterSerializer, muster))
 
     @extend_schema(request=SiteCheckInSerializer, operation_id="musters_check_in_at_site")
     def check_in_at_site(self, request: Request) -> Response:
         """Check in to the muster that was open at a site at the given time."""
         body = self.validate_body(SiteCheckInSerializer)
         muster = services.check_in_at_site(user=self.user, **body)
-        return Response(serialize_muster(muster))
+        return Response(serialize_instance(MusterSerializer, muster))
 
     def _build_response(self, muster_id: UUID, status_code: int = status.HTTP_200_OK) -> Response:
-        return Response(serialize_muster(selectors.get_muster(self.user, muster_id)), status_code)
+        muster = selectors.get_muster(self.user, muster_id)
+        return Response(serialize_instance(MusterSerializer, muster), status_code)
 
 
 class RollViewSet(OrganisationViewSet):
