@@ -158,7 +158,7 @@ test('loading, errors and a complete roll', async ({ capture, openPhone }) => {
   await phone.getText("The muster hasn't started").waitFor();
   await capture(phone, '24-start-failed');
 
-  await phone.page.unrouteAll();
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
   await phone.page.route(/\/roll\?/, failLater);
   await phone.getButton('Start muster').click();
   await phone.getButton('Close muster').waitFor();
@@ -167,7 +167,7 @@ test('loading, errors and a complete roll', async ({ capture, openPhone }) => {
   await phone.getButton('Retry').scrollIntoViewIfNeeded();
   await capture(phone, '26-roll-error');
 
-  await phone.page.unrouteAll();
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
   const open = await phone.api.get<Schemas['OpenMusters']>('/musters/open');
   const rollPath = `/musters/${open.results[0]?.id}/roll`;
   const roll = await phone.api.get<Schemas['PaginatedRollEntryList']>(rollPath);

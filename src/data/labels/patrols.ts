@@ -33,6 +33,10 @@ export const FLAG_LABELS: Record<NonNullable<CheckIn['flagReason']>, string> = {
   too_far: 'Too far',
 };
 
+function preventWrapping(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** "80 m away · GPS ±12 m · Typed", which tells poor GPS from absence. */
 export function describeEvidence({
   accuracyM,
@@ -40,8 +44,8 @@ export function describeEvidence({
   isTyped,
 }: CheckInEvidence): string {
   return joinDetails(
-    distanceM !== null && `${formatDistance(distanceM)} away`,
-    accuracyM !== null && `GPS ±${formatDistance(accuracyM)}`,
+    distanceM !== null && preventWrapping(`${formatDistance(distanceM)} away`),
+    accuracyM !== null && preventWrapping(`GPS ±${formatDistance(accuracyM)}`),
     isTyped && 'Typed',
   );
 }

@@ -4,7 +4,6 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 
 import { useConfirm } from '@/components/overlays/useConfirm';
-import { useToast } from '@/components/overlays/useToast';
 import { describePerson } from '@/data/labels/musters';
 import {
   useCloseMusterMutation,
@@ -28,7 +27,6 @@ export interface RollActions {
 export function useRollActions(muster: Muster): RollActions {
   const confirm = useConfirm();
   const displayError = useErrorToast();
-  const displayToast = useToast();
   const queue = useMusterQueue();
   const [sendClose, { isLoading: isClosing }] = useCloseMusterMutation();
   const [sendMarkMissing] = useMarkMissingMutation();
@@ -54,7 +52,6 @@ export function useRollActions(muster: Muster): RollActions {
     );
     if (isConfirmed) {
       await sendClose(muster.id).unwrap();
-      displayToast({ message: 'Muster closed' });
     }
   }
 
@@ -75,7 +72,7 @@ export function useRollActions(muster: Muster): RollActions {
     const isConfirmed = await confirm({
       confirmLabel: 'Mark present',
       icon: UserCheck,
-      message: `${describePerson(entry)}. Only mark someone you know is out. Your name is recorded.`,
+      message: `${describePerson(entry)}. Only mark someone you know is safely outside. Your name is recorded.`,
       title: `Is ${entry.name} here?`,
       tone: 'success',
     });

@@ -52,9 +52,16 @@ export function useCheckIn(run: LocalRun): CheckInControl {
     // The scan is stored now, so that it survives a kill during the wait for a fix.
     const finalData = getLocation().then((fix) => ({ ...scan, location: fix }));
     if (await enqueueCheckIn(label, { ...scan, location: null }, finalData)) {
-      await finalData;
+      const hasLocation = (await finalData).location !== null;
       haptics.trigger('success');
-      displayToast({ message: `Checked in at ${label}` });
+      displayToast(
+        hasLocation
+          ? { message: `Checked in at ${label}` }
+          : {
+              message: `Checked in at ${label}, without a location`,
+              tone: 'warning',
+            },
+      );
     }
     setLocatingIds((ids) => ids.filter((otherId) => otherId !== id));
   }

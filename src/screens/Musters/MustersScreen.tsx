@@ -86,7 +86,8 @@ export function MustersScreen(): ReactElement {
             ? 'Start one in an evacuation or a drill, to see who may still be inside.'
             : 'When a supervisor starts one, go to the assembly point and check in here.',
           icon: ClipboardCheck,
-          title: 'No musters',
+          // Offline, the phone cannot know of an open one.
+          title: state.isOffline ? 'No past musters' : 'No musters',
         }}
         getItemType={({ closedAt }) => (closedAt === null ? 'open' : 'closed')}
         isGrouped

@@ -63,6 +63,7 @@ export function RollView({
     counts.version,
   );
   const { allowedActions, closedAt } = muster;
+  const isAbsent = ownCheckIn.status === 'absent';
   const otherStatus = status === 'missing' ? 'present' : 'missing';
   const emptySearch = {
     action: {
@@ -82,7 +83,7 @@ export function RollView({
       actions={
         allowedActions.includes('close') && (
           <>
-            {ownCheckIn.status === 'absent' && (
+            {isAbsent && (
               <Button
                 isLoading={ownCheckIn.isSaving}
                 label="I'm here"
@@ -90,8 +91,10 @@ export function RollView({
               />
             )}
             <Button
+              accessibilityLabel="Close muster"
               isLoading={actions.isClosing}
-              label="Close muster"
+              // The short label keeps both buttons in one row on a narrow phone.
+              label={isAbsent ? 'Close' : 'Close muster'}
               onPress={() => actions.closeMuster(counts.missingCount)}
               variant={counts.missingCount === 0 ? 'fill' : 'outline'}
             />

@@ -1,12 +1,9 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import FilePlus from 'lucide-react-native/icons/file-plus';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/atoms/Button';
 import { Banner } from '@/components/molecules/Banner';
-import { ListRow } from '@/components/molecules/ListRow';
-import { RowGroup } from '@/components/molecules/RowGroup';
 import { ActiveRunCard } from '@/components/organisms/patrols/ActiveRunCard';
 import { CheckpointList } from '@/components/organisms/patrols/CheckpointList';
 import { EarlyFinishSheet } from '@/components/organisms/patrols/EarlyFinishSheet';
@@ -42,15 +39,24 @@ export function RunScanner({ run, state }: RunScannerProps): ReactElement {
   return (
     <Screen
       actions={
-        <Button
-          isDisabled={isLocating}
-          label="Finish patrol"
-          onPress={() =>
-            isComplete ? void enqueueFinish('') : setIsSheetOpen(true)
-          }
-          tone={isComplete ? 'success' : undefined}
-          variant={isComplete ? 'fill' : 'outline'}
-        />
+        <>
+          <Button
+            accessibilityLabel="Report an incident"
+            label="Report"
+            onPress={() => navigation.navigate('NewIncident')}
+            variant="outline"
+          />
+          <Button
+            accessibilityLabel="Finish patrol"
+            isDisabled={isLocating}
+            label="Finish"
+            onPress={() =>
+              isComplete ? void enqueueFinish('') : setIsSheetOpen(true)
+            }
+            tone={isComplete ? 'success' : undefined}
+            variant={isComplete ? 'fill' : 'outline'}
+          />
+        </>
       }
       headerRight={<SyncBadge />}
       title="Patrol"
@@ -86,14 +92,6 @@ export function RunScanner({ run, state }: RunScannerProps): ReactElement {
         />
       )}
       <CheckpointList locatingIds={locatingIds} run={run} />
-      <RowGroup>
-        <ListRow
-          icon={FilePlus}
-          onPress={() => navigation.navigate('NewIncident')}
-          subtitle="The patrol keeps running"
-          title="Report an incident"
-        />
-      </RowGroup>
       <EarlyFinishSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -103,6 +103,16 @@ test('checks in without a location when no fix arrives', async () => {
   expect(app.api.getBodies(CHECK_IN_ROUTE)).toMatchObject([{ location: null }]);
 });
 
+test('warns when a check-in has no location', async () => {
+  const app = await openScanner(({ device }) => {
+    device.location.permission = 'blocked';
+  });
+
+  await scanCode(app, MAIN_GATE_CODE);
+
+  expect(screen.getByText(/Main gate, without a location$/)).toBeOnTheScreen();
+});
+
 test('sends a scan after a kill during the wait for a fix', async () => {
   const app = await openScanner(({ device }) => {
     device.location.fixOutcome = 'pending';
@@ -186,7 +196,7 @@ test('sends the reason for an early finish', async () => {
 test('opens the incident form from a running patrol', async () => {
   await openScanner();
 
-  await pressControl(/^Report an incident/);
+  await pressControl('Report an incident');
 
   expect(screen.getByText('Theft')).toBeOnTheScreen();
 });

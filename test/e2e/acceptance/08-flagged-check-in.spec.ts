@@ -29,7 +29,7 @@ test('a scan from 80 m is flagged, and the dashboard shows 25% without a refresh
   await supervisor.getButton(/^North perimeter.*1 flagged, 50%$/).click();
   for (const phone of [officer, supervisor]) {
     await expect(getCheckpointRow(phone, 'Main gate')).toContainText(
-      /80 m away.*Too far/,
+      /80\sm\saway.*Too far/,
     );
   }
 });

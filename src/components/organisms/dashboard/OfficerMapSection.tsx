@@ -30,14 +30,22 @@ interface OfficerMapSectionProps {
 
 const MAX_ROW_COUNT = 5;
 
-function toAlertMarkers(alert: Alert): PanelMarker[] {
+/** Avoids `localeCompare`, because every ping sorts up to 1,000 positions again. */
+function compareNames(a: OfficerPosition, b: OfficerPosition): number {
+  return Number(a.name > b.name) - Number(a.name < b.name);
+}
+
+function buildAlertMarkers(alert: Alert): PanelMarker[] {
   const position = getPosition(alert);
   const { tone } = ALERT_TYPE_APPEARANCES[alert.type];
   const label = `Alert from ${alert.raiserName}`;
   return position ? [{ ...position, id: alert.id, label, tone }] : [];
 }
 
-function toOfficerMarker(position: OfficerPosition, now: number): PanelMarker {
+function buildOfficerMarker(
+  position: OfficerPosition,
+  now: number,
+): PanelMarker {
   const { lat, lng, name, userId } = position;
   return {
     id: userId,
@@ -65,12 +73,12 @@ export function OfficerMapSection({
   const navigation = useAppNavigation();
   const now = useNow(10_000);
   const alerts = useAppSelector(selectActiveAlerts);
-  const officers = [...positions].sort((a, b) => a.name.localeCompare(b.name));
+  const officers = [...positions].sort(compareNames);
   const markers = [
     ...alerts
       .filter((alert) => !siteId || alert.siteId === siteId)
-      .flatMap(toAlertMarkers),
-    ...officers.map((position) => toOfficerMarker(position, now)),
+      .flatMap(buildAlertMarkers),
+    ...officers.map((position) => buildOfficerMarker(position, now)),
   ];
   const hasMap = markers.length > 0;
   return (

@@ -4,7 +4,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { MAX_LABEL_FONT_SCALE, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Avatar } from '@/components/atoms/Avatar';
 import { Badge } from '@/components/atoms/Badge';
@@ -87,14 +87,18 @@ export function RollRow({
         <>
           {[describePerson(entry), note].filter(Boolean).join('\n')}
           {hasDuressAlert && (
-            <AppText tone="duress" variant="metadata">
+            <AppText
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              tone="duress"
+              variant="metadata"
+            >
               {'\n'}Duress. Do not call or message.
             </AppText>
           )}
         </>
       }
       title={isSelf ? `${name} (you)` : name}
-      trailing={renderControls()}
+      badge={renderControls()}
     />
   );
 }

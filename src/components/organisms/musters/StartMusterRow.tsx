@@ -49,7 +49,7 @@ export function StartMusterRow({
           {(instruction === 'lock_down' || instruction === 'shelter') && (
             <Banner
               icon={TriangleAlert}
-              message={`They have been told: ${INSTRUCTIONS[instruction].title}. Only start once it is safe to move.`}
+              message={`The site has been told: ${INSTRUCTIONS[instruction].title}. Only start once it is safe to move.`}
             />
           )}
           {type === 'duress' && (

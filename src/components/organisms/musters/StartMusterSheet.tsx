@@ -52,11 +52,6 @@ export function StartMusterSheet({
       onClose={onClose}
       title="Start a muster?"
     >
-      <AppText color="textSecondary">
-        Everyone at {site?.name ?? 'the site'} is told to go to the assembly
-        point and check in.
-      </AppText>
-      {children}
       {error !== undefined && (
         <Banner
           icon={TriangleAlert}
@@ -65,6 +60,11 @@ export function StartMusterSheet({
           tone="danger"
         />
       )}
+      {children}
+      <AppText color="textSecondary">
+        Everyone at {site?.name ?? 'the site'} is told to go to the assembly
+        point and check in.
+      </AppText>
       {sites.length > 1 && (
         <RadioList
           label="Site"

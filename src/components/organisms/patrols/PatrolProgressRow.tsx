@@ -47,7 +47,7 @@ export function PatrolProgressRow({
         subtitle={<RunDetails {...details} />}
         title={run.name}
         badge={
-          <AppText isTabular variant="rowTitle">
+          <AppText isTabular style={styles.percentage} variant="rowTitle">
             {percentage}
           </AppText>
         }
@@ -62,5 +62,6 @@ export function PatrolProgressRow({
 }
 
 const styles = StyleSheet.create({
+  percentage: { paddingLeft: spacing.xs },
   row: { gap: spacing.sm + 2, paddingVertical: spacing.md + 2 },
 });

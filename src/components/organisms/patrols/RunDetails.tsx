@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { MAX_LABEL_FONT_SCALE } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { joinDetails } from '@/utils/text';
 
@@ -15,7 +16,7 @@ export function describeRunDetails({
   return joinDetails(text, flaggedCount > 0 && `${flaggedCount} flagged`);
 }
 
-/** A row's subtitle, which ends with the run's flags in the warning colour. */
+/** A row's subtitle, with the run's flags on a second line, in the warning colour. */
 export function RunDetails({
   flaggedCount,
   text,
@@ -23,10 +24,13 @@ export function RunDetails({
   return (
     <>
       {text}
-      {flaggedCount > 0 && ' · '}
       {flaggedCount > 0 && (
-        <AppText tone="warning" variant="metadata">
-          {`${flaggedCount}\u00a0flagged`}
+        <AppText
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          tone="warning"
+          variant="metadata"
+        >
+          {`\n${flaggedCount} flagged`}
         </AppText>
       )}
     </>
