@@ -1,6 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
-
-from django.db import connection
 from django.utils import timezone
 
 from testing.clients import create_client
@@ -38,14 +35,3 @@ def get_roll(supervisor, muster_id, **query):
     """Return the first page of the roll, by name."""
     page = create_client(supervisor).get(f"/musters/{muster_id}/roll", query).json()
     return {entry["name"]: entry for entry in page["results"]}
-
-
-def run_concurrently(actions):
-    def run_action(action):
-        try:
-            return action()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(actions)) as executor:
-        return list(executor.map(run_action, actions))

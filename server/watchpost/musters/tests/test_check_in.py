@@ -5,6 +5,7 @@ import pytest
 from django.utils import timezone
 
 from testing.clients import create_client
+from testing.concurrency import run_concurrently
 from testing.factories import UserFactory
 from watchpost.musters.tests.helpers import (
     check_in,
@@ -12,7 +13,6 @@ from watchpost.musters.tests.helpers import (
     get_counts,
     get_muster,
     get_roll,
-    run_concurrently,
     start_muster,
 )
 

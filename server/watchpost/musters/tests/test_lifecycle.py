@@ -3,6 +3,7 @@ import uuid
 import pytest
 
 from testing.clients import create_client
+from testing.concurrency import run_concurrently
 from testing.factories import UserFactory
 from watchpost.alerts.tests.helpers import get_live_state, raise_alert
 from watchpost.musters.tests.helpers import (
@@ -10,7 +11,6 @@ from watchpost.musters.tests.helpers import (
     close_muster,
     get_muster,
     get_roll,
-    run_concurrently,
     start_muster,
 )
 from watchpost.visitors.tests.factories import VisitorFactory

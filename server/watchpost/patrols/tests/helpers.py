@@ -1,7 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
-
-from django.db import connection
 from django.utils import timezone
 
 from testing.clients import create_client
@@ -32,17 +28,3 @@ def get_current_runs(user):
 
 def get_notice_titles(user):
     return [notice.title for notice in get_pending_notices(user)]
-
-
-def call_concurrently(*functions):
-    barrier = Barrier(len(functions))
-
-    def call_function(function):
-        try:
-            barrier.wait()
-            return function()
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(call_function, functions))

@@ -2,13 +2,13 @@ from functools import partial
 
 import pytest
 
+from testing.concurrency import run_concurrently
 from testing.factories import UserFactory
 from watchpost.core.roles import Role
 from watchpost.patrols.models import CheckIn
 from watchpost.patrols.tests.factories import CheckpointFactory
 from watchpost.patrols.tests.helpers import (
     build_location,
-    call_concurrently,
     post_action,
     post_check_in,
 )
@@ -104,7 +104,7 @@ def test_checkpoints_can_be_scanned_in_any_order(active_run):
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_check_ins_count_distinct_checkpoints(active_run):
     requests = [partial(post_check_in, active_run, index) for index in (0, 0, 1, 1)]
-    responses = call_concurrently(*requests)
+    responses = run_concurrently(requests)
 
     active_run.refresh_from_db()
     assert [response.status_code for response in responses] == [200] * 4

@@ -1,9 +1,9 @@
 import pytest
 
 from testing.clients import create_client
+from testing.concurrency import run_concurrently
 from watchpost.patrols.tasks import process_patrol_deadlines
 from watchpost.patrols.tests.helpers import (
-    call_concurrently,
     get_notice_titles,
     post_action,
     post_check_in,
@@ -65,7 +65,7 @@ def test_missed_run_notifies_only_the_organisations_supervisors(
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_workers_report_a_missed_run_once(set_time, run, supervisor):
     set_time("2027-03-10T08:01")
-    call_concurrently(process_patrol_deadlines, process_patrol_deadlines)
+    run_concurrently([process_patrol_deadlines] * 2)
     assert Delivery.objects.get().sequence == 1
 
 

@@ -3,6 +3,7 @@ from datetime import time
 import pytest
 from django.utils import timezone
 
+from testing.concurrency import run_concurrently
 from testing.factories import UserFactory
 from watchpost.accounts.hooks import account_changed
 from watchpost.core.roles import Role
@@ -11,7 +12,6 @@ from watchpost.patrols.scheduling import synchronise_runs
 from watchpost.patrols.tasks import create_patrol_runs, process_patrol_deadlines
 from watchpost.patrols.tests.factories import PatrolScheduleFactory
 from watchpost.patrols.tests.helpers import (
-    call_concurrently,
     get_current_runs,
     post_action,
     post_check_in,
@@ -78,7 +78,7 @@ def test_creates_the_runs_of_every_batch(officer, monkeypatch):
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_passes_create_each_run_once(officer):
     PatrolScheduleFactory(assignee=officer)
-    call_concurrently(create_patrol_runs, create_patrol_runs, create_patrol_runs)
+    run_concurrently([create_patrol_runs] * 3)
     assert PatrolRun.objects.count() == 2
 
 
