@@ -159,6 +159,7 @@ test('a duress alert', async ({ capture, openPhone, organisation, stack }) => {
   await waitForText(supervisor, 'No location');
   await capture(supervisor, '23-detail-no-location');
   await supervisor.getButton('Back').click();
+  await supervisor.getButton('Back').click();
   await supervisor.page.getByRole('tab', { name: 'Alerts' }).click();
   await waitForText(supervisor, 'Closed');
   await capture(supervisor, '24-list');
@@ -211,9 +212,12 @@ test('an officer responds, with long names', async ({
   await officer.getButton('Acknowledge').click();
   await waitForText(officer, 'Timeline');
   await capture(officer, '30-detail-officer');
+  const supervisor = await openPhone('depotSupervisor');
   await officer.getButton('Request escalation').click();
   await waitForText(officer, 'Supervisors have been asked');
   await capture(officer, '31-escalation-requested');
+  await waitForText(supervisor, 'asking you to escalate');
+  await capture(supervisor, '31b-incoming-escalation-request');
   await officer.setAirplaneMode(true);
   await waitForText(officer, 'Last updated');
   await capture(officer, '32-detail-offline');

@@ -9,12 +9,12 @@ import {
   setPendingTarget,
 } from '@/store/slices/notifications';
 
-import { useAppNavigation } from './useAppNavigation';
+import { usePushScreen } from './usePushScreen';
 
 /** Opens the record of a pressed notification, from a cold start too. */
 export function useNotificationTarget(): void {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const pushScreen = usePushScreen();
   const target = useAppSelector(selectPendingTarget);
 
   const openTarget = useEffectEvent(
@@ -22,22 +22,22 @@ export function useNotificationTarget(): void {
       switch (topic) {
         case ALERT_TOPIC:
           dispatch(dismissIncomingAlert(subjectId));
-          navigation.navigate('AlertDetail', { alertId: subjectId });
+          pushScreen('AlertDetail', { alertId: subjectId });
           break;
         case 'incident':
-          navigation.navigate('IncidentDetail', { incidentId: subjectId });
+          pushScreen('IncidentDetail', { incidentId: subjectId });
           break;
         case 'muster':
-          navigation.navigate('MusterDetail', { musterId: subjectId });
+          pushScreen('MusterDetail', { musterId: subjectId });
           break;
         case 'patrol':
-          navigation.navigate('PatrolRun', { runId: subjectId });
+          pushScreen('PatrolRun', { runId: subjectId });
           break;
         case 'visitor':
-          navigation.navigate('VisitorDetail', { visitorId: subjectId });
+          pushScreen('VisitorDetail', { visitorId: subjectId });
           break;
         case 'test':
-          navigation.navigate('Readiness');
+          pushScreen('Readiness', undefined);
           break;
       }
     },

@@ -3,7 +3,11 @@ import { screen } from '@testing-library/react-native';
 import type { AlertDetail } from '@/data/services/alerts';
 import { markGuideSeen } from '@/store/slices/preferences';
 
-import { createAlert, createEmergency } from '../../factories/alerts';
+import {
+  createAlert,
+  createEmergency,
+  createNewAlertEvent,
+} from '../../factories/alerts';
 import { SITE_ID } from '../../factories/sites';
 import {
   enterText,
@@ -132,6 +136,39 @@ describe('the detail', () => {
     expect(api.getBodies('POST /alerts/{id}/resolve')).toEqual([
       { note: 'Pressed by accident', outcome: 'false_alarm' },
     ]);
+  });
+
+  test.each([
+    [{ status: 'safe' }, 'They no longer need help.'],
+    [{ outcome: 'drill', status: 'resolved' }, 'Outcome: Drill'],
+  ] as const)('with %j reads %s', async (overrides, expected) => {
+    await renderAlertDetail({ ...overrides, isActive: false });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test("does not carry one alert's Resolve sheet over to an incoming alert", async () => {
+    const app = await renderAlertDetail({ allowedActions: ['resolve'] });
+    await pressControl('Resolve');
+    const incomingAlert = createAlert({ allowedActions: ['resolve'] });
+    app.api.records.alerts.push(incomingAlert);
+    await app.emitEvent(createNewAlertEvent({ alert: incomingAlert }));
+
+    await pressControl('View details');
+
+    expect(screen.queryByText('What was the outcome?')).toBeNull();
+  });
+
+  test('opens once when a reminder arrives for the same alert', async () => {
+    const app = await renderAlertDetail({ id: 'alert-1' });
+    await app.emitEvent(
+      createNewAlertEvent({ alert: createAlert({ id: 'alert-1' }) }),
+    );
+    await pressControl('View details');
+
+    await pressControl('Back');
+
+    expect(screen.queryByRole('heading', { name: 'Alert' })).toBeNull();
   });
 
   test('keeps the SOS button above a sheet', async () => {

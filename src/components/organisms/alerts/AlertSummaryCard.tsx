@@ -1,5 +1,7 @@
+import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '@/components/atoms/Avatar';
@@ -11,6 +13,7 @@ import {
   ALERT_TYPE_LABELS,
   describeAlertAge,
   needsVerification,
+  OUTCOME_LABELS,
 } from '@/data/labels/alerts';
 import type { Alert, AlertDetail } from '@/data/services/alerts';
 import { useNow } from '@/hooks/app/useNow';
@@ -52,6 +55,20 @@ export function AlertSummaryCard({
       {alert.type === 'duress' && alert.isActive && <DuressWarning />}
       {needsVerification(alert) && (
         <Banner icon={Eye} message="Marked safe. Verify in person." />
+      )}
+      {alert.type === 'panic' && alert.status === 'safe' && (
+        <Banner
+          icon={ShieldCheck}
+          message="They no longer need help."
+          tone="success"
+        />
+      )}
+      {alert.outcome && (
+        <Banner
+          icon={Check}
+          message={`Outcome: ${OUTCOME_LABELS[alert.outcome]}`}
+          tone="neutral"
+        />
       )}
       {escalationRequest && (
         <Banner

@@ -1,10 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { HaloIcon } from '@/components/atoms/HaloIcon';
 import { ActionRow } from '@/components/molecules/ActionRow';
+import { Banner } from '@/components/molecules/Banner';
 import { StatRow, type Stat } from '@/components/molecules/StatRow';
 import { ROLE_LABELS } from '@/data/labels/accounts';
 import {
@@ -20,7 +22,7 @@ import { useAlertActions } from '@/hooks/alerts/useAlertActions';
 import { useOwnPosition } from '@/hooks/alerts/useOwnPosition';
 import { useNow } from '@/hooks/app/useNow';
 import { useAppDispatch } from '@/hooks/app/useStore';
-import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
+import { usePushScreen } from '@/hooks/navigation/usePushScreen';
 import { dismissIncomingAlert } from '@/store/slices/liveAlerts';
 import { formatDistance, getBearing, getPosition } from '@/utils/geography';
 import { formatCount, joinDetails } from '@/utils/text';
@@ -75,7 +77,7 @@ export function IncomingAlert({
   waitingCount,
 }: IncomingAlertProps): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const pushScreen = usePushScreen();
   const user = useUser();
   const now = useNow(1000);
   const ownPosition = useOwnPosition();
@@ -85,7 +87,6 @@ export function IncomingAlert({
   const hasAcknowledged = alert.acks.some(({ userId }) => userId === user.id);
 
   const sentences = [
-    isEscalationRequest && 'An officer is asking you to escalate',
     needsVerification(alert) && 'Marked safe. Verify in person',
     isLateAlert(alert) && describeAlertAge(alert, now),
     nearestResponder?.userId === user.id &&
@@ -97,7 +98,7 @@ export function IncomingAlert({
 
   function openDetail(): void {
     dispatch(dismissIncomingAlert(alert.id));
-    navigation.navigate('AlertDetail', { alertId: alert.id });
+    pushScreen('AlertDetail', { alertId: alert.id });
   }
 
   async function acknowledgeAlert(): Promise<void> {
@@ -146,6 +147,12 @@ export function IncomingAlert({
         title={alert.raiserName}
       />
       {isDuress && <DuressWarning />}
+      {isEscalationRequest && (
+        <Banner
+          icon={Megaphone}
+          message="An officer is asking you to escalate."
+        />
+      )}
       <StatRow stats={getStats(alert, ownPosition, now)} />
       <AppText color="textSecondary" isCentered>
         {sentences.join('. ')}.
