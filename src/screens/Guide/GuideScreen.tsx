@@ -28,7 +28,7 @@ const STEPS = [
   },
   {
     content: <TitlePractice />,
-    text: 'Five quick taps on the title of any screen send a duress alert. It shows only in My activity, as a “Status note” that reads “Seen” once someone responds.',
+    text: 'Five quick taps on the title of any screen, even this one, send a real duress alert. It shows only in My activity, as a “Status note” that reads “Seen” once someone responds.',
     title: 'Or tap the title',
   },
   {

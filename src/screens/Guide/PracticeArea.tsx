@@ -29,15 +29,18 @@ export function PracticeArea({
       <AppText color="accent" isCentered variant="section">
         Practice · nothing is sent
       </AppText>
-      <View style={styles.control}>{children}</View>
-      <View style={styles.footer}>
-        {feedback === undefined ? (
-          <AppText isCentered variant="rowTitle">
-            {prompt}
-          </AppText>
-        ) : (
-          <Banner icon={CircleCheck} message={feedback} tone="success" />
-        )}
+      {/* The prompt stays under the control, far from the real SOS button. */}
+      <View style={styles.control}>
+        {children}
+        <View style={styles.footer}>
+          {feedback === undefined ? (
+            <AppText isCentered variant="rowTitle">
+              {prompt}
+            </AppText>
+          ) : (
+            <Banner icon={CircleCheck} message={feedback} tone="success" />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -52,6 +55,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  control: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
-  footer: { justifyContent: 'center', minHeight: 56 },
+  control: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.md,
+    justifyContent: 'center',
+  },
+  footer: { alignSelf: 'stretch', justifyContent: 'center', minHeight: 56 },
 });
