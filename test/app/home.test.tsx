@@ -37,6 +37,12 @@ test('choosing a site makes it the title', async () => {
   ).toBeOnTheScreen();
 });
 
+test('without a current site, Home says that alerts go to supervisors', async () => {
+  await renderApp({ user: createUser({ currentSiteId: null }) });
+
+  expect(screen.getByText('Your alerts go to supervisors')).toBeOnTheScreen();
+});
+
 test('starting a shift without a current site asks for one', async () => {
   const { api } = await renderApp({
     user: createUser({ currentSiteId: null }),

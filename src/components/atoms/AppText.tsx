@@ -36,7 +36,7 @@ export function AppText({
       style={[
         typography[variant],
         { color: tone ? tones[tone].color : colors[color] },
-        isCentered && styles.centered,
+        isCentered ? styles.centered : styles.leftAligned,
         isTabular && styles.tabular,
         style,
       ]}
@@ -47,5 +47,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  // Natural alignment would move a right-to-left name away from its subtitle.
+  leftAligned: { textAlign: 'left' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -36,24 +36,27 @@ interface ListRowProps {
 
 /** Beyond it, a long name no longer fits beside an avatar on a narrow phone. */
 const MAX_TITLE_FONT_SIZE = 23;
-/** The share of the row that the text needs at the default text size. */
-const MIN_TEXT_WIDTH_PERCENT = 55;
+/** The width that the text keeps beside a badge, as a multiple of the title's font size. */
+const MIN_TEXT_WIDTH_EM = 8;
+
+interface TextWithBadgeProps {
+  badge: ReactNode;
+  children: ReactNode;
+  titleFontSize: number;
+}
 
 function TextWithBadge({
   badge,
   children,
-}: {
-  badge: ReactNode;
-  children: ReactNode;
-}): ReactElement {
+  titleFontSize,
+}: TextWithBadgeProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const widthPercent =
-    MIN_TEXT_WIDTH_PERCENT * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+  const flexBasis =
+    MIN_TEXT_WIDTH_EM *
+    Math.min(titleFontSize * fontScale, MAX_TITLE_FONT_SIZE);
   return (
     <View style={styles.wrappingRow}>
-      <View style={[styles.wrappingText, { flexBasis: `${widthPercent}%` }]}>
-        {children}
-      </View>
+      <View style={[styles.wrappingText, { flexBasis }]}>{children}</View>
       {badge}
     </View>
   );
@@ -74,13 +77,12 @@ export function ListRow({
     <Icon color="textSecondary" icon={ChevronRight} size={18} />
   ),
 }: ListRowProps): ReactElement {
+  const titleFontSize = typography[titleVariant].fontSize;
   const rowStyle = [styles.row, !isFlush && styles.padded];
   const text = (
     <>
       <AppText
-        maxFontSizeMultiplier={
-          MAX_TITLE_FONT_SIZE / typography[titleVariant].fontSize
-        }
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SIZE / titleFontSize}
         variant={titleVariant}
       >
         {title}
@@ -100,7 +102,9 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
       {badge ? (
-        <TextWithBadge badge={badge}>{text}</TextWithBadge>
+        <TextWithBadge badge={badge} titleFontSize={titleFontSize}>
+          {text}
+        </TextWithBadge>
       ) : (
         <View style={styles.text}>{text}</View>
       )}

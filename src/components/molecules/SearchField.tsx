@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { MAX_LABEL_FONT_SCALE, spacing } from '@/assets/theme';
 import { Icon } from '@/components/atoms/Icon';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Input, type InputProps } from '@/components/atoms/Input';
@@ -27,6 +27,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
           <Icon color="textSecondary" icon={Search} />
         </View>
       }
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       maxLength={MAX_QUERY_LENGTH}
       placeholder={label}
       role="searchbox"

@@ -27,7 +27,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
           <AppText
             isCentered
             isTabular
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1}
             variant="stat"
           >
             {value}
@@ -35,7 +35,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
           <AppText
             color="textSecondary"
             isCentered
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
             variant="caption"
           >
             {label}
@@ -50,7 +50,6 @@ const styles = StyleSheet.create({
   divided: { borderLeftWidth: 1 },
   row: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.lg,
   },
   stat: { flex: 1, gap: 2, paddingHorizontal: spacing.xs },

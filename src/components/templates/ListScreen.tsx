@@ -80,7 +80,11 @@ export function ListScreen<Item>({
       return <ListSkeleton />;
     }
     if (errorMessage !== undefined && !isStale) {
-      return <ErrorState message={errorMessage} onRetry={onRefresh} />;
+      return (
+        <View style={styles.empty}>
+          <ErrorState message={errorMessage} onRetry={onRefresh} />
+        </View>
+      );
     }
     return (
       <View style={styles.empty}>

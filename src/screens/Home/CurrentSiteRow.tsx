@@ -24,7 +24,9 @@ export function CurrentSiteRow(): ReactElement {
         accessibilityLabel={`Current site, ${site?.name ?? 'not chosen'}`}
         leading={<Icon icon={Building} size={22} tone="accent" />}
         onPress={() => setIsOpen(true)}
-        subtitle="Your alerts go to this site"
+        subtitle={
+          site ? 'Your alerts go to this site' : 'Your alerts go to supervisors'
+        }
         title={site?.name ?? 'No site chosen'}
         badge={
           isLoading ? (

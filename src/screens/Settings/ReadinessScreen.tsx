@@ -30,7 +30,7 @@ function ReadinessSummary({
   ) : (
     <Hero
       icon={ShieldAlert}
-      message="Until then, an alert may not get through."
+      message="An alert may not get through on this phone."
       title={`${formatCount(failingCount, 'thing')} to fix`}
       tone="warning"
     />

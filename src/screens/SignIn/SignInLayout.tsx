@@ -6,10 +6,38 @@ import Svg, { Circle } from 'react-native-svg';
 import { spacing, useTheme } from '@/assets/theme';
 import { AppLogo } from '@/components/atoms/AppLogo';
 import { AppText } from '@/components/atoms/AppText';
+import { useIsCompactHeight } from '@/hooks/app/useIsCompactHeight';
 
-const LOGO_SIZE = 88;
 const RING_RADII = [68, 112, 164, 224];
 const RINGS_SIZE = 450;
+
+function RingedLogo(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.logo}>
+      <Svg
+        aria-hidden
+        height={RINGS_SIZE}
+        style={styles.rings}
+        width={RINGS_SIZE}
+      >
+        {RING_RADII.map((radius, index) => (
+          <Circle
+            cx={RINGS_SIZE / 2}
+            cy={RINGS_SIZE / 2}
+            fill={colors.accent}
+            fillOpacity={0.05 - index * 0.012}
+            key={radius}
+            r={radius}
+          />
+        ))}
+      </Svg>
+      <View>
+        <AppLogo size={88} />
+      </View>
+    </View>
+  );
+}
 
 export function SignInLayout({
   children,
@@ -17,6 +45,7 @@ export function SignInLayout({
   children: ReactNode;
 }): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompactHeight();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -32,28 +61,7 @@ export function SignInLayout({
         ]}
       >
         <View style={styles.brand}>
-          <View style={styles.logo}>
-            <Svg
-              aria-hidden
-              height={RINGS_SIZE}
-              style={styles.rings}
-              width={RINGS_SIZE}
-            >
-              {RING_RADII.map((radius, index) => (
-                <Circle
-                  cx={RINGS_SIZE / 2}
-                  cy={RINGS_SIZE / 2}
-                  fill={colors.accent}
-                  fillOpacity={0.05 - index * 0.012}
-                  key={radius}
-                  r={radius}
-                />
-              ))}
-            </Svg>
-            <View>
-              <AppLogo size={LOGO_SIZE} />
-            </View>
-          </View>
+          {isCompact ? <AppLogo size={56} /> : <RingedLogo />}
           <AppText isCentered role="heading" variant="display">
             Watchpost
           </AppText>

@@ -1,6 +1,7 @@
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useState, type ReactElement } from 'react';
 
+import { MAX_LABEL_FONT_SCALE } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Banner } from '@/components/molecules/Banner';
@@ -64,7 +65,10 @@ export function EscalateSheet({
       onClose={onClose}
       title="Escalate to a site emergency?"
     >
-      <AppText color="textSecondary">
+      <AppText
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         Everyone at {alert.siteName ?? 'the site'} gets this instruction at
         once. It lasts until you resolve the alert.
       </AppText>

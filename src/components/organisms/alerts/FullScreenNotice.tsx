@@ -85,7 +85,7 @@ export function FullScreenNotice({
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingHorizontal: spacing.lg },
+  actions: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   compactContent: { gap: spacing.md, paddingVertical: spacing.sm },
   content: {
     flexGrow: 1,

@@ -128,3 +128,12 @@ button:disabled {
   margin-top: 24px;
   font-size: 0.75rem;
 }
+/* Keeps the whole form in view on a short phone. */
+@media (max-width: 340px) {
+  main {
+    padding-top: 0;
+  }
+  .logo {
+    display: none;
+  }
+}
