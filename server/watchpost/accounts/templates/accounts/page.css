@@ -128,7 +128,7 @@ button:disabled {
   margin-top: 24px;
   font-size: 0.75rem;
 }
-/* Keeps the whole form in view on a short phone. */
+/* Leaves room for the form on a small phone. */
 @media (max-width: 340px) {
   main {
     padding-top: 0;
