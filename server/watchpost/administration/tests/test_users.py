@@ -1,10 +1,9 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from functools import partial
 
 import pytest
-from django.db import connection
 
 from testing.clients import create_client
+from testing.concurrency import run_concurrently
 from testing.factories import ShiftFactory, UserFactory
 from watchpost.accounts.models import AlertToken, SsoIdentity, User
 from watchpost.administration.tests.helpers import (
@@ -173,16 +172,13 @@ def test_the_last_admin_cannot_be_deleted(api, admin):
 @pytest.mark.parametrize("is_self_demotion", [True, False])
 def test_concurrent_demotions_leave_one_admin(is_self_demotion, transactional_db, site):
     admins = UserFactory.create_batch(2, current_site=site, role="admin")
-    barrier = Barrier(2)
+    subjects = admins if is_self_demotion else admins[::-1]
+    demotions = [
+        partial(create_client(actor).patch, f"/admin/users/{subject.id}", {"role": "staff"})
+        for actor, subject in zip(admins, subjects, strict=True)
+    ]
 
-    def demote_admin(actor, subject):
-        client = create_client(actor)
-        barrier.wait()
-        client.patch(f"/admin/users/{subject.id}", {"role": "staff"})
-        connection.close()
-
-    with ThreadPoolExecutor(2) as executor:
-        list(executor.map(demote_admin, admins, admins if is_self_demotion else admins[::-1]))
+    run_concurrently(demotions)
 
     assert User.objects.filter(role="admin").count() == 1
 

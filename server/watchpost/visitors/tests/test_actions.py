@@ -1,10 +1,9 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from itertools import product
-from threading import Barrier
 
 import pytest
-from django.db import connection
 
+from testing.concurrency import run_concurrently
 from testing.factories import UserFactory
 from watchpost.realtime.models import Delivery
 from watchpost.visitors.choices import VisitorStatus
@@ -86,17 +85,12 @@ def test_another_organisation_cannot_act(other_organisation_user, site):
 def test_one_concurrent_action_succeeds_and_the_conflicts_name_its_actor(transactional_db, site):
     visitor = VisitorFactory(site=site)
     officers = UserFactory.create_batch(4, current_site=site, role="officer")
-    barrier = Barrier(len(officers))
+    requests = [
+        partial(post_action, officer, visitor.id, action)
+        for officer, action in zip(officers, ["approve", "reject"] * 2, strict=True)
+    ]
 
-    def post_once(officer, action):
-        barrier.wait()
-        try:
-            return post_action(officer, visitor.id, action)
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(len(officers)) as executor:
-        responses = list(executor.map(post_once, officers, ["approve", "reject"] * 2))
+    responses = run_concurrently(requests)
 
     visitor.refresh_from_db()
     messages = [response.json()["message"] for response in responses if response.status_code == 409]
