@@ -150,7 +150,7 @@ test('the resources', async ({ capture, openPhone, organisation, stack }) => {
   await admin.getText('Warehouse').waitFor();
   await capture(admin, '18-schedules');
   await pressButtons(admin, /^North perimeter/);
-  await admin.getButton('Add or remove').waitFor();
+  await scrollTo(admin, 'Add or remove');
   await capture(admin, '19-schedule');
   await pressButtons(admin, 'Add or remove');
   await capture(admin, '20-schedule-checkpoints');

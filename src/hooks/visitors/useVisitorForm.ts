@@ -69,7 +69,7 @@ export function useVisitorForm(
       }).unwrap();
       allowLeaving();
       displayToast({
-        message: isWalkIn ? `${visitor.name} checked in` : 'Visit requested',
+        message: isWalkIn ? 'Visitor checked in' : 'Visit requested',
       });
       navigation.dispatch(
         StackActions.replace('VisitorDetail', {

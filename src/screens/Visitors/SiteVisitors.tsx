@@ -68,6 +68,11 @@ export function SiteVisitors({
   const actions = useVisitorActions();
   const canChooseSite =
     sites.length > 1 && (role === 'supervisor' || currentSiteId === null);
+  // The initial site comes first, because a later chip can be out of view.
+  const siteOptions = [
+    ...sites.filter(({ id }) => id === initialSiteId),
+    ...sites.filter(({ id }) => id !== initialSiteId),
+  ].map(({ id, name }) => ({ label: name, value: id }));
 
   function refreshListAndCounts(): void {
     query.state.onRefresh();
@@ -84,10 +89,7 @@ export function SiteVisitors({
               <ChipRow
                 label="Site"
                 onChange={setSiteId}
-                options={sites.map(({ id, name }) => ({
-                  label: name,
-                  value: id,
-                }))}
+                options={siteOptions}
                 value={siteId}
               />
             )}

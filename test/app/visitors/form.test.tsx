@@ -105,5 +105,5 @@ test('an officer registers a walk-in', async () => {
 
   await pressControl('Approve and check in');
 
-  expect(screen.getByText('Bola Ajayi checked in')).toBeOnTheScreen();
+  expect(screen.getByText('Visitor checked in')).toBeOnTheScreen();
 });

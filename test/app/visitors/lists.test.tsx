@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { VisitorDetail } from '@/data/services/visitors';
 import { formatClockTime } from '@/utils/time';
 
-import { SITE_NAME } from '../../factories/sites';
+import { createSite, SITE_NAME } from '../../factories/sites';
 import { createVisitor } from '../../factories/visitors';
 import { advanceTime, flushUpdates } from '../../support/clock';
 import { enterText, pressControl, renderApp } from '../../support/renderApp';
@@ -164,6 +164,15 @@ test('search finds a visitor of another tab', async () => {
 
   expect(screen.getByText('Rita Etim')).toBeOnTheScreen();
   expect(screen.queryByText('Bola Ajayi')).not.toBeOnTheScreen();
+});
+
+test("a supervisor's current site is the first chip", async () => {
+  const sites = [createSite({ id: 'site-0', name: 'Annex' }), createSite()];
+  const app = await renderApp({ records: { sites }, role: 'supervisor' });
+
+  await app.navigate('Visitors');
+
+  expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(SITE_NAME);
 });
 
 test('the history names its site', async () => {

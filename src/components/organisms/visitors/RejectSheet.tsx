@@ -53,7 +53,8 @@ export function RejectSheet({
           <Button
             isDisabled={actions.isOffline}
             isLoading={actions.isSubmitting(visitor, 'reject')}
-            label="Reject visit"
+            accessibilityLabel="Reject visit"
+            label="Reject"
             onPress={submitReason}
             tone="danger"
           />

@@ -52,7 +52,7 @@ export function CheckpointsField({
             key={id}
             leading={<OrderNumber index={index} />}
             title={label}
-            trailing={
+            badge={
               <View style={styles.controls}>
                 <IconButton
                   icon={ChevronUp}
