@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Badge } from '@/components/atoms/Badge';
 import { SectionLabel } from '@/components/atoms/SectionLabel';
+import { NotAllowedState } from '@/components/molecules/NotAllowedState';
 import { QueryFallback } from '@/components/molecules/QueryFallback';
 import { StaleBanner } from '@/components/molecules/StaleBanner';
 import { getStatusBadge } from '@/components/organisms/incidents/appearance';
@@ -37,7 +38,11 @@ function IncidentView({ incidentId }: { incidentId: string }): ReactElement {
   if (!incident) {
     return (
       <Screen title="Incident">
-        <QueryFallback state={state} />
+        {state.isForbidden ? (
+          <NotAllowedState message="You can't open this incident. It may have been reassigned." />
+        ) : (
+          <QueryFallback state={state} />
+        )}
       </Screen>
     );
   }

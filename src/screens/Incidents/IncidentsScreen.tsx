@@ -9,6 +9,7 @@ import type { EmptyStateProps } from '@/components/molecules/EmptyState';
 import { DraftBanners } from '@/components/organisms/incidents/DraftBanners';
 import { IncidentCard } from '@/components/organisms/incidents/IncidentCard';
 import { IncidentFilters } from '@/components/organisms/incidents/IncidentFilters';
+import { ScopeTabs } from '@/components/organisms/incidents/ScopeTabs';
 import { ListScreen } from '@/components/templates/ListScreen';
 import type { IncidentScope } from '@/data/services/incidents';
 import { useNow } from '@/hooks/app/useNow';
@@ -40,8 +41,11 @@ export function IncidentsScreen({
 }: ScreenProps<'Incidents'>): ReactElement {
   const navigation = useAppNavigation();
   const filterControl = useIncidentFilter(route.params);
-  const { clearFilter, filter, isFiltered } = filterControl;
+  const { clearFilter, filter, isFiltered, searchText } = filterControl;
   const { items, state } = useIncidentList(filter);
+  // An empty list has nothing to filter, and its hint needs the room.
+  const hasFilters =
+    items.length > 0 || state.isLoading || isFiltered || searchText !== '';
   const now = useNow();
   const noMatchState: EmptyStateProps = {
     action: { label: 'Clear filters', onPress: clearFilter },
@@ -68,7 +72,8 @@ export function IncidentsScreen({
       listHeader={
         <>
           <DraftBanners />
-          <IncidentFilters {...filterControl} />
+          <ScopeTabs {...filterControl} />
+          {hasFilters && <IncidentFilters {...filterControl} />}
         </>
       }
       renderItem={({ item }) => <IncidentCard incident={item} now={now} />}

@@ -132,6 +132,7 @@ describe('status', () => {
     await app.emitEvent({ incidentId: 'incident-1', type: 'incident:update' });
 
     expect(screen.queryByText('Private')).toBeNull();
+    expect(screen.getByText(/may have been reassigned/)).toBeOnTheScreen();
   });
 });
 

@@ -13,7 +13,10 @@ import {
 import { queryButton } from './support';
 
 async function renderList(role: 'officer' | 'supervisor' = 'supervisor') {
-  const app = await renderApp({ role });
+  const app = await renderApp({
+    records: { incidents: [createIncident()] },
+    role,
+  });
   await app.navigate('Incidents');
   return app;
 }
@@ -61,13 +64,21 @@ describe('the list', () => {
 
   test('Clear filters keeps the tab', async () => {
     const app = await renderList();
-    await pressControl('Mine', 'tab');
     await pressControl(/^Severity,/);
     await pressControl('Critical', 'radio');
+    await pressControl('Assigned to me', 'tab');
 
     await pressControl('Clear filters');
 
-    expect(getLastQuery(app)).toEqual({ cursor: null, scope: 'mine' });
+    expect(getLastQuery(app)).toEqual({ cursor: null, scope: 'assigned' });
+  });
+
+  test('an empty list offers no search', async () => {
+    await renderList();
+
+    await pressControl('Assigned to me', 'tab');
+
+    expect(screen.queryByLabelText('Search incidents')).toBeNull();
   });
 
   test('a pushed update refreshes it', async () => {

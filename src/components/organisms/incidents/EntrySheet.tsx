@@ -34,10 +34,10 @@ export function EntrySheet({
         />
       }
     >
-      {children}
       {errorMessage !== undefined && (
         <Banner icon={CircleAlert} message={errorMessage} tone="danger" />
       )}
+      {children}
     </BottomSheet>
   );
 }

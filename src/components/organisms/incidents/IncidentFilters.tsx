@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { CHIP_ROW_MARGIN } from '@/components/atoms/Chip';
 import { SearchField } from '@/components/molecules/SearchField';
-import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { useAppSelector } from '@/hooks/app/useStore';
 import type { IncidentFilterControl } from '@/hooks/incidents/useIncidentFilter';
 import { selectSites } from '@/store/selectors';
@@ -12,13 +11,11 @@ import { selectSites } from '@/store/selectors';
 import { FilterChip } from './FilterChip';
 import {
   buildSiteOptions,
-  SCOPE_OPTIONS,
   SEVERITY_OPTIONS,
   STATUS_FILTER_OPTIONS,
 } from './options';
 
 export function IncidentFilters({
-  canListAll,
   changeFilter,
   filter,
   searchText,
@@ -27,15 +24,6 @@ export function IncidentFilters({
   const sites = useAppSelector(selectSites);
   return (
     <>
-      <SegmentedControl
-        label="Incident lists"
-        onChange={(scope) => changeFilter({ scope })}
-        options={SCOPE_OPTIONS.filter(
-          ({ value }) => canListAll || value !== 'all',
-        )}
-        role="tab"
-        value={filter.scope}
-      />
       <SearchField
         label="Search incidents"
         onChangeText={setSearchText}

@@ -2,6 +2,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
+import { MAX_LABEL_FONT_SCALE } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Avatar } from '@/components/atoms/Avatar';
 import { Card } from '@/components/atoms/Card';
@@ -39,7 +40,11 @@ export function IncidentSummary({
           }
           subtitle={
             <>
-              <AppText tone={tone} variant="metadata">
+              <AppText
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                tone={tone}
+                variant="metadata"
+              >
                 {SEVERITY_LABELS[severity]} severity
               </AppText>
               {incident.siteName && ` · ${incident.siteName}`}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_LABEL_FONT_SCALE, radii, spacing, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
@@ -15,7 +15,7 @@ export interface Tile<Value extends string> {
 }
 
 interface TileGridProps<Value extends string> {
-  /** At most this many tiles share a row. Large text makes it fewer. */
+  /** The tiles in a row at normal text size. Large text has two. */
   columnCount: number;
   isDisabled?: boolean;
   label: string;
@@ -24,6 +24,8 @@ interface TileGridProps<Value extends string> {
   selectedValue?: Value | null;
   tiles: readonly Tile<Value>[];
 }
+
+const LARGE_FONT_SCALE = 1.3;
 
 export function TileGrid<Value extends string>({
   columnCount,
@@ -34,6 +36,8 @@ export function TileGrid<Value extends string>({
   tiles,
 }: TileGridProps<Value>): ReactElement {
   const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const tilesPerRow = fontScale > LARGE_FONT_SCALE ? 2 : columnCount;
   const isChoice = selectedValue !== undefined;
   const { fill } = tones.accent;
   return (
@@ -51,7 +55,7 @@ export function TileGrid<Value extends string>({
             key={tile.value}
             style={[
               styles.cell,
-              { minWidth: `${Math.floor(100 / columnCount)}%` },
+              { minWidth: `${Math.floor(100 / tilesPerRow)}%` },
             ]}
           >
             <Touchable
