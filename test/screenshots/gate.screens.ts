@@ -37,9 +37,15 @@ test('logging a vehicle', async ({ capture, openPhone, stack }) => {
   await capture(phone, '06-unread');
 
   await phone.getButton('Retake').click();
+  await phone.evaluateDevice((device) => {
+    device.camera.lines = null;
+  });
   await scanPlate(phone, 'GGE-651 BC');
   await phone.getButton('Use GGE551BC').scrollIntoViewIfNeeded();
   await capture(phone, '13-misread');
+  await phone.page.getByLabel('Plate number').fill('62');
+  await phone.getButton('Use SMK062JE').click();
+  await expect(phone.getButton('Save exit')).toBeVisible();
 });
 
 test('typing a plate', async ({ capture, openPhone }) => {

@@ -16,6 +16,7 @@ interface ViewfinderProps {
   children: ReactNode;
   /** False hides the camera and the torch switch, and keeps the torch setting. */
   hasCamera: boolean;
+  minHeight?: number;
   renderCamera: (state: CameraState) => ReactElement;
 }
 
@@ -23,12 +24,13 @@ export function Viewfinder({
   action,
   children,
   hasCamera,
+  minHeight,
   renderCamera,
 }: ViewfinderProps): ReactElement {
   const isActive = useIsCameraActive();
   const [isTorchOn, setIsTorchOn] = useState(false);
   return (
-    <View style={styles.viewfinder}>
+    <View style={[styles.viewfinder, { minHeight }]}>
       {hasCamera && (
         <View style={StyleSheet.absoluteFill}>
           {renderCamera({ isActive, isTorchOn })}
@@ -63,7 +65,6 @@ const styles = StyleSheet.create({
     backgroundColor: darkTheme.colors.surface,
     borderRadius: radii.card,
     justifyContent: 'flex-end',
-    minHeight: 192,
     overflow: 'hidden',
   },
 });

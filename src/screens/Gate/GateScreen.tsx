@@ -20,6 +20,7 @@ import { DIRECTION_LABELS } from '@/data/labels/gate';
 import { MAX_NOTE_LENGTH } from '@/data/services/gate';
 import type { PhotoCameraHandle } from '@/device/camera';
 import { useGateForm } from '@/hooks/gate/useGateForm';
+import { useIsConfirmInline } from '@/hooks/gate/useIsConfirmInline';
 import { usePlateCapture } from '@/hooks/gate/usePlateCapture';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 
@@ -35,6 +36,8 @@ export function GateScreen(): ReactElement {
   const { currentSiteName, direction, draft, updateDraft, warning } = form;
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const camera = usePlateCapture(cameraRef, form.applyCapture);
+  const isConfirmInline = useIsConfirmInline();
+  const isDoubtful = draft.unconfirmedReading !== null;
   const isPlateEmpty = draft.plateText === '';
   const isScanNext =
     isPlateEmpty &&
@@ -45,25 +48,38 @@ export function GateScreen(): ReactElement {
     updateDraft({ plateText, unconfirmedReading: null });
   }
 
+  function renderMainAction(): ReactElement {
+    if (isScanNext) {
+      return (
+        <Button
+          icon={ScanLine}
+          isLoading={camera.isReading}
+          label="Scan plate"
+          onPress={() => void camera.readPlate()}
+        />
+      );
+    }
+    if (isDoubtful && !isConfirmInline) {
+      return (
+        <Button
+          label="Confirm plate"
+          onPress={() => changePlate(draft.plateText)}
+        />
+      );
+    }
+    return (
+      <Button
+        isDisabled={isDoubtful}
+        isLoading={form.isSaving || camera.isReading}
+        label={`Save ${direction}`}
+        onPress={() => void form.submitForm()}
+      />
+    );
+  }
+
   return (
     <Screen
-      actions={
-        isScanNext ? (
-          <Button
-            icon={ScanLine}
-            isLoading={camera.isReading}
-            label="Scan plate"
-            onPress={() => void camera.readPlate()}
-          />
-        ) : (
-          <Button
-            isDisabled={draft.unconfirmedReading !== null}
-            isLoading={form.isSaving || camera.isReading}
-            label={`Save ${direction}`}
-            onPress={() => void form.submitForm()}
-          />
-        )
-      }
+      actions={renderMainAction()}
       headerRight={
         <IconButton
           icon={Search}
@@ -86,17 +102,23 @@ export function GateScreen(): ReactElement {
         cameraRef={cameraRef}
         capture={draft.capture}
         hasShutterButton={!isScanNext}
-        isDoubtful={draft.unconfirmedReading !== null}
+        isDoubtful={isDoubtful}
         onRetake={form.discardCapture}
       />
       <PlateField
         error={form.plateError}
+        hasConfirmButton={isConfirmInline}
         hint={
           isPlateEmpty && draft.capture?.reading.plate === null
             ? "Couldn't read a plate. Type it, or retake the photo."
             : undefined
         }
-        onBlur={() => updateDraft({ isPlateTouched: !isPlateEmpty })}
+        onBlur={() =>
+          // A partial plate is no mistake while there is a vehicle to choose.
+          updateDraft({
+            isPlateTouched: !isPlateEmpty && form.suggestedPlates.length === 0,
+          })
+        }
         onChange={changePlate}
         unconfirmedReading={draft.unconfirmedReading}
         value={draft.plateText}

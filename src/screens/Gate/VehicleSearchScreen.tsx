@@ -70,6 +70,7 @@ export function VehicleSearchScreen(): ReactElement {
             label="Search by plate"
             maxLength={MAX_PLATE_TEXT_LENGTH}
             onChangeText={setSearchText}
+            placeholder="Search plates"
             value={searchText}
           />
           {view !== 'search' && (

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { PLATE_RULE_MESSAGE } from '@/utils/plateReading/plateText';
 
@@ -13,6 +14,8 @@ import {
   renderApp,
 } from '../../support/renderApp';
 import { getSentEvents, openGate, scanPlate } from './support';
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('reading a plate', () => {
   test('a clean read is saved with a scan and a save', async () => {
@@ -49,6 +52,17 @@ describe('reading a plate', () => {
     expect(getSentEvents(app)).toMatchObject([
       { ocrText: 'KJA-48O XA', plate },
     ]);
+  });
+
+  test('on a narrow screen, the main action confirms a doubtful read', async () => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ fontScale: 1, height: 568, scale: 2, width: 320 });
+    await scanPlate(await openGate(), 'KJA-48O XA');
+
+    await pressControl('Confirm plate');
+
+    expect(screen.getByRole('button', { name: 'Save entry' })).toBeEnabled();
   });
 
   test('a photo does not replace a typed plate', async () => {

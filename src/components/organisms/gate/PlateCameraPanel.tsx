@@ -1,7 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { darkTheme, radii } from '@/assets/theme';
 import { Banner } from '@/components/molecules/Banner';
@@ -23,6 +24,9 @@ interface PlateCameraPanelProps {
   onRetake: () => void;
 }
 
+/** Below this, the viewfinder leaves room for the plate field, and a button label would cover the plate. */
+const SHORT_SCREEN_HEIGHT = 700;
+
 export function PlateCameraPanel({
   camera,
   cameraRef,
@@ -32,6 +36,7 @@ export function PlateCameraPanel({
   onRetake,
 }: PlateCameraPanelProps): ReactElement {
   const { PhotoCameraView } = useDevice();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   if (!capture && camera.status === 'denied') {
     return (
       <Banner
@@ -56,11 +61,17 @@ export function PlateCameraPanel({
     <Viewfinder
       action={
         capture ? (
-          <ViewfinderButton icon={Camera} label="Retake" onPress={onRetake} />
+          <ViewfinderButton
+            icon={isShortScreen ? RotateCcw : Camera}
+            isLabelHidden={isShortScreen}
+            label="Retake"
+            onPress={onRetake}
+          />
         ) : (
           hasShutterButton && (
             <ViewfinderButton
               icon={Camera}
+              isLabelHidden={isShortScreen}
               label="Add photo"
               onPress={() => void camera.readPlate()}
             />
@@ -68,6 +79,7 @@ export function PlateCameraPanel({
         )
       }
       hasCamera={!capture && camera.status === 'ready'}
+      minHeight={isShortScreen ? 124 : 192}
       renderCamera={(state) => (
         <PhotoCameraView
           {...state}

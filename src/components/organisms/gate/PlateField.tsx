@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
@@ -15,15 +15,13 @@ import { MAX_PLATE_FONT_SCALE, PLATE_TEXT_STYLE } from './appearance';
 interface PlateFieldProps {
   error?: string;
   hint?: string;
+  hasConfirmButton: boolean;
   onBlur: () => void;
   /** Called with the text that the officer typed, confirmed or accepted. */
   onChange: (text: string) => void;
   unconfirmedReading: PlateReading | null;
   value: string;
 }
-
-/** The width, at normal text size, that a ten-character plate and Confirm need side by side. */
-const MIN_INLINE_WIDTH = 360;
 
 function HighlightedPlate({
   reading: { doubtfulIndexes, plate },
@@ -53,24 +51,23 @@ function HighlightedPlate({
 }
 
 export function PlateField({
+  hasConfirmButton,
   onBlur,
   onChange,
   unconfirmedReading: reading,
   value,
   ...fieldProps
 }: PlateFieldProps): ReactElement {
-  const { fontScale, width } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
-  const isConfirmInline = width / fontScale >= MIN_INLINE_WIDTH;
   // An input's own text has one style, so a copy is drawn over it until it is focused.
   const isHighlighted = reading !== null && !isFocused;
   const suggestion = reading?.suggestion;
-  const confirmButton = reading && (
+  const confirmButton = reading && hasConfirmButton && (
     <Button
       label="Confirm"
       onPress={() => onChange(value)}
       size="small"
-      style={isConfirmInline && styles.inlineConfirm}
+      style={styles.confirm}
     />
   );
 
@@ -95,7 +92,7 @@ export function PlateField({
         spellCheck={false}
         style={[PLATE_TEXT_STYLE, isHighlighted && styles.hiddenText]}
         tone={reading ? 'warning' : undefined}
-        trailing={isConfirmInline && confirmButton}
+        trailing={confirmButton}
         value={value}
       />
       {reading && (
@@ -110,15 +107,14 @@ export function PlateField({
           onPress={suggestion ? () => onChange(suggestion) : undefined}
         />
       )}
-      {!isConfirmInline && confirmButton}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  confirm: { borderRadius: radii.round, marginRight: 2 },
   doubtful: { textDecorationLine: 'underline' },
   field: { gap: spacing.sm },
   hiddenText: { color: 'transparent' },
-  inlineConfirm: { borderRadius: radii.round, marginRight: 2 },
   overlay: { left: spacing.md, pointerEvents: 'none', position: 'absolute' },
 });

@@ -18,29 +18,31 @@ export function PlateSuggestions({
     return null;
   }
   return (
-    <View style={styles.row}>
+    <View style={styles.suggestions}>
       <AppText color="textSecondary" variant="metadata">
-        On site now
+        Similar plates on site
       </AppText>
-      {plates.map((plate) => (
-        <Button
-          accessibilityLabel={`Use ${plate}`}
-          key={plate}
-          label={plate}
-          onPress={() => onChoose(plate)}
-          size="small"
-          variant="outline"
-        />
-      ))}
+      <View style={styles.row}>
+        {plates.map((plate) => (
+          <Button
+            accessibilityLabel={`Use ${plate}`}
+            key={plate}
+            label={plate}
+            onPress={() => onChoose(plate)}
+            size="small"
+            variant="outline"
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
   },
+  suggestions: { gap: spacing.xs },
 });

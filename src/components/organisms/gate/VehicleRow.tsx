@@ -8,6 +8,7 @@ import { joinDetails } from '@/utils/text';
 import { formatRelativeTime } from '@/utils/time';
 
 import { DIRECTION_APPEARANCES } from './appearance';
+import { UnsentBadge } from './UnsentBadge';
 
 interface VehicleRowProps {
   lastMovement: Movement;
@@ -19,15 +20,19 @@ export function VehicleRow({
   now,
 }: VehicleRowProps): ReactElement {
   const navigation = useAppNavigation();
+  const subtitle = joinDetails(
+    `${direction === 'entry' ? 'Inside' : 'Left'} ${siteName}`,
+    formatRelativeTime(at, now),
+  );
   return (
     <ListRow
       {...DIRECTION_APPEARANCES[direction]}
+      accessibilityLabel={
+        unsentState && `${plate}, ${subtitle}, ${UNSENT_LABELS[unsentState]}`
+      }
+      badge={unsentState && <UnsentBadge state={unsentState} />}
       onPress={() => navigation.navigate('VehicleHistory', { plate })}
-      subtitle={joinDetails(
-        `${direction === 'entry' ? 'Inside' : 'Left'} ${siteName}`,
-        formatRelativeTime(at, now),
-        unsentState && UNSENT_LABELS[unsentState],
-      )}
+      subtitle={subtitle}
       title={plate}
     />
   );

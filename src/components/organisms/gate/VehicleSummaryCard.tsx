@@ -20,6 +20,9 @@ interface VehicleSummaryCardProps {
   plate: string;
 }
 
+/** A longer plate would wrap on a narrow screen if it grew with the text size. */
+const MAX_SCALED_LENGTH = 8;
+
 export function VehicleSummaryCard({
   lastMovement,
   plate,
@@ -36,7 +39,9 @@ export function VehicleSummaryCard({
           ]}
         >
           <AppText
-            maxFontSizeMultiplier={MAX_PLATE_FONT_SCALE}
+            maxFontSizeMultiplier={
+              plate.length > MAX_SCALED_LENGTH ? 1 : MAX_PLATE_FONT_SCALE
+            }
             role="heading"
             style={PLATE_TEXT_STYLE}
           >
