@@ -32,4 +32,6 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],
+  // A worker's heap grows to gigabytes, and freeing that exceeds Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '512MB',
 };
