@@ -72,6 +72,14 @@ test('Try again opens the app once the keychain can be read', async () => {
   expect(screen.getByLabelText('SOS')).toBeOnTheScreen();
 });
 
+test('Try again says when it has failed', async () => {
+  await mountApp(await restartWithUnreadableKeychain());
+
+  await pressControl('Try again');
+
+  expect(screen.getByText(/^Still can't open/)).toBeOnTheScreen();
+});
+
 test('Sign in again opens Sign-in while the keychain stays unreadable', async () => {
   await mountApp(await restartWithUnreadableKeychain());
 

@@ -1,5 +1,5 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -12,7 +12,15 @@ import { useRuntime } from '@/hooks/app/useRuntime';
 export function UnreadableSessionScreen(): ReactElement {
   const { colors, isDark } = useTheme();
   const { device, restoration } = useRuntime();
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
   useEffect(() => device.lifecycle.hideSplash(), [device]);
+
+  async function retryRestore(): Promise<void> {
+    await restoration.restore();
+    // A success has unmounted this screen.
+    setHasRetryFailed(true);
+  }
+
   return (
     <SafeAreaView
       style={[styles.screen, { backgroundColor: colors.background }]}
@@ -21,13 +29,17 @@ export function UnreadableSessionScreen(): ReactElement {
       <ScrollView contentContainerStyle={styles.content}>
         <Hero
           icon={LockKeyhole}
-          message="This phone can't get or raise alerts until it opens. Watchpost keeps trying, and anything waiting to send is kept."
-          title="Can't open your saved sign-in"
+          message="This phone can't read your saved sign-in, so it can't get or raise alerts. Watchpost keeps trying, and anything waiting to send is kept."
+          title={
+            hasRetryFailed
+              ? "Still can't open your account"
+              : "Can't open your account"
+          }
           tone="warning"
         />
       </ScrollView>
       <View style={styles.actions}>
-        <Button label="Try again" onPress={() => void restoration.restore()} />
+        <Button label="Try again" onPress={() => void retryRestore()} />
         <Button
           label="Sign in again"
           onPress={() => void restoration.abandon()}
