@@ -36,7 +36,8 @@ export function AppText({
       style={[
         typography[variant],
         { color: tone ? tones[tone].color : colors[color] },
-        isCentered ? styles.centered : styles.leftAligned,
+        variant !== 'body' && styles.leftAligned,
+        isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
       ]}
@@ -48,6 +49,7 @@ export function AppText({
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
   // Natural alignment would move a right-to-left name away from its subtitle.
+  // Body text keeps it, for right-to-left paragraphs.
   leftAligned: { textAlign: 'left' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
