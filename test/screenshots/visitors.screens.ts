@@ -1,5 +1,11 @@
+import type { Route } from '@playwright/test';
+
 import { fillFields } from '../e2e/admin/formActions';
-import { selectMenuItem } from '../e2e/support/accountActions';
+import {
+  selectMenuItem,
+  signInWithSso,
+  skipGuide,
+} from '../e2e/support/accountActions';
 import type { Phone } from '../e2e/support/Phone';
 import { test } from './support/fixtures';
 
@@ -154,4 +160,23 @@ test('an organisation without contacts', async ({
   await selectMenuItem(phone, 'Contacts');
   await phone.getButton('Add contact').waitFor();
   await capture(phone, '27-contacts-empty');
+});
+
+test('contacts before their first response', async ({
+  capture,
+  installPhone,
+  organisation,
+}) => {
+  const phone = await installPhone();
+  const pendingRoutes: Route[] = [];
+  await phone.page.route('**/contacts*', (route) => pendingRoutes.push(route));
+  const { email } = organisation.getUser('staff');
+  await signInWithSso(phone, organisation.name, email);
+  await skipGuide(phone);
+  await selectTab(phone, 'Contacts');
+  await capture(phone, '28-contacts-loading');
+  await failRequests(phone, '**/contacts*', 500, SERVER_ERROR);
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await phone.getButton('Retry').waitFor();
+  await capture(phone, '29-contacts-error');
 });
