@@ -20,7 +20,7 @@ import { createLiveState } from './liveState';
 
 export interface Connection {
   /** Refetches the open alerts and the site's emergency. */
-  synchronize(): void;
+  synchroniseState(): void;
 }
 
 /** Until the password is changed, the server refuses sockets and most reads. */
@@ -50,7 +50,7 @@ export function createConnection(context: RuntimeContext): Connection {
   function refetchEverything(): void {
     store.dispatch(api.util.invalidateTags([...CACHE_TAGS]));
     prefetchOnSiteVehicles();
-    liveState.restartSynchronization();
+    liveState.restartSynchronisation();
   }
 
   function handleEvent(event: ServerEvent): void {
@@ -116,7 +116,7 @@ export function createConnection(context: RuntimeContext): Connection {
       const user = selectUser(state);
       return user && `${user.id}/${user.currentSiteId}`;
     },
-    () => liveState.synchronize(),
+    () => liveState.synchroniseState(),
   );
 
   watchState(context, selectConnectionStatus, (status, previousStatus) => {
@@ -124,7 +124,7 @@ export function createConnection(context: RuntimeContext): Connection {
       socket.checkConnection();
       outbox.retryNow();
     } else if (status === 'connecting') {
-      liveState.synchronize();
+      liveState.synchroniseState();
     }
   });
 
@@ -132,10 +132,10 @@ export function createConnection(context: RuntimeContext): Connection {
   device.connectivity.onChange((isConnected) => {
     if (isConnected) {
       outbox.retryNow();
-      liveState.restartSynchronization();
+      liveState.restartSynchronisation();
     } else {
       outbox.sendDueItems();
-      liveState.synchronize();
+      liveState.synchroniseState();
     }
     socket.checkConnection();
   });
@@ -148,5 +148,5 @@ export function createConnection(context: RuntimeContext): Connection {
     }
   });
 
-  return { synchronize: liveState.synchronize };
+  return { synchroniseState: liveState.synchroniseState };
 }

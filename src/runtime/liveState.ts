@@ -18,10 +18,10 @@ export interface LiveState {
   confirmDeliveries(receipts: DeliveryReceipt[]): void;
   /** Applies a pushed emergency, which a snapshot in flight must not overwrite. */
   receiveEmergency(event: Parameters<typeof setSiteEmergency>[0]): void;
-  /** Like `synchronize`, without waiting for a request in flight, which may be hanging. */
-  restartSynchronization(): void;
+  /** Like `synchroniseState`, without waiting for a request in flight, which may be hanging. */
+  restartSynchronisation(): void;
   /** Fetches the snapshot now, and keeps polling while the socket is down. */
-  synchronize(): void;
+  synchroniseState(): void;
 }
 
 const POLL_INTERVAL_MS = 3_000;
@@ -107,13 +107,13 @@ export function createLiveState(
       recordReachability(failure === null || failure.status === 403);
     }
     if (isRefetchRequested) {
-      synchronize();
+      synchroniseState();
     } else if (failure || !socket.isReady) {
-      pollTimer = setTimeout(synchronize, POLL_INTERVAL_MS);
+      pollTimer = setTimeout(synchroniseState, POLL_INTERVAL_MS);
     }
   }
 
-  function synchronize(): void {
+  function synchroniseState(): void {
     clearTimeout(pollTimer);
     isRefetchRequested = isFetching;
     if (!isFetching && isSignedIn()) {
@@ -127,10 +127,10 @@ export function createLiveState(
       emergencyEventCount += 1;
       store.dispatch(setSiteEmergency(event));
     },
-    restartSynchronization() {
+    restartSynchronisation() {
       isFetching = false;
-      synchronize();
+      synchroniseState();
     },
-    synchronize,
+    synchroniseState,
   };
 }

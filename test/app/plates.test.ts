@@ -1,17 +1,17 @@
 import { extractPlate } from '@/utils/plateReading/extractPlate';
-import { getSearchKey, normalizePlate } from '@/utils/plateReading/plateText';
+import { getSearchKey, normalisePlate } from '@/utils/plateReading/plateText';
 
 import cases from '../fixtures/plates.json';
 
 const FRAME = { height: 100, left: 100, top: 200, width: 500 };
 
-describe('normalizePlate', () => {
+describe('normalisePlate', () => {
   test.each(cases.normalize)('$input is $expected', ({ expected, input }) => {
-    expect(normalizePlate(input)).toBe(expected);
+    expect(normalisePlate(input)).toBe(expected);
   });
 
   test.each(cases.separators)('removes the separator %j', (separator) => {
-    expect(normalizePlate(`AB${separator}123`)).toBe('AB123');
+    expect(normalisePlate(`AB${separator}123`)).toBe('AB123');
   });
 });
 

@@ -7,7 +7,7 @@ from django.utils import timezone
 from PIL import Image, ImageDraw, ImageFont
 
 from dev.seed.sample import Sample
-from watchpost.gate.plates import normalize_plate
+from watchpost.gate.plates import normalise_plate
 from watchpost.gate.services import record_event
 from watchpost.uploads.choices import MediaKind, MediaParentType
 from watchpost.uploads.services import import_file
@@ -37,7 +37,7 @@ MOVEMENTS = [
 def seed_feature(sample: Sample) -> None:
     for minutes_ago, plate_text, direction, officer_name, note, colour in MOVEMENTS:
         officer = sample.users[officer_name]
-        plate = normalize_plate(plate_text)
+        plate = normalise_plate(plate_text)
         assert plate
         assert officer.current_site
         event, _ = record_event(

@@ -17,7 +17,7 @@ FULL_WIDTH_TO_ASCII = {code: code - 0xFEE0 for code in range(0xFF01, 0xFF5F)}
 LOOK_ALIKE_TO_DIGIT = str.maketrans("OI", "01")
 
 
-def normalize_plate(text: str) -> str | None:
+def normalise_plate(text: str) -> str | None:
     """Return the stored form of `text`, or None unless it has 4 to 10 letters or digits."""
     plate = _convert_to_upper_case("".join(char for char in text if not _is_separator(char)))
     has_valid_length = MIN_PLATE_LENGTH <= len(plate) <= MAX_PLATE_LENGTH

@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from watchpost.core.fields import OrganisationRelatedField
 from watchpost.gate.models import MAX_NOTE_LENGTH, MAX_OCR_TEXT_LENGTH, GateDirection
-from watchpost.gate.plates import PLATE_RULE_MESSAGE, normalize_plate
+from watchpost.gate.plates import PLATE_RULE_MESSAGE, normalise_plate
 from watchpost.gate.selectors import EventDetail
 from watchpost.sites.models import Site
 from watchpost.uploads.serializers import MediaItemSerializer
@@ -19,7 +19,7 @@ class PlateSerializer(serializers.Serializer[Any]):
     )
 
     def validate_plate(self, value: str) -> str:
-        plate = normalize_plate(value)
+        plate = normalise_plate(value)
         if plate is None:
             raise serializers.ValidationError(PLATE_RULE_MESSAGE)
         return plate

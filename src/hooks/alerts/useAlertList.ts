@@ -68,7 +68,7 @@ export function useAlertList(siteId: string | undefined): AlertList {
     state: {
       ...state,
       onRefresh() {
-        connection.synchronize();
+        connection.synchroniseState();
         state.onRefresh();
       },
     },

@@ -4,7 +4,7 @@ import type { GateDirection } from '@/data/services/gate';
 import { useDevice } from '@/hooks/app/useRuntime';
 import { ignoreError } from '@/utils/async';
 import type { PlateReading } from '@/utils/plateReading/extractPlate';
-import { normalizePlate } from '@/utils/plateReading/plateText';
+import { normalisePlate } from '@/utils/plateReading/plateText';
 
 import type { PlateCapture } from './usePlateCapture';
 
@@ -41,7 +41,7 @@ const EMPTY_DRAFT: GateDraft = {
 function addCapture(draft: GateDraft, capture: PlateCapture): GateDraft {
   const { reading } = capture;
   // A plate that the officer typed outranks the camera's.
-  if (reading.plate === null || normalizePlate(draft.plateText) !== null) {
+  if (reading.plate === null || normalisePlate(draft.plateText) !== null) {
     return { ...draft, capture };
   }
   return {

@@ -11,7 +11,7 @@ import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useAppNavigation } from '@/hooks/navigation/useAppNavigation';
 import { selectCurrentSite, selectSites } from '@/store/selectors';
 import {
-  normalizePlate,
+  normalisePlate,
   PLATE_RULE_MESSAGE,
 } from '@/utils/plateReading/plateText';
 
@@ -50,7 +50,7 @@ export function useGateForm(): GateForm {
 
   const { capture, chosenDirection, isPlateTouched, note, plateText } =
     controls.draft;
-  const plate = normalizePlate(plateText);
+  const plate = normalisePlate(plateText);
   const siteId = currentSite?.id ?? chosenSiteId;
   const lastMovement = useLastMovement(plate);
   const direction = chosenDirection ?? getLikelyDirection(lastMovement, siteId);

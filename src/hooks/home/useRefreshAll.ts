@@ -16,7 +16,7 @@ export function useRefreshAll(): {
   async function refreshAll(): Promise<void> {
     setIsRefreshing(true);
     dispatch(api.util.invalidateTags([...CACHE_TAGS]));
-    connection.synchronize();
+    connection.synchroniseState();
     await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
     setIsRefreshing(false);
   }

@@ -59,7 +59,7 @@ export function useReadiness(): Readiness {
 
   async function applyFix(id: CheckId): Promise<void> {
     if (id === 'connection') {
-      connection.synchronize();
+      connection.synchroniseState();
     } else if (id !== 'location') {
       await device.readiness.fixCheck(id);
     } else if ((await device.location.requestPermission()) === 'blocked') {

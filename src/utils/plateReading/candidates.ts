@@ -6,7 +6,7 @@ import { matchFormat, type FormatMatch } from './matchFormat';
 import {
   convertToUpperCase,
   MAX_PLATE_LENGTH,
-  normalizePlate,
+  normalisePlate,
   removeSeparators,
 } from './plateText';
 
@@ -57,7 +57,7 @@ function getFormatWeight(plate: string, match: FormatMatch | null): number {
 
 function createCandidate(words: Word[], cluster: Word[]): Candidate | null {
   const texts = words.map(({ text }) => text);
-  const plate = normalizePlate(texts.join(''));
+  const plate = normalisePlate(texts.join(''));
   if (plate === null) {
     return null;
   }

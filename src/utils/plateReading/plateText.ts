@@ -26,7 +26,7 @@ export function removeSeparators(text: string): string {
 }
 
 /** Returns the stored form of `text`, or null unless it has 4 to 10 letters or digits. */
-export function normalizePlate(text: string): string | null {
+export function normalisePlate(text: string): string | null {
   const plate = convertToUpperCase(removeSeparators(text));
   return VALID_PLATE.test(plate) ? plate : null;
 }

@@ -123,7 +123,7 @@ describe('a snapshot that arrives after an organisation switch', () => {
     const phone = await startRuntime();
     phone.api.records.emergency = createEmergency();
     const releaseResponse = phone.api.holdNextResponse('GET /alerts/live');
-    await flushUpdates(phone.runtime.connection.synchronize);
+    await flushUpdates(phone.runtime.connection.synchroniseState);
     phone.api.records.emergency = null;
     await signOut(phone, true);
     await signIn(phone, createUser({ organisationId: 'organisation-2' }));

@@ -122,7 +122,7 @@ describe('deduplication', () => {
   test('a snapshot does not repeat a pushed alert', async () => {
     const { notifier, phone } = await startWithIncomingAlert();
 
-    await flushUpdates(phone.runtime.connection.synchronize);
+    await flushUpdates(phone.runtime.connection.synchroniseState);
 
     expect(notifier.history).toHaveLength(1);
   });
@@ -243,7 +243,7 @@ describe('the notification of an alert that was already acknowledged', () => {
     const { notifier, phone } = await startWithAnsweredAlert();
     phone.api.records.alerts = [];
 
-    await flushUpdates(phone.runtime.connection.synchronize);
+    await flushUpdates(phone.runtime.connection.synchroniseState);
 
     expect(notifier.displayed).toEqual([]);
   });
@@ -252,7 +252,7 @@ describe('the notification of an alert that was already acknowledged', () => {
 describe('a snapshot that is older than an event', () => {
   async function holdSnapshot({ api, runtime }: TestPhone) {
     const releaseResponse = api.holdNextResponse('GET /alerts/live');
-    await flushUpdates(runtime.connection.synchronize);
+    await flushUpdates(runtime.connection.synchroniseState);
     return releaseResponse;
   }
 
