@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Watchpost API
-  version: 1.0.0
+  version: 1.1.0
 paths:
   /activity:
     get:
