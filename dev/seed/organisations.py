@@ -9,6 +9,7 @@ from typing import Any
 from django.contrib.auth.hashers import make_password
 
 from dev.seed.contacts import create_contacts
+from watchpost.accounts.encryption import encrypt_secret
 from watchpost.accounts.models import Organisation, SsoProvider, User
 from watchpost.sites.models import Site
 
@@ -28,7 +29,7 @@ def create_sso_provider(organisation: Organisation) -> None:
         organisation=organisation,
         issuer=issuer,
         client_id="watchpost",
-        client_secret="development-client-secret",
+        encrypted_client_secret=encrypt_secret("development-client-secret"),
         authorization_url=f"{issuer}/auth",
         token_url=f"{issuer}/token",
         userinfo_url=f"{issuer}/me",
