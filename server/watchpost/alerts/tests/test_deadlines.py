@@ -1,14 +1,12 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from smtplib import SMTPServerDisconnected
-from threading import Barrier
 from unittest import mock
 
 import pytest
 import time_machine
-from django.db import connection
 from django.utils import timezone
 
+from testing.concurrency import run_concurrently
 from testing.factories import ShiftFactory, UserFactory
 from watchpost.alerts.tasks import process_alert_deadlines, send_alert_emails
 from watchpost.alerts.tests.helpers import (
@@ -119,18 +117,13 @@ def test_concurrent_runs_expand_and_email_once(
     transactional_db, panic_id, officer, site, mailoutbox
 ):
     supervisors = UserFactory.create_batch(3, current_site=site, role=Role.SUPERVISOR)
-    barrier = Barrier(4)
 
-    def run_tasks(_):
-        barrier.wait()
-        try:
-            process_alert_deadlines()
-            send_alert_emails()
-        finally:
-            connection.close()
+    def run_tasks():
+        process_alert_deadlines()
+        send_alert_emails()
 
-    with time_machine.travel(timezone.now() + timedelta(seconds=31)), ThreadPoolExecutor(4) as pool:
-        list(pool.map(run_tasks, range(4)))
+    with time_machine.travel(timezone.now() + timedelta(seconds=31)):
+        run_concurrently([run_tasks] * 4)
         send_alert_emails()
 
     assert get_sequences(panic_id) == {officer: 2, **dict.fromkeys(supervisors, 1)}

@@ -1,13 +1,11 @@
 import uuid
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
-from threading import Barrier
 
 import pytest
-from django.db import connection
 from django.utils import timezone
 
 from testing.clients import create_access_token, create_client, create_token_client
+from testing.concurrency import run_concurrently
 from testing.factories import ShiftFactory, UserFactory
 from watchpost.accounts.models import User
 from watchpost.accounts.tokens import issue_alert_token
@@ -53,17 +51,12 @@ def test_another_users_id_is_refused(request, panic_id, user_name):
 
 
 def test_concurrent_posts_of_one_id_store_one_alert(transactional_db, staff, on_shift_officer):
-    alert_id, token, barrier = str(uuid.uuid4()), create_access_token(staff), Barrier(20)
+    alert_id, token = str(uuid.uuid4()), create_access_token(staff)
 
-    def post_once(_):
-        barrier.wait()
-        try:
-            return post_alert(create_token_client(token), id=alert_id).status_code
-        finally:
-            connection.close()
+    def post_once():
+        return post_alert(create_token_client(token), id=alert_id).status_code
 
-    with ThreadPoolExecutor(20) as executor:
-        status_codes = sorted(executor.map(post_once, range(20)))
+    status_codes = sorted(run_concurrently([post_once] * 20))
 
     assert status_codes == [200] * 19 + [201]
     assert Alert.objects.get().timeline.count() == 1
